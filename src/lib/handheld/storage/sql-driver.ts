@@ -1,0 +1,9 @@
+export type SqlValue = string | number | null;
+
+/** One open SQLite connection. The handheld is its only user and never overlaps two calls. */
+export interface SqlDriver {
+  /** Runs any number of statements that take no parameters. */
+  exec(script: string): Promise<void>;
+  run(statement: string, params: SqlValue[]): Promise<void>;
+  all<Row>(statement: string, params: SqlValue[]): Promise<Row[]>;
+}

@@ -1,0 +1,64 @@
+import type { Credentials } from '@dockbeam/core/api/auth';
+import type { PostedEntry } from '@dockbeam/core/api/documents';
+import type { DocLine, DocumentKind, WorkDocument } from '@dockbeam/core/model/document';
+import type { Quantity } from '@dockbeam/core/quantity';
+
+export interface DocumentSummary extends Pick<WorkDocument, 'id' | 'kind' | 'number' | 'partnerName' | 'dueDate'> {
+  /** A posted document is no longer listed; after a partial posting its remainder is open. */
+  status: 'open' | 'inProgress' | 'captured';
+  /** From 0 to 1. */
+  progress: number;
+  lineCount: number;
+}
+
+export interface LineChange {
+  before: DocLine;
+  /** Null once the ERP has closed the line. */
+  after: DocLine | null;
+  capturedQty: Quantity;
+  /** What other handhelds have posted on this line. */
+  postedByOthers: PostedEntry[];
+}
+
+export interface LineTotal {
+  line: DocLine;
+  capturedQty: Quantity;
+}
+
+export type PostResult =
+  | { outcome: 'queued'; postingId: string }
+  | { outcome: 'nothingToPost' }
+  /** Show old against new, call `acceptChanges`, and let the user review and post again. */
+  | { outcome: 'stale'; documentClosed: boolean; changes: LineChange[] }
+  /** The ERP now takes less than was captured: entries must be deleted first. */
+  | { outcome: 'overLimit'; lines: (LineTotal & { limit: Quantity })[] }
+  /** Someone has posted the same pallet label meanwhile: its entry must be deleted first. */
+  | { outcome: 'palletTaken'; pallets: { palletId: string; userName: string }[] }
+  /** A partial shipment: post again with an approver. */
+  | { outcome: 'needsApproval'; openLines: LineTotal[] }
+  /** The ERP refuses a partial shipment of this order, whoever confirms it. */
+  | { outcome: 'mustShipComplete'; openLines: LineTotal[] };
+
+/** `self` is the signed-in supervisor, and works offline. Credentials need the server. */
+export type Approver = 'self' | Credentials;
+
+/** The open documents of the current location. Queries are answered on the device; their topic is `documents`. */
+export interface Documents {
+  /** By due date, then number. */
+  list(kind: DocumentKind): Promise<DocumentSummary[]>;
+  counts(): Promise<Record<DocumentKind, number>>;
+  summary(documentId: string): Promise<DocumentSummary | null>;
+  /** A production order's number names up to three documents. Case and outer spaces do not matter. */
+  withNumber(number: string): Promise<DocumentSummary[]>;
+  withItem(itemNo: string): Promise<DocumentSummary[]>;
+  /** The unfinished document that was scanned last on this handheld. */
+  toResume(): Promise<DocumentSummary | null>;
+  /** Pull-to-refresh: has the server read the ERP now. Never rejects; see `online` and `sync.fault`. */
+  refresh(): Promise<void>;
+  /** Refreshes now and every 15 s, until the returned function is called. */
+  keepFresh(): () => void;
+  /** Waits at most 2 s for the stale check. A second press gets the first one's posting. */
+  post(documentId: string, approver?: Approver): Promise<PostResult>;
+  /** Entries of a line that has closed, or now has another item or unit, stay in Queue as unposted work. */
+  acceptChanges(documentId: string, changes: LineChange[]): Promise<void>;
+}

@@ -1,0 +1,68 @@
+import type { ErrorBody } from '@dockbeam/core/api/errors';
+import type { DocLine } from '@dockbeam/core/model/document';
+import type { Capture, PostingPayload } from '@dockbeam/core/model/posting';
+import type { Approver, LineChange } from './documents';
+
+export type QueueState = 'queued' | 'sending' | 'posted' | 'failed' | 'stale' | 'awaitingApproval' | 'unposted';
+export type QueueAction = 'takeBack' | 'retry' | 'edit' | 'discard' | 'approve' | 'review' | 'writeOff';
+export type UnpostedReason = 'documentClosed' | 'lineClosed' | 'otherConnection';
+
+export interface QueueRow extends Pick<
+  PostingPayload,
+  'documentId' | 'documentNumber' | 'kind' | 'partnerName' | 'locationCode'
+> {
+  id: string;
+  state: QueueState;
+  /** Made on another handheld. Only supervisors get such rows. */
+  otherDevice: boolean;
+  authorName: string;
+  entryCount: number;
+  createdAt: string;
+  postedAt: string | null;
+  erpNumbers: string[];
+  attempts: number;
+  /** Why it failed, or why the last attempt of a queued one did. */
+  error: ErrorBody | null;
+  /** Queued behind a posting of the same production order that needs a person. */
+  heldBack: boolean;
+  /** Set on `unposted` rows. */
+  unpostedReason: UnpostedReason | null;
+  /** What the signed-in user may do with it. */
+  actions: QueueAction[];
+}
+
+export interface QueueEntry {
+  capture: Capture;
+  /** As the user saw it. */
+  line: DocLine;
+}
+
+export type ReopenResult =
+  /** Open Review. Where there are `changes`, show them first and pass them to `documents.acceptChanges`. */
+  | { outcome: 'reopened'; documentId: string; documentClosed: boolean; changes: LineChange[] }
+  /** It had reached the ERP after all. */
+  | { outcome: 'posted' }
+  /** Someone else edited or discarded it first. */
+  | { outcome: 'settledElsewhere'; byName: string };
+
+/** Its topic is `queue`. Actions take a row's id, and those that need the server reject with `ApiError`. */
+export interface Queue {
+  /** First what needs a person, then what waits, then the posted history, newest first. */
+  rows(): Promise<QueueRow[]>;
+  entries(rowId: string): Promise<QueueEntry[]>;
+  /** Asks the server about failed postings, which also happens by itself. Never rejects. */
+  refresh(): Promise<void>;
+  /** Returns a posting that was never sent to its document. */
+  takeBack(rowId: string): Promise<void>;
+  /** The row shows what comes of it. */
+  retry(rowId: string): Promise<void>;
+  /** Another handheld's entries move to this one, which goes to the document's location if need be. */
+  edit(rowId: string): Promise<ReopenResult>;
+  /** Returns a stale posting to its document. */
+  review(rowId: string): Promise<ReopenResult>;
+  /** The entries go back to the document, on the handheld that made them. */
+  discard(rowId: string): Promise<{ outcome: 'discarded' } | Exclude<ReopenResult, { outcome: 'reopened' }>>;
+  approve(rowId: string, approver: Approver): Promise<void>;
+  /** Deletes unposted work for good. */
+  writeOff(rowId: string): Promise<void>;
+}

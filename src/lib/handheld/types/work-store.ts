@@ -1,0 +1,56 @@
+import type { DocLine, WorkDocument } from '@dockbeam/core/model/document';
+import type { Capture, Short } from '@dockbeam/core/model/posting';
+
+export type DocumentHeader = Pick<WorkDocument, 'id' | 'kind' | 'number' | 'partnerName' | 'locationCode'>;
+
+export interface StoredWork {
+  /** As the ERP last had it. */
+  document: WorkDocument;
+  /** Unposted, oldest first. Those of a line that has closed, or now has another item or unit, are left out. */
+  captures: Capture[];
+  shorts: Short[];
+  /** The JSON last saved, or null. */
+  draft: unknown;
+  /** A posting is under way: the captures are its entries, and `save` refuses. */
+  readOnly: boolean;
+}
+
+/** Stored whole or not at all. What is left out stays as it is. */
+export interface WorkChange {
+  /** Any JSON; null clears it. */
+  draft?: unknown;
+  /** New captures, or new values for those with the same id. */
+  putCaptures?: readonly Capture[];
+  deleteCaptureIds?: readonly string[];
+  /** A line has at most one. */
+  putShorts?: readonly Short[];
+  deleteShortLineIds?: readonly string[];
+}
+
+/** One document's entries that the local copy of stock does not reflect yet. */
+export interface PendingEntries {
+  header: DocumentHeader;
+  /** Post has been pressed. */
+  inPosting: boolean;
+  /** By id, as the user saw them. */
+  lines: ReadonlyMap<string, DocLine>;
+  captures: ReadonlyMap<string, Capture>;
+}
+
+/** The storage under a work session, for one company, connection and location. */
+export interface WorkStore {
+  /** Null for a document that is closed or unknown. */
+  read(documentId: string): Promise<StoredWork | null>;
+  /** One SQL statement, ahead of background work. Pass the document that the user sees: its lines are kept too. */
+  save(document: WorkDocument, change: WorkChange): Promise<void>;
+  /** Tells when anything but `save` changed what `read` gives. Colleagues see a watched document as being worked on. */
+  watch(documentId: string, listener: () => void): () => void;
+  /** From memory, for every document at this location. Up to date as soon as `save` resolves. */
+  pending(): PendingEntries[];
+  /** Takes a reserved SSCC out of the pool for good, or gives null when there is none. */
+  takeSscc(): Promise<string | null>;
+  /** After a local miss: asks the server in the background and updates the catalog. */
+  askAboutCode(code: string): void;
+  /** After a local refusal: asks the server in the background and updates the catalog. */
+  askAboutStock(itemNo: string): void;
+}
