@@ -36,6 +36,11 @@ export const documentRoutes = {
       /** The `since` of the next call, which follows at once while `more` is true. */
       cursor: z.int(),
       more: z.boolean(),
+      /**
+       * Every record that still exists has at least this version. Once `more` is false, drop the stored ones below it.
+       * It rises when the server forgets closed records or its database is restored.
+       */
+      floor: z.int(),
       /** Records still to come, for a progress bar. */
       remaining: z.int(),
       /** How long ago the ERP was read. An age rather than a time, since device clocks drift. */

@@ -15,6 +15,7 @@ export const ERROR_STATUS = {
   emailTaken: 409,
   lastSupervisor: 409,
   noConnection: 409,
+  noLocation: 409,
   otherConnection: 409,
   noGs1Prefix: 409,
   ssccExhausted: 409,
