@@ -1,0 +1,27 @@
+const path = require('node:path');
+const { colors, COLUMN_WIDTH, fonts, radii, typeScale } = require('./src/theme/tokens');
+
+const mapValues = (record, convert) =>
+  Object.fromEntries(Object.entries(record).map(([name, value]) => [name, convert(value)]));
+const rem = (pixels) => `${pixels / 16}rem`;
+const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 12, 14, 16, 18, 20, 24, 32, 40, 48, 56, 64];
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  darkMode: 'class',
+  content: ['app', 'src'].map((folder) => path.join(__dirname, folder, '**/*.{ts,tsx}')),
+  presets: [require('nativewind/preset')],
+  // `font-bold` names a Poppins family here; a weight on top of it would be faked by the platform.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: { ...colors, transparent: 'transparent' },
+    fontFamily: mapValues(fonts, (family) => [family]),
+    // Type in rem and spacing in px, so a browser's text size scales only the text, as a phone's does.
+    fontSize: mapValues(typeScale, (sizes) => sizes.map(rem)),
+    spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
+    extend: {
+      borderRadius: mapValues(radii, (radius) => `${radius}px`),
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
+    },
+  },
+};
