@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shadows } from '../theme/tokens';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+/** After a restart on an inner screen there is no history, so back leads to Tasks. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** A whole screen, clear of the system bars and the keyboard. On a tab, the tab bar takes the bottom inset. */
+export function Page({ children, tab }: { children: ReactNode; tab?: boolean }) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+      <View
+        className="flex-1"
+        style={{ paddingTop: top, paddingBottom: tab ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface PageHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Null on a screen that has no way back. */
+  onBack?: (() => void) | null;
+  /** Actions at the right. */
+  children?: ReactNode;
+}
+
+export function PageHeader({ title, subtitle, onBack = goBack, children }: PageHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <View
+      className={`min-h-14 w-full max-w-column flex-row items-center self-center pr-2 ${onBack ? 'pl-2' : 'pl-4 pt-2'}`}
+    >
+      {onBack && <IconButton large icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+      <View className={`flex-1 ${onBack ? 'pl-1' : ''}`}>
+        <Text role="heading" variant={onBack ? 'headline' : 'headlineLarge'} numberOfLines={subtitle ? 1 : 2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="quiet" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function PageBody({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" className="flex-1" contentContainerClassName="grow">
+      <View className="w-full max-w-column grow gap-4 self-center px-4 pb-8 pt-2">{children}</View>
+    </ScrollView>
+  );
+}
+
+const FOOTER_SHADOW = { boxShadow: shadows.bar };
+
+/** Holds a screen's main actions in thumb reach, whatever is scrolled. */
+export function PageFooter({ children }: { children: ReactNode }) {
+  return (
+    <View className="bg-surface" style={FOOTER_SHADOW}>
+      <View className="w-full max-w-column gap-2 self-center px-4 py-2">{children}</View>
+    </View>
+  );
+}

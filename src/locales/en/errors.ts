@@ -1,0 +1,32 @@
+export const errors = {
+  device:
+    'The handheld could not do that, and nothing was changed. Check that its storage is not full, then try again.',
+  network: 'Network error: the server cannot be reached. Check the Wi-Fi and try again.',
+  timeout: 'Network error: the server took too long to answer. Try again.',
+  notOurServer:
+    'Network error: something other than a Dockbeam server answered. Check the address, and whether the Wi-Fi wants a sign-in.',
+  invalidAddress: 'That is not a server address. It looks like dockbeam.example.com.',
+  insecureAddress: 'A server outside your own network needs an https:// address.',
+  notAllowed: 'That is no longer possible: this has changed in the meantime.',
+  documentBusy: 'This handheld already has a posting under way for that document. Let it finish first.',
+  wrongCredentials: 'Email or password incorrect',
+  wrongBadgeOrPin: 'Badge or PIN incorrect',
+  sessionExpired: 'Your session has ended. Sign in again; your scans and queued postings are kept.',
+  forbidden: 'Only a supervisor can do that.',
+  badgeLocked:
+    'This badge is locked after too many wrong PINs. Use your password, or ask a supervisor for a new badge.',
+  unknownDevice: 'Badges work once someone from your company has signed in here with a password.',
+  wrongPassword: 'The current password is incorrect.',
+  approverRefused: 'Those are not a supervisor’s credentials.',
+  emailTaken: 'That email address is already in use.',
+  lastSupervisor: 'The company needs at least one active supervisor.',
+  noConnection: 'The company is not connected to Business Central yet.',
+  otherConnection: 'This was scanned under another Business Central connection and cannot be posted to this one.',
+  noGs1Prefix: 'Enter the company’s GS1 prefix in Connection Setup first.',
+  ssccExhausted: 'Every SSCC of this GS1 prefix has been used.',
+  staleDocument: 'The document changed in the ERP after it was scanned.',
+  approvalRequired: 'A supervisor must confirm this partial shipment.',
+  tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
+  internal: 'The server had a problem. Try again in a moment.',
+  unavailable: 'The server is busy or restarting. Try again in a moment.',
+};
