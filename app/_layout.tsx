@@ -1,0 +1,1 @@
+export { RootNavigator as default } from '../src/features/shell/root-navigator';

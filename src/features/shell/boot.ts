@@ -1,0 +1,36 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { randomUUID } from 'expo-crypto';
+import { loadAsync as loadFonts } from 'expo-font';
+import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+import { openSqlite } from '../../lib/device/sqlite';
+import { openHandheld } from '../../lib/handheld/open-handheld';
+import { i18n, isLanguage } from '../../lib/i18n';
+import type { DeviceServices } from '../../lib/services';
+import { createStatusSlice } from '../../lib/status-slice';
+import { fontFiles } from '../../theme/font-files';
+
+function applyLanguage(chosen: string | null) {
+  const language = [chosen, ...getLocales().map((locale) => locale.languageCode)].find(isLanguage) ?? 'en';
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}
+
+/** Opens what lives as long as the app does. The outbox runs from here on, whatever the screens do. */
+export async function boot(services: DeviceServices) {
+  const [handheld] = await Promise.all([
+    openSqlite().then((sql) => openHandheld({ services, sql, newId: randomUUID })),
+    loadFonts(fontFiles),
+  ]);
+
+  const status = createStatusSlice(handheld.status());
+  const store = configureStore({ reducer: combineSlices(status) });
+  applyLanguage(handheld.status().preferences.language);
+  handheld.subscribe('status', () => {
+    const { preferences } = handheld.status();
+    if (preferences !== store.getState().status.preferences) applyLanguage(preferences.language);
+    store.dispatch(status.actions.changed(handheld.status()));
+  });
+  AppState.addEventListener('change', (state) => state === 'active' && handheld.cameToForeground());
+
+  return { store, runtime: { services, handheld } };
+}
