@@ -155,14 +155,14 @@ export const resultJson = z.object({
 // Rows.
 
 /** `recordKey` is the location code, bin code, document id or item number; `content` is that type's JSON. */
-const recordRow = z.object({
+export const recordRow = z.object({
   recordType: z.enum(['location', 'bin', 'document', 'item', 'stock']),
   recordKey: text,
   content: text,
 });
 export type RecordRow = z.infer<typeof recordRow>;
 
-const setupRow = z.object({
+export const setupRow = z.object({
   contractVersion: z.int(),
   extensionVersion: text,
   /** The tables that the application may not read or post to, joined by commas. */
@@ -174,12 +174,14 @@ const setupRow = z.object({
 });
 export type SetupRow = z.infer<typeof setupRow>;
 
+export const OPERATOR_LENGTH = 250;
+
 /** The body of a POST. `state` is the one asked for; a void has a blank hash and payload. */
 export const postingRequest = z.object({
   id: z.guid(),
   state: z.enum(['posted', 'voided']),
   payloadHash: text.max(64),
-  operator: text.max(250),
+  operator: text.max(OPERATOR_LENGTH),
   payload: text,
 });
 export type PostingRequest = z.infer<typeof postingRequest>;
@@ -188,7 +190,7 @@ export type PostingRequest = z.infer<typeof postingRequest>;
  * `state` is that of whichever request claimed the id first. Only a post that meets a posted id with another hash is
  * refused. `payload` comes back blank, and `result` is blank when voided.
  */
-const postingRow = postingRequest.extend({ result: text });
+export const postingRow = postingRequest.extend({ result: text });
 export type PostingRow = z.infer<typeof postingRow>;
 
 /** Each set's row, and the fields that a GET must give with `eq`. A row also carries those fields, as they were given. */
