@@ -18,19 +18,19 @@ function applyLanguage(chosen: string | null) {
 /** Opens what lives as long as the app does. The outbox runs from here on, whatever the screens do. */
 export async function boot(services: DeviceServices) {
   const [handheld] = await Promise.all([
-    openSqlite().then((sql) => openHandheld({ services, sql, newId: randomUUID })),
+    openSqlite().then((sql) => openHandheld({ services, sql, generateId: randomUUID })),
     loadFonts(fontFiles),
   ]);
 
-  const status = createStatusSlice(handheld.status());
+  const status = createStatusSlice(handheld.getStatus());
   const store = configureStore({ reducer: combineSlices(status) });
-  applyLanguage(handheld.status().preferences.language);
+  applyLanguage(handheld.getStatus().preferences.language);
   handheld.subscribe('status', () => {
-    const { preferences } = handheld.status();
+    const { preferences } = handheld.getStatus();
     if (preferences !== store.getState().status.preferences) applyLanguage(preferences.language);
-    store.dispatch(status.actions.changed(handheld.status()));
+    store.dispatch(status.actions.changed(handheld.getStatus()));
   });
-  AppState.addEventListener('change', (state) => state === 'active' && handheld.cameToForeground());
+  AppState.addEventListener('change', (state) => state === 'active' && handheld.handleForeground());
 
   return { store, runtime: { services, handheld } };
 }

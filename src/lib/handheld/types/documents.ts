@@ -45,20 +45,20 @@ export type Approver = 'self' | Credentials;
 /** The open documents of the current location. Queries are answered on the device; their topic is `documents`. */
 export interface Documents {
   /** By due date, then number. */
-  list(kind: DocumentKind): Promise<DocumentSummary[]>;
-  counts(): Promise<Record<DocumentKind, number>>;
-  summary(documentId: string): Promise<DocumentSummary | null>;
+  listByKind(kind: DocumentKind): Promise<DocumentSummary[]>;
+  countByKind(): Promise<Record<DocumentKind, number>>;
+  getSummary(documentId: string): Promise<DocumentSummary | null>;
   /** A production order's number names up to three documents. Case and outer spaces do not matter. */
-  withNumber(number: string): Promise<DocumentSummary[]>;
-  withItem(itemNo: string): Promise<DocumentSummary[]>;
+  findByNumber(number: string): Promise<DocumentSummary[]>;
+  findByItem(itemNo: string): Promise<DocumentSummary[]>;
   /** The unfinished document that was scanned last on this handheld. */
-  toResume(): Promise<DocumentSummary | null>;
+  findResumable(): Promise<DocumentSummary | null>;
   /** Pull-to-refresh: has the server read the ERP now. Never rejects; see `online` and `sync.fault`. */
-  refresh(): Promise<void>;
+  refreshDocuments(): Promise<void>;
   /** Refreshes now and every 15 s, until the returned function is called. */
-  keepFresh(): () => void;
+  startPolling(): () => void;
   /** Waits at most 2 s for the stale check. A second press gets the first one's posting. */
-  post(documentId: string, approver?: Approver): Promise<PostResult>;
+  postDocument(documentId: string, approver?: Approver): Promise<PostResult>;
   /** Entries of a line that has closed, or now has another item or unit, stay in Queue as unposted work. */
   acceptChanges(documentId: string, changes: LineChange[]): Promise<void>;
 }

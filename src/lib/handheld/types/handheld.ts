@@ -12,11 +12,11 @@ export interface HandheldOptions {
   services: Pick<DeviceServices, 'defaultServerUrl' | 'vault' | 'crashes' | 'network' | 'clock'>;
   sql: SqlDriver;
   /** Makes a random UUID. */
-  newId(): string;
+  generateId(): string;
 }
 
-/** Calls a route as the signed-in user: `api('updateUser', { params: { id }, body })`. Rejects with `ApiError`. */
-export type Api = <Name extends RouteName>(name: Name, request: RouteRequest<Name>) => Promise<RouteResponse<Name>>;
+/** Calls a route as the signed-in user: `callApi('updateUser', { params: { id }, body })`. Rejects with `ApiError`. */
+export type CallApi = <Name extends RouteName>(name: Name, request: RouteRequest<Name>) => Promise<RouteResponse<Name>>;
 
 export interface ServerCheck {
   /** The clean address, for `switchServer`. */
@@ -24,7 +24,7 @@ export interface ServerCheck {
   /** To show before switching. */
   host: string;
   /** Documents with unposted work that would stay behind with the present server. */
-  workLeftBehind: number;
+  unpostedDocumentCount: number;
 }
 
 /** Each of these rejects with `ApiError` and then changes nothing. */
@@ -37,24 +37,24 @@ export interface Session {
   /** Saves Connection Setup, which takes effect here at once. */
   saveCompany(setup: RouteRequest<'saveCompany'>['body']): Promise<Company>;
   /** Takes an address as people type it, and makes sure that a Dockbeam server answers there. */
-  checkServer(typed: string): Promise<ServerCheck>;
+  checkServer(address: string): Promise<ServerCheck>;
   /** Signs out, unless the address is the present one. Tokens and work stay with the server that they came from. */
   switchServer(url: string): Promise<void>;
 }
 
 /** Everything on the handheld below the screens. No method depends on `this`. */
 export interface Handheld {
-  status(): HandheldStatus;
+  getStatus(): HandheldStatus;
   subscribe(topic: Topic, listener: () => void): () => void;
   session: Session;
   documents: Documents;
   queue: Queue;
-  api: Api;
+  callApi: CallApi;
   /** The current location's, once its catalog is in memory. Null without a user, a connection or a location. */
-  workStore(): Promise<WorkStore | null>;
+  getWorkStore(): Promise<WorkStore | null>;
   setPreferences(change: Partial<Preferences>): Promise<void>;
   /** Sends what waits and refreshes. */
-  cameToForeground(): void;
+  handleForeground(): void;
   /** Stops timers and requests, and waits for the write in progress. The caller closes the SQL connection. */
   close(): Promise<void>;
 }

@@ -4,7 +4,7 @@ import type { Capture, PostingPayload } from '@dockbeam/core/model/posting';
 import type { Approver, LineChange } from './documents';
 
 export type QueueState = 'queued' | 'sending' | 'posted' | 'failed' | 'stale' | 'awaitingApproval' | 'unposted';
-export type QueueAction = 'takeBack' | 'retry' | 'edit' | 'discard' | 'approve' | 'review' | 'writeOff';
+export type QueueAction = 'withdraw' | 'retry' | 'edit' | 'discard' | 'approve' | 'review' | 'writeOff';
 export type UnpostedReason = 'documentClosed' | 'lineClosed' | 'otherConnection';
 
 export interface QueueRow extends Pick<
@@ -24,7 +24,7 @@ export interface QueueRow extends Pick<
   /** Why it failed, or why the last attempt of a queued one did. */
   error: ErrorBody | null;
   /** Queued behind a posting of the same production order that needs a person. */
-  heldBack: boolean;
+  blocked: boolean;
   /** Set on `unposted` rows. */
   unpostedReason: UnpostedReason | null;
   /** What the signed-in user may do with it. */
@@ -48,21 +48,21 @@ export type ReopenResult =
 /** Its topic is `queue`. Actions take a row's id, and those that need the server reject with `ApiError`. */
 export interface Queue {
   /** First what needs a person, then what waits, then the posted history, newest first. */
-  rows(): Promise<QueueRow[]>;
-  entries(rowId: string): Promise<QueueEntry[]>;
+  listRows(): Promise<QueueRow[]>;
+  listEntries(rowId: string): Promise<QueueEntry[]>;
   /** Asks the server about failed postings, which also happens by itself. Never rejects. */
-  refresh(): Promise<void>;
+  refreshQueue(): Promise<void>;
   /** Returns a posting that was never sent to its document. */
-  takeBack(rowId: string): Promise<void>;
+  withdrawPosting(rowId: string): Promise<void>;
   /** The row shows what comes of it. */
-  retry(rowId: string): Promise<void>;
+  retryPosting(rowId: string): Promise<void>;
   /** Another handheld's entries move to this one, which goes to the document's location if need be. */
-  edit(rowId: string): Promise<ReopenResult>;
+  editPosting(rowId: string): Promise<ReopenResult>;
   /** Returns a stale posting to its document. */
-  review(rowId: string): Promise<ReopenResult>;
+  reviewPosting(rowId: string): Promise<ReopenResult>;
   /** The entries go back to the document, on the handheld that made them. */
-  discard(rowId: string): Promise<{ outcome: 'discarded' } | Exclude<ReopenResult, { outcome: 'reopened' }>>;
-  approve(rowId: string, approver: Approver): Promise<void>;
+  discardPosting(rowId: string): Promise<{ outcome: 'discarded' } | Exclude<ReopenResult, { outcome: 'reopened' }>>;
+  approvePosting(rowId: string, approver: Approver): Promise<void>;
   /** Deletes unposted work for good. */
-  writeOff(rowId: string): Promise<void>;
+  writeOffEntries(rowId: string): Promise<void>;
 }

@@ -38,7 +38,7 @@ export interface HandheldStatus {
   /** Postings that are queued or being sent: the banner's number. */
   queuedCount: number;
   /** Queue rows that wait for a person: the tab's badge. */
-  needsPersonCount: number;
+  actionRequiredCount: number;
   /** By document id, the names of those working on it on other handhelds. */
   colleagues: Record<string, string[]>;
 }

@@ -11,7 +11,7 @@ export interface StoredWork {
   shorts: Short[];
   /** The JSON last saved, or null. */
   draft: unknown;
-  /** A posting is under way: the captures are its entries, and `save` refuses. */
+  /** A posting is under way: the captures are its entries, and `saveWork` refuses. */
   readOnly: boolean;
 }
 
@@ -40,17 +40,17 @@ export interface PendingEntries {
 /** The storage under a work session, for one company, connection and location. */
 export interface WorkStore {
   /** Null for a document that is closed or unknown. */
-  read(documentId: string): Promise<StoredWork | null>;
+  readWork(documentId: string): Promise<StoredWork | null>;
   /** One SQL statement, ahead of background work. Pass the document that the user sees: its lines are kept too. */
-  save(document: WorkDocument, change: WorkChange): Promise<void>;
-  /** Tells when anything but `save` changed what `read` gives. Colleagues see a watched document as being worked on. */
-  watch(documentId: string, listener: () => void): () => void;
-  /** From memory, for every document at this location. Up to date as soon as `save` resolves. */
-  pending(): PendingEntries[];
+  saveWork(document: WorkDocument, change: WorkChange): Promise<void>;
+  /** Tells when anything but `saveWork` changed what `readWork` gives. Colleagues see a watched document as being worked on. */
+  watchDocument(documentId: string, listener: () => void): () => void;
+  /** From memory, for every document at this location. Up to date as soon as `saveWork` resolves. */
+  getPendingEntries(): PendingEntries[];
   /** Takes a reserved SSCC out of the pool for good, or gives null when there is none. */
-  takeSscc(): Promise<string | null>;
+  allocateSscc(): Promise<string | null>;
   /** After a local miss: asks the server in the background and updates the catalog. */
-  askAboutCode(code: string): void;
+  requestItemLookup(code: string): void;
   /** After a local refusal: asks the server in the background and updates the catalog. */
-  askAboutStock(itemNo: string): void;
+  requestStockRefresh(itemNo: string): void;
 }
