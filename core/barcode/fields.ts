@@ -16,6 +16,9 @@ const CHARACTERS: Record<PartType, RegExp> = {
   Z: /^[\w-]+={0,2}$/,
 };
 
+/** Whether AI 10 can hold `lotNo`. An ERP also allows longer lots, spaces and other characters. */
+export const isGs1Lot = (lotNo: string) => lotNo.length <= 20 && CHARACTERS.X.test(lotNo);
+
 function checkPart({ type, minLength }: Part, text: string, today: IsoDate): BarcodeRefusal | null {
   if (text.length < minLength) return 'truncated';
   if (!CHARACTERS[type].test(text)) return 'bad-character';

@@ -1,41 +1,43 @@
 import { localDate } from '@dockbeam/core/dates';
 import { createContext, use, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import type { DeviceServices } from '../services';
+import type { Tone } from './scan';
 import { ScanSource } from './scan-source';
 import { useTones } from './use-tones';
 import { WedgeInput, type WedgeInputHandle } from './wedge/wedge-input';
 
-export interface Scanner extends WedgeInputHandle, Pick<ScanSource, 'openCamera' | 'closeCamera' | 'playTone'> {
+export interface Scanner extends WedgeInputHandle, Pick<ScanSource, 'openCamera' | 'closeCamera'> {
   source: ScanSource;
+  playTone(tone: Tone): void;
 }
 
 const ScannerContext = createContext<Scanner | null>(null);
 
-/** Stable for the life of the app, so using it never causes a render. */
+/** The value is stable for the life of the app, so using it never causes a render. */
 export function useScanner(): Scanner {
   const scanner = use(ScannerContext);
-  if (!scanner) throw new Error('useScanner needs a ScanProvider above it');
+  if (!scanner) throw new Error('useScanner must be called inside a ScanProvider');
   return scanner;
 }
 
-interface Props {
+interface ScanProviderProps {
   services: Pick<DeviceServices, 'clock' | 'crashes'>;
-  /** The character that this device's scanner sends in place of GS. */
+  /** The character that this device's scanner sends instead of GS. */
   separator: string | null;
-  /** What a screen reader calls the hidden input. */
+  /** The accessibility label of the hidden input. */
   inputLabel: string;
   children: ReactNode;
 }
 
-/** Goes around the whole app, Paper's portal host included. */
-export function ScanProvider({ services: { clock, crashes }, separator, inputLabel, children }: Props) {
+/** Wraps the whole app, Paper's portal host included. */
+export function ScanProvider({ services: { clock, crashes }, separator, inputLabel, children }: ScanProviderProps) {
   const playTone = useTones();
   const wedge = useRef<WedgeInputHandle>(null);
 
   const scanner = useMemo<Scanner>(() => {
     const source = new ScanSource({
       playTone,
-      today: () => localDate(clock.now()),
+      getToday: () => localDate(clock.now()),
       onError: (error) => crashes.reportCrash(error instanceof Error ? error : new Error('A scan handler failed')),
     });
     return {
@@ -43,8 +45,8 @@ export function ScanProvider({ services: { clock, crashes }, separator, inputLab
       playTone,
       openCamera: source.openCamera,
       closeCamera: source.closeCamera,
-      takeKeyboard: () => wedge.current?.takeKeyboard(),
-      refocus: () => wedge.current?.refocus(),
+      forceFocus: () => wedge.current?.forceFocus(),
+      restoreFocus: () => wedge.current?.restoreFocus(),
     };
   }, [playTone, clock, crashes]);
 

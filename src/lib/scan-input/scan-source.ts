@@ -1,32 +1,31 @@
 import { GS, type Barcode } from '@dockbeam/core/barcode/barcode';
 import { parseBarcode } from '@dockbeam/core/barcode/parse';
 import type { IsoDate } from '@dockbeam/core/dates';
-import { afterQuiet } from './after-quiet';
-import type { Scan, ScanClaim, ScanOrigin, ScanPrompt, Tone } from './scan';
+import { setIdleTimeout } from './idle-timeout';
+import type { Scan, ScanConsumer, ScanOrigin, ScanPrompt, Tone } from './scan';
 
-/** How long a scan made between two screens waits for the second to claim it. */
-const UNCLAIMED_MS = 1_500;
+/** How long a scan made during a screen transition waits for a consumer. */
+const NO_CONSUMER_TIMEOUT_MS = 1_500;
 
-/** Characters that a scanner can send in place of GS, because GS1 data cannot hold them. */
+/** Characters that a scanner can send instead of GS, because GS1 data cannot contain them. */
 export const STAND_IN_SEPARATORS = ['~', '|'] as const;
-export type StandInSeparator = (typeof STAND_IN_SEPARATORS)[number];
 
 export interface ScanSourceOptions {
-  today(): IsoDate;
+  getToday(): IsoDate;
   playTone(tone: Tone): void;
   onError(error: unknown): void;
 }
 
-/** Takes scans from every origin and hands them, one at a time and in order, to whoever is in front. */
+/** Queues scans from every origin and delivers them to the active consumer, one at a time and in order. */
 export class ScanSource {
   private separator: string | null = null;
-  private claims: ScanClaim[] = [];
-  private readonly prompts = new WeakMap<ScanClaim, ScanPrompt>();
+  private consumers: ScanConsumer[] = [];
+  private cameraConsumer: ScanConsumer | null = null;
+  private readonly prompts = new WeakMap<ScanConsumer, ScanPrompt>();
   private readonly listeners = new Set<() => void>();
-  private waiting: Scan[] = [];
-  private delivering = false;
-  private cancelGivingUp: (() => void) | null = null;
-  private cameraFor: ScanClaim | null = null;
+  private queue: Scan[] = [];
+  private isDraining = false;
+  private cancelDiscard: (() => void) | null = null;
 
   constructor(private readonly options: ScanSourceOptions) {}
 
@@ -34,93 +33,92 @@ export class ScanSource {
     this.separator = separator;
   }
 
-  parse(received: string): Barcode {
-    const today = this.options.today();
-    const asReceived = parseBarcode(received, today);
-    if (!this.separator || !received.includes(this.separator)) return asReceived;
-    // A bin code or a URL may hold the stand-in character for its own sake.
-    const restored = parseBarcode(received.replaceAll(this.separator, GS), today);
-    return restored.reading === 'element-string' || asReceived.reading === 'refused' ? restored : asReceived;
+  parseText = (received: string): Barcode => {
+    const today = this.options.getToday();
+    const original = parseBarcode(received, today);
+    if (!this.separator || !received.includes(this.separator)) return original;
+    // A bin code or a URL may contain the stand-in character as data.
+    const substituted = parseBarcode(received.replaceAll(this.separator, GS), today);
+    return substituted.reading === 'element-string' || original.reading === 'refused' ? substituted : original;
+  };
+
+  pushScan(received: string, origin: ScanOrigin) {
+    this.queue.push({ barcode: this.parseText(received), origin, received });
+    void this.drainQueue();
   }
 
-  push(received: string, origin: ScanOrigin) {
-    this.waiting.push({ barcode: this.parse(received), origin, received });
-    void this.deliver();
+  /** Returns the function that removes `consumer`. */
+  addConsumer(consumer: ScanConsumer): () => void {
+    this.setConsumers([...this.consumers, consumer]);
+    return () => this.setConsumers(this.consumers.filter((other) => other !== consumer));
   }
 
-  /** Returns the function that gives the claim up. */
-  claim(claim: ScanClaim): () => void {
-    this.setClaims([...this.claims, claim]);
-    return () => this.setClaims(this.claims.filter((other) => other !== claim));
+  setPrompt(consumer: ScanConsumer, prompt: ScanPrompt) {
+    this.prompts.set(consumer, prompt);
+    if (consumer === this.cameraConsumer) this.notifyListeners();
   }
 
-  setPrompt(claim: ScanClaim, prompt: ScanPrompt) {
-    this.prompts.set(claim, prompt);
-    if (claim === this.cameraFor) this.notify();
-  }
+  isExpected = (barcode: Barcode) => this.getActiveConsumer()?.isExpected(barcode) ?? false;
 
-  fits = (barcode: Barcode) => this.front()?.fits(barcode) ?? false;
-  playTone = (tone: Tone) => this.options.playTone(tone);
-
-  /** The camera serves the claim in front, and closes when another takes its place. */
-  openCamera = () => this.setCameraFor(this.front() ?? null);
-  closeCamera = () => this.setCameraFor(null);
+  /** The camera belongs to the active consumer, and closes when another consumer becomes active. */
+  openCamera = () => this.setCameraConsumer(this.getActiveConsumer() ?? null);
+  closeCamera = () => this.setCameraConsumer(null);
 
   /** Null while the camera is closed. */
-  cameraPrompt = (): ScanPrompt | null => (this.cameraFor && this.prompts.get(this.cameraFor)) ?? null;
+  getCameraPrompt = (): ScanPrompt | null => (this.cameraConsumer && this.prompts.get(this.cameraConsumer)) ?? null;
 
-  subscribe = (listener: () => void) => {
+  subscribeToCamera = (listener: () => void) => {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   };
 
-  private front() {
-    return this.claims.findLast((claim) => claim.layer === 'sheet') ?? this.claims.at(-1);
+  private getActiveConsumer() {
+    return this.consumers.findLast((consumer) => consumer.layer === 'sheet') ?? this.consumers.at(-1);
   }
 
-  private setClaims(claims: ScanClaim[]) {
-    this.claims = claims;
-    if (this.cameraFor && this.cameraFor !== this.front()) this.closeCamera();
-    // Claims change in the middle of a React commit, which is no place to run a handler.
-    queueMicrotask(() => void this.deliver());
+  private setConsumers(consumers: ScanConsumer[]) {
+    this.consumers = consumers;
+    if (this.cameraConsumer && this.cameraConsumer !== this.getActiveConsumer()) this.closeCamera();
+    // Consumers change during a React commit, where a handler must not run.
+    queueMicrotask(() => void this.drainQueue());
   }
 
-  private setCameraFor(claim: ScanClaim | null) {
-    this.cameraFor = claim;
-    this.notify();
+  private setCameraConsumer(consumer: ScanConsumer | null) {
+    this.cameraConsumer = consumer;
+    this.notifyListeners();
   }
 
-  private notify() {
+  private notifyListeners() {
     this.listeners.forEach((listener) => listener());
   }
 
-  private async deliver() {
-    if (this.delivering) return;
-    this.delivering = true;
-    for (let claim = this.front(); claim; claim = this.front()) {
-      const scan = this.waiting.shift();
+  private async drainQueue() {
+    if (this.isDraining) return;
+    this.isDraining = true;
+    for (let consumer = this.getActiveConsumer(); consumer; consumer = this.getActiveConsumer()) {
+      const scan = this.queue.shift();
       if (!scan) break;
-      this.cancelGivingUp?.();
-      this.cancelGivingUp = null;
-      await this.handOver(scan, claim);
+      this.cancelDiscard?.();
+      this.cancelDiscard = null;
+      await this.deliverScan(scan, consumer);
     }
-    this.delivering = false;
-    if (this.waiting.length > 0) this.cancelGivingUp ??= afterQuiet(UNCLAIMED_MS, () => this.giveUp());
+    this.isDraining = false;
+    if (this.queue.length > 0) this.cancelDiscard ??= setIdleTimeout(NO_CONSUMER_TIMEOUT_MS, () => this.discardQueue());
   }
 
-  private async handOver(scan: Scan, claim: ScanClaim) {
+  private async deliverScan(scan: Scan, consumer: ScanConsumer) {
     try {
-      const tone = await claim.handle(scan);
-      if (tone) this.playTone(tone);
+      const tone = await consumer.handleScan(scan);
+      if (tone) this.options.playTone(tone);
     } catch (error) {
-      this.playTone('bad');
+      this.options.playTone('bad');
       this.options.onError(error);
     }
   }
 
-  private giveUp() {
-    this.cancelGivingUp = null;
-    this.waiting = [];
-    this.playTone('bad');
+  private discardQueue() {
+    this.cancelDiscard = null;
+    this.queue = [];
+    this.options.playTone('bad');
   }
 }

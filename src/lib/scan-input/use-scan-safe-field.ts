@@ -14,10 +14,10 @@ interface FieldProps extends Pick<TextInputProps, 'value' | 'onChangeText' | 'on
  * into it is taken out again and handled as a scan, and its Enter submits nothing.
  */
 export function useScanSafeField({ value = '', onChangeText, onSubmitEditing, plainCodes = false }: FieldProps) {
-  const { source, takeKeyboard, refocus } = useScanner();
-  const watch = useMemo(() => new FieldWatch((text) => source.parse(text)), [source]);
+  const { source, forceFocus, restoreFocus } = useScanner();
+  const watch = useMemo(() => new FieldWatch(source.parseText), [source]);
 
-  useLayoutEffect(() => () => queueMicrotask(refocus), [refocus]);
+  useLayoutEffect(() => () => queueMicrotask(restoreFocus), [restoreFocus]);
 
   return {
     value,
@@ -32,8 +32,8 @@ export function useScanSafeField({ value = '', onChangeText, onSubmitEditing, pl
       const found = watch.takeScan({ plainCodes });
       if (!found) return onSubmitEditing?.(event);
       onChangeText?.(found.typed);
-      takeKeyboard();
-      source.push(found.scan, 'wedge');
+      forceFocus();
+      source.pushScan(found.scan, 'wedge');
     },
   } satisfies TextInputProps;
 }

@@ -1,41 +1,47 @@
 import { useIsFocused } from 'expo-router';
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import type { ScanClaim, ScanHandler, ScanPrompt } from './scan';
+import type { ScanConsumer, ScanHandler, ScanPrompt } from './scan';
 import { useScanner } from './scan-provider';
 
-export interface ScanOptions extends ScanPrompt, Partial<Pick<ScanClaim, 'layer' | 'fits'>> {
+export interface ScanOptions extends ScanPrompt, Partial<Pick<ScanConsumer, 'layer' | 'isExpected'>> {
   enabled?: boolean;
 }
 
-/** Claims every scan while this screen is focused. The latest claim wins, and a sheet's wins over a screen's. */
+/** Receives every scan while this screen is focused. The latest consumer has priority, and a sheet over a screen. */
 export function useScans(handler: ScanHandler, options: ScanOptions = {}) {
-  const { enabled = true, layer = 'screen', instruction, feedback, fits } = options;
-  const { source, takeKeyboard, refocus } = useScanner();
-  const focused = useIsFocused();
+  const { enabled = true, layer = 'screen', instruction, feedback, isExpected } = options;
+  const { source, forceFocus, restoreFocus } = useScanner();
+  const isFocused = useIsFocused();
 
-  const latest = useRef({ handler, fits });
+  const callbacks = useRef({ handler, isExpected });
   useLayoutEffect(() => {
-    latest.current = { handler, fits };
+    callbacks.current = { handler, isExpected };
   });
 
-  const claim = useMemo<ScanClaim>(
+  const consumer = useMemo<ScanConsumer>(
     () => ({
       layer,
-      handle: (scan) => latest.current.handler(scan),
-      fits: (barcode) => latest.current.fits?.(barcode) ?? false,
+      handleScan: (scan) => callbacks.current.handler(scan),
+      isExpected: (barcode) => callbacks.current.isExpected?.(barcode) ?? false,
     }),
     [layer],
   );
 
-  useLayoutEffect(() => source.setPrompt(claim, { instruction, feedback }), [source, claim, instruction, feedback]);
+  useLayoutEffect(
+    () => source.setPrompt(consumer, { instruction, feedback }),
+    [source, consumer, instruction, feedback],
+  );
 
   useLayoutEffect(() => {
-    if (!enabled || !focused) return;
-    // Once this commit is done, so that a field with autoFocus comes first.
-    queueMicrotask(refocus);
-    return source.claim(claim);
-  }, [source, claim, enabled, focused, refocus]);
+    if (!enabled || !isFocused) return;
+    // Deferred until after this commit, so that a field with autoFocus has priority.
+    queueMicrotask(restoreFocus);
+    return source.addConsumer(consumer);
+  }, [source, consumer, enabled, isFocused, restoreFocus]);
 
-  // A field on a screen that was left would otherwise keep the keyboard, and the next screen's scans with it.
-  useLayoutEffect(() => (focused && layer === 'screen' ? takeKeyboard : undefined), [focused, layer, takeKeyboard]);
+  useLayoutEffect(() => {
+    if (!isFocused || layer !== 'screen') return;
+    // On leaving the screen: one of its fields would otherwise keep the focus and receive the next screen's scans.
+    return forceFocus;
+  }, [isFocused, layer, forceFocus]);
 }

@@ -1,4 +1,4 @@
-import { afterQuiet } from '../after-quiet';
+import { setIdleTimeout } from '../idle-timeout';
 
 const IDLE_MS = 400;
 /** Beyond this the field is cleared without waiting for a pause, because every key costs time in its length. */
@@ -37,7 +37,7 @@ export class FieldTail {
   clearWhenIdle() {
     this.cancelTimer();
     if (this.seen.length > LONGEST_TEXT) this.clear();
-    else this.cancelTimer = afterQuiet(IDLE_MS, () => this.clear());
+    else this.cancelTimer = setIdleTimeout(IDLE_MS, () => this.clear());
   }
 
   stop() {
@@ -49,6 +49,6 @@ export class FieldTail {
     clearField();
     this.clearing = true;
     if (clearLagMs === 0) this.seen = '';
-    else this.cancelTimer = afterQuiet(clearLagMs, () => (this.seen = ''));
+    else this.cancelTimer = setIdleTimeout(clearLagMs, () => (this.seen = ''));
   }
 }

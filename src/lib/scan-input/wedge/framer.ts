@@ -1,5 +1,5 @@
 import { LIMITS } from '@dockbeam/core/limits';
-import { afterQuiet } from '../after-quiet';
+import { setIdleTimeout } from '../idle-timeout';
 import type { ScanOrigin } from '../scan';
 
 /** Scanners type a key every 1 to 40 ms; a hand on a keypad takes well over 100. */
@@ -121,6 +121,6 @@ export class Framer {
 
   private wait(quietMs: number, task: () => void) {
     this.cancelTimer();
-    this.cancelTimer = afterQuiet(quietMs, task);
+    this.cancelTimer = setIdleTimeout(quietMs, task);
   }
 }

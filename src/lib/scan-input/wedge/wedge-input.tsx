@@ -10,9 +10,9 @@ const CLEAR_LAG_MS = Platform.OS === 'web' ? 0 : 120;
 
 export interface WedgeInputHandle {
   /** Takes the keyboard from a visible field, closing the soft keyboard. */
-  takeKeyboard(): void;
+  forceFocus(): void;
   /** Takes the keyboard unless a visible field has it. */
-  refocus(): void;
+  restoreFocus(): void;
 }
 
 interface Props {
@@ -32,22 +32,22 @@ export function WedgeInput({ source, label, ref, children }: Props) {
   /** Someone is walking the controls with Tab, and is left to it until they tap, press or scan. */
   const tabbing = useRef(false);
 
-  const refocus = useCallback(() => {
+  const restoreFocus = useCallback(() => {
     if (!tabbing.current && !focusedField()) input?.focus();
   }, [input]);
 
-  const takeKeyboard = useCallback(() => {
+  const forceFocus = useCallback(() => {
     tabbing.current = false;
     // Moving the focus alone would leave the soft keyboard open.
     if (!input?.isFocused()) Keyboard.dismiss();
     input?.focus();
   }, [input]);
 
-  useImperativeHandle(ref, () => ({ takeKeyboard, refocus }), [takeKeyboard, refocus]);
+  useImperativeHandle(ref, () => ({ forceFocus, restoreFocus }), [forceFocus, restoreFocus]);
 
   useEffect(() => {
     const started = new WedgeReader({
-      onScan: (text, origin) => source.push(text, origin),
+      onScan: (text, origin) => source.pushScan(text, origin),
       clearField: () => input?.clear(),
       clearLagMs: CLEAR_LAG_MS,
     });
@@ -56,17 +56,17 @@ export function WedgeInput({ source, label, ref, children }: Props) {
   }, [source, input]);
 
   useEffect(() => {
-    refocus();
-    const beat = setInterval(refocus, FOCUS_CHECK_MS);
+    restoreFocus();
+    const beat = setInterval(restoreFocus, FOCUS_CHECK_MS);
     const subscriptions = [
-      AppState.addEventListener('change', refocus),
-      Keyboard.addListener('keyboardDidHide', refocus),
+      AppState.addEventListener('change', restoreFocus),
+      Keyboard.addListener('keyboardDidHide', restoreFocus),
     ];
     return () => {
       clearInterval(beat);
       subscriptions.forEach((subscription) => subscription.remove());
     };
-  }, [refocus]);
+  }, [restoreFocus]);
 
   const onScannerKey = (event: NativeSyntheticEvent<Key>) => {
     if (!reader.current?.pressed(event.nativeEvent)) return;
@@ -79,7 +79,7 @@ export function WedgeInput({ source, label, ref, children }: Props) {
     onKeyDownCapture: ({ nativeEvent: { key } }: NativeSyntheticEvent<Key>) => {
       if (key === 'Tab') tabbing.current = true;
       else if (/^\S$/.test(key)) tabbing.current = false;
-      refocus();
+      restoreFocus();
     },
     onKeyUpCapture: ({ nativeEvent: { key } }: NativeSyntheticEvent<Key>) => {
       if (key === 'Enter' || key === ' ') tabbing.current = false;
@@ -90,8 +90,8 @@ export function WedgeInput({ source, label, ref, children }: Props) {
     <View
       style={styles.app}
       tabIndex={-1}
-      onFocus={refocus}
-      onBlur={() => setTimeout(refocus)}
+      onFocus={restoreFocus}
+      onBlur={() => setTimeout(restoreFocus)}
       onPointerDown={() => (tabbing.current = false)}
       {...keyWatch}
     >
