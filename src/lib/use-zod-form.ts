@@ -1,0 +1,83 @@
+import { useFormik, type FormikValues } from 'formik';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import type { z } from 'zod';
+import { useAction } from './use-action';
+
+type FieldName<Values> = keyof Values & string;
+
+interface ZodFormOptions<Values, Output> {
+  schema: z.ZodType<Output, Values>;
+  initialValues: NoInfer<Values>;
+  /** One translated message per field that can fail `schema`. */
+  errorMessages: Partial<Record<FieldName<NoInfer<Values>>, string>>;
+  /** Receives the parsed values. A rejection becomes `submitError`. */
+  onSubmit: (output: Output) => unknown;
+}
+
+/** Formik, validated by the zod schema that the server also uses. Field errors appear after the first submit. */
+export function useZodForm<Values extends FormikValues, Output>(options: ZodFormOptions<Values, Output>) {
+  const { schema, initialValues, onSubmit } = options;
+  const errorMessages: Partial<Record<string, string>> = options.errorMessages;
+  const submission = useAction(onSubmit);
+  const inputs = useRef<Partial<Record<keyof Values, TextInput | null>>>({});
+
+  function validateValues(values: Values) {
+    const issues = schema.safeParse(values).error?.issues ?? [];
+    return Object.fromEntries(issues.map(({ path, message }) => [path[0], errorMessages[String(path[0])] ?? message]));
+  }
+
+  const formik = useFormik<Values>({
+    initialValues,
+    validate: validateValues,
+    onSubmit: (values) => submission.run(schema.parse(values)),
+  });
+
+  const focusField = (name: FieldName<Values>) => inputs.current[name]?.focus();
+
+  const setValue = <Name extends FieldName<Values>>(name: Name, value: Values[Name]) =>
+    void formik.setFieldValue(name, value);
+
+  function getError(name: FieldName<Values>) {
+    const { touched, error } = formik.getFieldMeta(name);
+    return touched ? error : undefined;
+  }
+
+  /** Shows all field errors and focuses the first, which scrolls it into view. Returns whether the form is valid. */
+  function validateForm() {
+    const invalidNames = Object.keys(validateValues(formik.values));
+    invalidNames.forEach((name) => void formik.setFieldTouched(name));
+    if (invalidNames[0]) focusField(invalidNames[0]);
+    return invalidNames.length === 0;
+  }
+
+  function submitForm() {
+    if (validateForm()) void formik.submitForm();
+  }
+
+  /** The keyboard's return key moves to `nextName`, or submits the form if there is none. */
+  const getTextFieldProps = (name: FieldName<Values>, nextName?: FieldName<Values>) =>
+    ({
+      ref: (input: TextInput | null) => void (inputs.current[name] = input),
+      value: String(formik.values[name]),
+      error: getError(name),
+      enterKeyHint: nextName ? 'next' : 'done',
+      submitBehavior: nextName ? 'submit' : 'blurAndSubmit',
+      onChangeText: (text: string) => void formik.setFieldValue(name, text),
+      onSubmitEditing: () => (nextName ? focusField(nextName) : submitForm()),
+    }) as const;
+
+  return {
+    values: formik.values,
+    isDirty: formik.dirty,
+    isSubmitting: submission.busy,
+    submitError: submission.error,
+    setValue,
+    getError,
+    validateForm,
+    submitForm,
+    getTextFieldProps,
+  };
+}
+
+export type ZodForm<Values extends FormikValues> = ReturnType<typeof useZodForm<Values, unknown>>;
