@@ -21,3 +21,26 @@ export const least = (first: Quantity, ...others: Quantity[]) =>
 
 export const greatest = (first: Quantity, ...others: Quantity[]) =>
   others.reduce((a, b) => (exceeds(b, a) ? b : a), first);
+
+/** `a - b`, or 0 where `b` is greater. */
+export const subtractToZero = (a: Quantity, b: Quantity) => greatest(minus(a, b), '0');
+
+export const isMultipleOf = (quantity: Quantity, precision: Quantity) => new Big(quantity).mod(precision).eq(0);
+
+export const roundToMultiple = (quantity: Quantity, precision: Quantity) =>
+  toQuantity(new Big(quantity).div(precision).round().times(precision));
+
+export const floorToMultiple = (value: Big.BigSource, precision: Quantity) =>
+  toQuantity(new Big(value).minus(new Big(value).mod(precision)));
+
+/** Adds `percent` per cent, rounded down so that the result never exceeds the exact value. */
+export const addPercentage = (quantity: Quantity, percent: number): Quantity =>
+  new Big(quantity).times(new Big(percent).plus(100)).div(100).round(QUANTITY_PLACES, Big.roundDown).toFixed();
+
+const TYPED_QUANTITY = /^-?(\d{1,12}([.,]\d{0,5}0*)?|[.,]\d{1,5}0*)$/;
+
+/** Parses a typed decimal with a point or a comma. Returns null for other text, or more than five decimal places. */
+export function parseTypedQuantity(typed: string): Quantity | null {
+  const text = typed.trim();
+  return TYPED_QUANTITY.test(text) ? toQuantity(text.replace(',', '.')) : null;
+}
