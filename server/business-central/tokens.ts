@@ -1,10 +1,4 @@
-import {
-  AuthError,
-  ClientAuthErrorCodes,
-  ConfidentialClientApplication,
-  ServerError,
-  type INetworkModule,
-} from '@azure/msal-node';
+import { AuthError, ConfidentialClientApplication, ServerError, type INetworkModule } from '@azure/msal-node';
 import { ErpFault } from '../erp/erp-fault';
 import { setupFault, type FindingCode } from './findings';
 
@@ -28,7 +22,7 @@ const ENTRA_FINDINGS: Record<string, FindingCode> = {
   7000222: 'expiredSecret',
   invalid_client: 'wrongSecret',
   unauthorized_client: 'noConsent',
-  [ClientAuthErrorCodes.missingTenantIdError]: 'unknownTenant',
+  missing_tenant_id_error: 'unknownTenant',
 };
 
 function signInFault(error: unknown, tenantId: string): ErpFault {

@@ -1,0 +1,94 @@
+/** The checks of a posting that need no stock. Each throws a `DialogError`. */
+import type { DocumentKind } from '@dockbeam/core/model/document';
+import type { z } from 'zod';
+import type { payloadJson } from '../../server/business-central/wire';
+import { NO_LIMIT, type DocumentJson, type LineJson } from './document-json';
+import { addPercent, isMultipleOf, roundDecimal, sumQuantities, toCode } from './field-values';
+import { DialogError } from './odata-error';
+
+export type PayloadJson = z.infer<typeof payloadJson>;
+type PayloadLine = PayloadJson['lines'][number];
+export type PayloadEntry = PayloadLine['entries'][number];
+
+export interface CheckedLine {
+  line: LineJson;
+  entries: PayloadEntry[];
+  totalQty: number;
+}
+
+const COMPARED_FIELDS = ['itemNo', 'variantCode', 'uom', 'qtyPerUom', 'expectedQty'] as const;
+
+function describeExcess(kind: DocumentKind, { itemNo, maxQty }: LineJson, totalQty: number): string {
+  if (kind === 'receive') return `You cannot receive more than ${maxQty} units.`;
+  if (kind === 'ship') return `You cannot ship more than ${maxQty} units.`;
+  if (kind === 'prodPick') return `You cannot handle more than the outstanding ${maxQty} units.`;
+  const unpickedQty = roundDecimal(totalQty - maxQty);
+  return `You cannot post consumption for item ${itemNo} because a quantity of ${unpickedQty} remains to be picked.`;
+}
+
+function checkQuantities(kind: DocumentKind, { line, entries, totalQty }: CheckedLine, productionTolerancePct: number) {
+  if (line.maxQty !== NO_LIMIT && totalQty > line.maxQty) throw new DialogError(describeExcess(kind, line, totalQty));
+
+  const productionLimit = addPercent(line.expectedQty, productionTolerancePct);
+  if ((kind === 'consumption' || kind === 'output') && totalQty > productionLimit) {
+    throw new DialogError(`You cannot post more than ${productionLimit} ${line.uom} of item ${line.itemNo}.`);
+  }
+
+  const imprecise = entries.find((entry) => !isMultipleOf(entry.qty, line.qtyPrecision));
+  if (imprecise) {
+    throw new DialogError(`The value ${imprecise.qty} does not match the rounding precision ${line.qtyPrecision}.`);
+  }
+}
+
+/** What the entries leave of each lot that is assigned to the line. */
+export function getRemainingAssignedLots({ line, entries }: CheckedLine) {
+  return line.assignedLots
+    .map(({ lotNo, qty }) => {
+      const postedQty = sumQuantities(entries.filter((entry) => toCode(entry.lotNo) === lotNo));
+      return { lotNo, qty: roundDecimal(qty - postedQty) };
+    })
+    .filter(({ qty }) => qty > 0);
+}
+
+function checkAssignedLots(checkedLine: CheckedLine) {
+  const { line, totalQty } = checkedLine;
+  const remainingLineQty = Math.max(0, roundDecimal(line.expectedQty - totalQty));
+  if (sumQuantities(getRemainingAssignedLots(checkedLine)) > remainingLineQty) {
+    throw new DialogError(`Item tracking defined for item ${line.itemNo} accounts for more than the line's quantity.`);
+  }
+}
+
+function checkShipmentComplete(document: DocumentJson, checkedLines: CheckedLine[], partialApproved: boolean) {
+  const completeLineCount = checkedLines.filter(({ line, totalQty }) => totalQty >= line.expectedQty).length;
+  if (completeLineCount === document.lines.length) return;
+  if (document.shipComplete) {
+    throw new DialogError(
+      'This document cannot be shipped completely. Change the value in the Shipping Advice field to Partial.',
+    );
+  }
+  if (!partialApproved) throw new DialogError('A supervisor must confirm a partial shipment.', 'partialNotApproved');
+}
+
+/** Pairs the payload's lines with the document's. Every line is compared before any rule is applied. */
+export function checkLines(document: DocumentJson, payload: PayloadJson): CheckedLine[] {
+  const unmatchedLines = new Map(document.lines.map((line) => [line.id, line]));
+  const checkedLines = payload.lines.map((payloadLine) => {
+    const line = unmatchedLines.get(payloadLine.id);
+    if (!line || COMPARED_FIELDS.some((field) => line[field] !== payloadLine[field])) {
+      throw new DialogError(`The line for item ${payloadLine.itemNo} has changed in Business Central.`, 'stale');
+    }
+    unmatchedLines.delete(line.id);
+    return { line, entries: payloadLine.entries, totalQty: sumQuantities(payloadLine.entries) };
+  });
+  if (!checkedLines.some(({ totalQty }) => totalQty > 0)) throw new DialogError('There is nothing to post.');
+
+  for (const checkedLine of checkedLines) {
+    const { itemNo, unsupported } = checkedLine.line;
+    if (unsupported)
+      throw new DialogError(`The line for item ${itemNo} cannot be posted from Dockbeam (${unsupported}).`);
+    checkQuantities(document.kind, checkedLine, payload.productionTolerancePct);
+    checkAssignedLots(checkedLine);
+  }
+  if (document.kind === 'ship') checkShipmentComplete(document, checkedLines, payload.partialApproved);
+  return checkedLines;
+}

@@ -1,0 +1,74 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { Clock } from '@dockbeam/core/clock';
+import type { WorkDocument } from '@dockbeam/core/model/document';
+import type { Capture } from '@dockbeam/core/model/posting';
+import { onTestFinished } from 'vitest';
+import { createBusinessCentralGateway } from '../../../server/business-central/gateway';
+import type { ErpPosting } from '../../../server/erp/erp';
+import type { CompanyData } from '../company-data';
+import { createGatewayOptions } from '../gateway-options';
+import { startBusinessCentral, type StandInOptions } from '../stand-in';
+import { STAND_IN_CONNECTION } from '../tenant';
+
+export const TODAY = '2027-01-07';
+export const OPERATOR_EMAIL = 'operator@example.com';
+
+/** A clock whose time and timers move only through `advanceTime`. */
+function createManualClock() {
+  let nowMs = Date.parse(`${TODAY}T08:00:00Z`);
+  const timers = new Set<{ dueMs: number; task: () => void }>();
+  const clock: Clock = {
+    now: () => new Date(nowMs),
+    after(delayMs, task) {
+      const timer = { dueMs: nowMs + delayMs, task };
+      timers.add(timer);
+      return () => timers.delete(timer);
+    },
+  };
+  function advanceTime(durationMs: number) {
+    nowMs += durationMs;
+    for (const timer of [...timers].filter(({ dueMs }) => dueMs <= nowMs)) {
+      timers.delete(timer);
+      timer.task();
+    }
+  }
+  return { clock, advanceTime };
+}
+
+/** An entry's `lineId` defaults to the document's first line. */
+export function createPosting(document: WorkDocument, entries: Partial<Capture>[], overrides = {}): ErpPosting {
+  const captures = entries.map((entry) => ({
+    lineId: document.lines[0].id,
+    binCode: null,
+    lotNo: null,
+    expiryDate: null,
+    palletId: null,
+    ...entry,
+  }));
+  const payload = { documentId: document.id, postingDate: TODAY, lines: document.lines, entries: captures };
+  return {
+    id: randomUUID(),
+    payload: payload as ErpPosting['payload'],
+    payloadHash: createHash('sha256').update(JSON.stringify(payload)).digest('hex'),
+    operator: OPERATOR_EMAIL,
+    partialApproved: false,
+    productionTolerancePct: 0,
+    ...overrides,
+  };
+}
+
+/** Starts a stand-in for the current test, with the real connector in front of it. */
+export async function startFixture(data: CompanyData, options: Partial<StandInOptions> = {}) {
+  const { clock, advanceTime } = createManualClock();
+  const standIn = await startBusinessCentral({ data, clock, ...options });
+  onTestFinished(() => standIn.close());
+
+  const createGateway = () => createBusinessCentralGateway({ ...createGatewayOptions(standIn.url), clock });
+  const gateway = createGateway();
+  const erp = gateway.connect(STAND_IN_CONNECTION);
+  const { company } = standIn;
+  const getDocument = (kind, number) => company.findDocument(company.getDocumentId(kind, number));
+  const postEntries = (kind, number, entries, overrides = {}) =>
+    erp.post(createPosting(getDocument(kind, number), entries, overrides));
+  return { standIn, company, gateway, createGateway, erp, clock, advanceTime, getDocument, postEntries };
+}
