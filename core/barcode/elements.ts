@@ -5,10 +5,10 @@ import { IDENTIFIERS } from './identifiers';
 export type Element = readonly [ai: string, value: string];
 
 const BRACKETED_AI = /\((\d{2,4})\)/;
-const WEB_ADDRESS = /^https?:\/\/[^/?#]+\/([^?#]*)(?:\?([^#]*))?/i;
+const HTTP_URL = /^https?:\/\/[^/?#]+\/([^?#]*)(?:\?([^#]*))?/i;
 const DIGITS = /^\d+$/;
 
-const identifierAt = (text: string, start: number) =>
+const findIdentifier = (text: string, start: number) =>
   IDENTIFIERS.get(text.slice(start, start + 2)) ??
   IDENTIFIERS.get(text.slice(start, start + 4)) ??
   IDENTIFIERS.get(text.slice(start, start + 3));
@@ -22,7 +22,7 @@ export function splitElementString(text: string): Element[] {
       position++;
       continue;
     }
-    const identifier = identifierAt(text, position);
+    const identifier = findIdentifier(text, position);
     if (!identifier) return [...elements, [text.slice(position), '']];
     const start = position + identifier.ai.length;
     const separator = text.indexOf(GS, start);
@@ -33,28 +33,28 @@ export function splitElementString(text: string): Element[] {
   return elements;
 }
 
-function inPairs(pieces: string[]): Element[] {
+function toElements(tokens: string[]): Element[] {
   const elements: Element[] = [];
-  for (let index = 0; index < pieces.length; index += 2) elements.push([pieces[index] ?? '', pieces[index + 1] ?? '']);
+  for (let index = 0; index < tokens.length; index += 2) elements.push([tokens[index] ?? '', tokens[index + 1] ?? '']);
   return elements;
 }
 
-/** Splits `(01)…(10)…`, or gives null for other text. Labels print spaces between the groups, and people type them. */
+/** Splits `(01)…(10)…`, or returns null for other text. Labels print spaces between the groups, and people type them. */
 export function splitBracketed(text: string): Element[] | null {
   if (!text.startsWith('(')) return null;
-  const [before, ...pieces] = text.split(BRACKETED_AI);
-  return before === '' ? inPairs(pieces.map((piece) => piece.trim())) : null;
+  const [before, ...tokens] = text.split(BRACKETED_AI);
+  return before === '' ? toElements(tokens.map((token) => token.trim())) : null;
 }
 
 // GS1 data is ASCII and may hold a bare %, on which decodeURIComponent throws.
-const percentDecode = (text: string) =>
+const decodePercentEscapes = (text: string) =>
   text.replace(/%([\da-f]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
 
-/** Splits a GS1 Digital Link, or gives null for text that is none. */
+/** Splits a GS1 Digital Link, or returns null for other text. */
 export function splitDigitalLink(text: string): Element[] | null {
-  const address = WEB_ADDRESS.exec(text);
-  if (!address) return null;
-  const [, path = '', query = ''] = address;
+  const url = HTTP_URL.exec(text);
+  if (!url) return null;
+  const [, path = '', query = ''] = url;
   const segments = path.replace(/\/$/, '').split('/');
   const keys = segments
     .flatMap((ai, index) => ((ai === '00' || ai === '01') && DIGITS.test(segments[index + 1] ?? '') ? [index] : []))
@@ -63,7 +63,7 @@ export function splitDigitalLink(text: string): Element[] | null {
   const key = keys.find((index) => (segments.length - index) % 2 === 0) ?? keys[0];
   if (key === undefined) return null;
   const attributes = query.split('&').flatMap((parameter) => /^(\d+)=([^]*)$/.exec(parameter)?.slice(1) ?? []);
-  return [segments.slice(key), attributes].flatMap((pieces) => inPairs(pieces.map(percentDecode)));
+  return [segments.slice(key), attributes].flatMap((tokens) => toElements(tokens.map(decodePercentEscapes)));
 }
 
 /** The text that a scanner sends for these fields, with GS only where it is needed. */

@@ -19,7 +19,7 @@ const CHARACTERS: Record<PartType, RegExp> = {
 /** Whether AI 10 can hold `lotNo`. An ERP also allows longer lots, spaces and other characters. */
 export const isGs1Lot = (lotNo: string) => lotNo.length <= 20 && CHARACTERS.X.test(lotNo);
 
-function checkPart({ type, minLength }: Part, text: string, today: IsoDate): BarcodeRefusal | null {
+function validatePart({ type, minLength }: Part, text: string, today: IsoDate): BarcodeRefusal | null {
   if (text.length < minLength) return 'truncated';
   if (!CHARACTERS[type].test(text)) return 'bad-character';
   if (type === 'K' && !hasGoodCheckDigit(text)) return 'check-digit';
@@ -28,23 +28,23 @@ function checkPart({ type, minLength }: Part, text: string, today: IsoDate): Bar
   return null;
 }
 
-const beginsAnAi = (text: string) => [...IDENTIFIERS.keys()].some((ai) => ai.startsWith(text));
+const isAiPrefix = (text: string) => [...IDENTIFIERS.keys()].some((ai) => ai.startsWith(text));
 
-function checkElement(ai: string, value: string, today: IsoDate): BarcodeRefusal | null {
+function validateElement(ai: string, value: string, today: IsoDate): BarcodeRefusal | null {
   const identifier = IDENTIFIERS.get(ai);
-  if (!identifier) return value === '' && beginsAnAi(ai) ? 'truncated' : 'unknown-ai';
+  if (!identifier) return value === '' && isAiPrefix(ai) ? 'truncated' : 'unknown-ai';
   if (value.length > identifier.maxLength) return 'too-long';
   let start = 0;
   for (const part of identifier.parts) {
     if (part.optional && start >= value.length) break;
-    const refusal = checkPart(part, value.slice(start, start + part.maxLength), today);
+    const refusal = validatePart(part, value.slice(start, start + part.maxLength), today);
     if (refusal) return refusal;
     start += part.maxLength;
   }
   return null;
 }
 
-/** The AI's last digit places the point. Six digits survive a float exactly, and print with no exponent. */
+/** The last digit of `ai` is the number of decimals. Six digits round-trip through a float with no exponent. */
 const toWeight = (ai: string, digits: string): Quantity => String(Number(`${digits}e-${ai.charAt(3)}`));
 
 const FIELD_BY_AI = new Map<string, keyof BarcodeFields>([
@@ -63,7 +63,7 @@ const FIELD_BY_AI = new Map<string, keyof BarcodeFields>([
   ]),
 ]);
 
-function fieldValue(field: keyof BarcodeFields, ai: string, value: string, today: IsoDate) {
+function decodeFieldValue(field: keyof BarcodeFields, ai: string, value: string, today: IsoDate) {
   if (field === 'expiry' || field === 'bestBefore') return fromYymmdd(value, today) ?? undefined;
   if (field === 'netWeightKg' || field === 'netWeightLb') return toWeight(ai, value);
   return field === 'count' ? String(Number(value)) : value;
@@ -75,7 +75,7 @@ export function readFields(elements: readonly Element[], today: IsoDate): Barcod
   const fields: BarcodeFields = {};
   const seen = new Map<string, string>();
   for (const [ai, value] of elements) {
-    const refusal = checkElement(ai, value, today);
+    const refusal = validateElement(ai, value, today);
     if (refusal) return refusal;
     if ((seen.get(ai) ?? value) !== value) return 'conflicting-ai';
     seen.set(ai, value);
@@ -83,9 +83,9 @@ export function readFields(elements: readonly Element[], today: IsoDate): Barcod
     const field = FIELD_BY_AI.get(ai);
     // A pallet may carry both counts: 37 is its cases, and 30 the pieces inside them.
     if (!field || (ai === '30' && seen.has('37'))) continue;
-    const read = fieldValue(field, ai, value, today);
-    if (field !== 'count' && (fields[field] ?? read) !== read) return 'conflicting-ai';
-    fields[field] = read;
+    const decoded = decodeFieldValue(field, ai, value, today);
+    if (field !== 'count' && (fields[field] ?? decoded) !== decoded) return 'conflicting-ai';
+    fields[field] = decoded;
   }
   return fields;
 }

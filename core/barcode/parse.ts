@@ -40,11 +40,11 @@ export function unwrapScan(raw: string): { aimPrefix: string; text: string } {
   return { aimPrefix: raw.slice(0, start), text: raw.slice(start, end) };
 }
 
-/** Reads a scan or typed code. It answers every input and never throws; `today` settles the century of dates. */
+/** Reads a scan or typed code. It returns a result for every input and never throws; `today` determines the century of dates. */
 export function parseBarcode(raw: string, today: IsoDate): Barcode {
   const { aimPrefix, text } = unwrapScan(raw);
   const symbology = GS1_SYMBOLOGIES.get(aimPrefix) ?? SYMBOLOGY_BY_LETTER.get(aimPrefix.charAt(1)) ?? 'unknown';
-  const [reading, fields] = classify(aimPrefix, text, today);
+  const [reading, fields] = classifyScan(aimPrefix, text, today);
   if (typeof fields === 'string') return { raw, text, symbology, reading: 'refused', fields: {}, refusal: fields };
 
   const barcode: ReadBarcode = { raw, text, symbology, reading, fields };
@@ -53,7 +53,7 @@ export function parseBarcode(raw: string, today: IsoDate): Barcode {
 }
 
 /** The first rule that matches wins, so that an item number such as 1000 is never taken for lot 00. */
-function classify(aimPrefix: string, text: string, today: IsoDate): [Reading, BarcodeFields | BarcodeRefusal] {
+function classifyScan(aimPrefix: string, text: string, today: IsoDate): [Reading, BarcodeFields | BarcodeRefusal] {
   if (text.length > LIMITS.scanLength) return ['plain', 'too-long'];
   if (GS1_SYMBOLOGIES.has(aimPrefix) || text.startsWith(GS)) {
     return ['element-string', readFields(splitElementString(text), today)];
@@ -83,7 +83,7 @@ function readMarkedGtin(text: string, minLength: number, maxLength: number): Bar
   return gtin ? { gtin } : 'check-digit';
 }
 
-/** Early versions of Digital Link allowed GTINs of 8, 12 and 13 digits, and such labels are still about. */
+/** Early versions of Digital Link allowed GTINs of 8, 12 and 13 digits, and such labels are still in use. */
 const padShortGtin = ([ai, value]: Element): Element => [ai, (ai === '01' && toGtin14(value)) || value];
 
 function startsWithKey(text: string): boolean {

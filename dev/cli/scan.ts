@@ -7,7 +7,7 @@ import { localDate, parseTypedDate } from '@dockbeam/core/dates';
 const USAGE = `Usage: npm run -s scan -- [--today YYYY-MM-DD] < scans
 Reads one JSON string (a raw scan) per line, and prints its reading as one JSON object per line.`;
 
-function describe(barcode: Barcode) {
+function toOutputRecord(barcode: Barcode) {
   if (barcode.reading === 'refused') return { refuse: barcode.refusal };
   if (barcode.reading === 'plain') return { plain: true, text: barcode.text };
   // The corpus format holds quantities as numbers, and has no field for pounds.
@@ -15,7 +15,7 @@ function describe(barcode: Barcode) {
   return { expect: { ...texts, count: count && Number(count), netWeightKg: netWeightKg && Number(netWeightKg) } };
 }
 
-function readScan(line: string): string | null {
+function parseJsonString(line: string): string | null {
   try {
     const value: unknown = JSON.parse(line);
     return typeof value === 'string' ? value : null;
@@ -35,15 +35,15 @@ async function main() {
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     lineNumber++;
     if (line.trim() === '') continue;
-    const raw = readScan(line.trim());
+    const raw = parseJsonString(line.trim());
     if (raw === null) {
-      // A bad line still gets its output line, so that the two stay side by side.
-      const error = `Line ${lineNumber} is not a JSON string. Put the scan in double quotes, with GS as \\u001d.`;
+      // A bad line still gets its output line, so that input and output stay aligned.
+      const error = `Line ${lineNumber} is not a JSON string. Put the scan in double quotes, write GS as \\u001d, and save the file as UTF-8.`;
       console.error(error);
       console.log(JSON.stringify({ error }));
       process.exitCode = 1;
     } else {
-      console.log(JSON.stringify(describe(parseBarcode(raw, today))));
+      console.log(JSON.stringify(toOutputRecord(parseBarcode(raw, today))));
     }
   }
 }

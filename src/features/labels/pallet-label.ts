@@ -22,7 +22,7 @@ export interface Pallet {
 
 const A5 = { width: 148, height: 210 };
 const PRINTABLE_WIDTH_MM = 140;
-/** GS1's sizes for a logistic label. Only a lot of more than 17 characters needs narrower modules to fit. */
+/** GS1's sizes for a logistic label. Only a long lot needs narrower modules to fit. */
 const MODULE_WIDTH_MM = 0.495;
 const BAR_HEIGHT_MM = 32;
 
@@ -30,7 +30,7 @@ const CSS = `
 main { padding: 5mm 4mm 4mm; }
 header { flex: 1; min-height: 0; overflow: hidden; padding: 0 2mm; }
 header p { font-size: 4.5mm; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
-h1 { font-size: 7mm; max-height: 16.1mm; margin: 1.5mm 0; overflow: hidden; }
+h1 { font-size: 6mm; margin-top: 1mm; }
 dl { display: flex; flex-wrap: wrap; gap: 2mm 0; padding: 2.5mm 2mm; border: solid; border-width: 0.5mm 0; }
 dl div { flex: 1 1 38%; }
 dl .full { flex-basis: 100%; }
@@ -80,8 +80,8 @@ export async function buildPalletLabel(pallet: Pallet): Promise<LabelDocument> {
   const body = `
 <header>
   <p>${escapeHtml(companyName)}</p>
-  <h1>${escapeHtml(line.itemName)}</h1>
   <p>${escapeHtml([line.itemNo, line.variantCode].filter(Boolean).join(' · '))}</p>
+  <h1>${escapeHtml(line.itemName)}</h1>
 </header>
 <dl>
   ${renderField('SSCC', sscc, 'full')}

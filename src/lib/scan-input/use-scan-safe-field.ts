@@ -1,39 +1,52 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import type { TextInputProps } from 'react-native';
 import { useScanner } from './scan-provider';
-import { FieldWatch } from './wedge/field-watch';
+import { FieldScanDetector } from './wedge/field-scan-detector';
 import { isSeparatorChord } from './wedge/wedge-reader';
 
 interface FieldProps extends Pick<TextInputProps, 'value' | 'onChangeText' | 'onSubmitEditing'> {
-  /** Also takes any text that came at machine speed for a scan. Not for sign-in: password managers type as fast. */
+  /** Also treats any text that arrived at scanner speed as a scan. Not for sign-in: password managers type as fast. */
   plainCodes?: boolean;
 }
 
 /**
- * Props for a visible text field. Any field keeps the keyboard while it is focused; with these, a label that is scanned
- * into it is taken out again and handled as a scan, and its Enter submits nothing.
+ * Props for a visible text field, which receives a scanner's keys while it is focused. With these props, a label that
+ * is scanned into the field is removed from it and handled as a scan, and its Enter submits nothing.
  */
 export function useScanSafeField({ value = '', onChangeText, onSubmitEditing, plainCodes = false }: FieldProps) {
   const { source, forceFocus, restoreFocus } = useScanner();
-  const watch = useMemo(() => new FieldWatch(source.parseText), [source]);
+  const detector = useRef<FieldScanDetector>(null);
 
-  useLayoutEffect(() => () => queueMicrotask(restoreFocus), [restoreFocus]);
+  const redirectScan = useEffectEvent((scanText: string, typedText: string) => {
+    onChangeText?.(typedText);
+    forceFocus();
+    source.pushScan(scanText, 'wedge');
+  });
+
+  useLayoutEffect(() => {
+    const newDetector = new FieldScanDetector({
+      parseText: source.parseText,
+      onScan: (scanText, typedText) => redirectScan(scanText, typedText),
+    });
+    detector.current = newDetector;
+    return () => {
+      newDetector.endBurst();
+      queueMicrotask(restoreFocus);
+    };
+  }, [source, restoreFocus]);
 
   return {
     value,
     onChangeText(text) {
-      watch.changed(text, value);
+      detector.current?.handleChange(text, value);
       onChangeText?.(text);
     },
     onKeyPress({ nativeEvent }) {
-      if (isSeparatorChord(nativeEvent)) watch.separatorPressed();
+      if (isSeparatorChord(nativeEvent)) detector.current?.handleSeparatorChord();
     },
     onSubmitEditing(event) {
-      const found = watch.takeScan({ plainCodes });
-      if (!found) return onSubmitEditing?.(event);
-      onChangeText?.(found.typed);
-      forceFocus();
-      source.pushScan(found.scan, 'wedge');
+      const wasScan = detector.current?.handleSubmit(plainCodes);
+      if (!wasScan) onSubmitEditing?.(event);
     },
   } satisfies TextInputProps;
 }

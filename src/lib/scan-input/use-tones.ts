@@ -4,7 +4,7 @@ import { useCallback, useEffect } from 'react';
 import type { Tone } from './scan';
 
 /** A device with no speaker or motor still scans: the screen shows every result too. */
-const carryOn = () => {};
+const ignoreError = () => {};
 
 /** A short high beep for a good scan; two low buzzes and a vibration for a bad one. */
 export function useTones(): (tone: Tone) => void {
@@ -12,7 +12,7 @@ export function useTones(): (tone: Tone) => void {
   const bad = useAudioPlayer(require('../../../assets/tones/bad.wav'), { keepAudioSessionActive: true });
 
   useEffect(() => {
-    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(carryOn);
+    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(ignoreError);
   }, []);
 
   return useCallback(
@@ -21,8 +21,8 @@ export function useTones(): (tone: Tone) => void {
       player
         .seekTo(0)
         .then(() => player.play())
-        .catch(carryOn);
-      if (tone === 'bad') notificationAsync(NotificationFeedbackType.Error).catch(carryOn);
+        .catch(ignoreError);
+      if (tone === 'bad') notificationAsync(NotificationFeedbackType.Error).catch(ignoreError);
     },
     [good, bad],
   );

@@ -1,21 +1,24 @@
 import { useCallback, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { AppState, Keyboard, Platform, StyleSheet, TextInput, View, type NativeSyntheticEvent } from 'react-native';
 import type { ScanSource } from '../scan-source';
-import { focusedField } from './focused-field';
 import { WedgeReader, type Key } from './wedge-reader';
 
-/** A field that is removed while it has focus sends no event, so focus is also checked on a beat. */
-const FOCUS_CHECK_MS = 250;
-const CLEAR_LAG_MS = Platform.OS === 'web' ? 0 : 120;
+/** A field that unmounts while focused sends no event, so focus is also polled. */
+const FOCUS_POLL_INTERVAL_MS = 250;
+const CLEAR_LATENCY_MS = Platform.OS === 'web' ? 0 : 120;
+
+/** React Native for Web has this call only under its deprecated name. */
+const getFocusedInput = (): unknown =>
+  Platform.OS === 'web' ? TextInput.State.currentlyFocusedField() : TextInput.State.currentlyFocusedInput();
 
 export interface WedgeInputHandle {
-  /** Takes the keyboard from a visible field, closing the soft keyboard. */
+  /** Focuses the hidden input even if a visible field is focused, and closes the soft keyboard. */
   forceFocus(): void;
-  /** Takes the keyboard unless a visible field has it. */
+  /** Focuses the hidden input unless a visible field is focused. */
   restoreFocus(): void;
 }
 
-interface Props {
+interface WedgeInputProps {
   source: ScanSource;
   label: string;
   ref: Ref<WedgeInputHandle>;
@@ -23,21 +26,21 @@ interface Props {
 }
 
 /**
- * The one hidden input that hardware scanners type into. It has the focus whenever no visible text field does, so that
- * a scanner's Enter or Space never reaches a button.
+ * The one hidden input that hardware scanners type into. It is focused whenever no visible text field is, so that a
+ * scanner's Enter or Space never reaches a button.
  */
-export function WedgeInput({ source, label, ref, children }: Props) {
+export function WedgeInput({ source, label, ref, children }: WedgeInputProps) {
   const [input, setInput] = useState<TextInput | null>(null);
   const reader = useRef<WedgeReader>(null);
-  /** Someone is walking the controls with Tab, and is left to it until they tap, press or scan. */
-  const tabbing = useRef(false);
+  /** True while a keyboard user moves between controls with Tab, until the next tap, activation or scan. */
+  const isTabNavigating = useRef(false);
 
   const restoreFocus = useCallback(() => {
-    if (!tabbing.current && !focusedField()) input?.focus();
+    if (!isTabNavigating.current && !getFocusedInput()) input?.focus();
   }, [input]);
 
   const forceFocus = useCallback(() => {
-    tabbing.current = false;
+    isTabNavigating.current = false;
     // Moving the focus alone would leave the soft keyboard open.
     if (!input?.isFocused()) Keyboard.dismiss();
     input?.focus();
@@ -46,43 +49,43 @@ export function WedgeInput({ source, label, ref, children }: Props) {
   useImperativeHandle(ref, () => ({ forceFocus, restoreFocus }), [forceFocus, restoreFocus]);
 
   useEffect(() => {
-    const started = new WedgeReader({
+    const newReader = new WedgeReader({
       onScan: (text, origin) => source.pushScan(text, origin),
-      clearField: () => input?.clear(),
-      clearLagMs: CLEAR_LAG_MS,
+      clearInput: () => input?.clear(),
+      clearLatencyMs: CLEAR_LATENCY_MS,
     });
-    reader.current = started;
-    return () => started.stop();
+    reader.current = newReader;
+    return () => newReader.dispose();
   }, [source, input]);
 
   useEffect(() => {
     restoreFocus();
-    const beat = setInterval(restoreFocus, FOCUS_CHECK_MS);
+    const pollTimer = setInterval(restoreFocus, FOCUS_POLL_INTERVAL_MS);
     const subscriptions = [
       AppState.addEventListener('change', restoreFocus),
       Keyboard.addListener('keyboardDidHide', restoreFocus),
     ];
     return () => {
-      clearInterval(beat);
+      clearInterval(pollTimer);
       subscriptions.forEach((subscription) => subscription.remove());
     };
   }, [restoreFocus]);
 
-  const onScannerKey = (event: NativeSyntheticEvent<Key>) => {
-    if (!reader.current?.pressed(event.nativeEvent)) return;
-    tabbing.current = false;
+  const handleKeyPress = (event: NativeSyntheticEvent<Key>) => {
+    if (!reader.current?.handleKeyPress(event.nativeEvent)) return;
+    isTabNavigating.current = false;
     event.preventDefault();
   };
 
-  // React Native has these two events, and its TypeScript definitions do not.
-  const keyWatch = {
+  // Spread as an object because React Native has these two events and its TypeScript definitions do not.
+  const keyHandlers = {
     onKeyDownCapture: ({ nativeEvent: { key } }: NativeSyntheticEvent<Key>) => {
-      if (key === 'Tab') tabbing.current = true;
-      else if (/^\S$/.test(key)) tabbing.current = false;
+      if (key === 'Tab') isTabNavigating.current = true;
+      else if (/^\S$/.test(key)) isTabNavigating.current = false;
       restoreFocus();
     },
     onKeyUpCapture: ({ nativeEvent: { key } }: NativeSyntheticEvent<Key>) => {
-      if (key === 'Enter' || key === ' ') tabbing.current = false;
+      if (key === 'Enter' || key === ' ') isTabNavigating.current = false;
     },
   };
 
@@ -92,15 +95,15 @@ export function WedgeInput({ source, label, ref, children }: Props) {
       tabIndex={-1}
       onFocus={restoreFocus}
       onBlur={() => setTimeout(restoreFocus)}
-      onPointerDown={() => (tabbing.current = false)}
-      {...keyWatch}
+      onPointerDown={() => (isTabNavigating.current = false)}
+      {...keyHandlers}
     >
       <TextInput
         ref={setInput}
         testID="scan-input"
         aria-label={label}
         style={styles.hidden}
-        // A single-line field drops the line breaks of a scan that arrives as one string.
+        // A single-line input drops the line breaks of a scan that arrives as one string.
         multiline
         submitBehavior="submit"
         showSoftInputOnFocus={false}
@@ -111,10 +114,10 @@ export function WedgeInput({ source, label, ref, children }: Props) {
         importantForAutofill="no"
         caretHidden
         contextMenuHidden
-        onChangeText={(text) => reader.current?.changed(text)}
-        onSubmitEditing={(event) => reader.current?.submitted(event.nativeEvent.text)}
-        onKeyPress={onScannerKey}
-        onBlur={() => reader.current?.blurred()}
+        onChangeText={(text) => reader.current?.handleChange(text)}
+        onSubmitEditing={(event) => reader.current?.handleSubmit(event.nativeEvent.text)}
+        onKeyPress={handleKeyPress}
+        onBlur={() => reader.current?.handleBlur()}
       />
       {children}
     </View>
@@ -123,6 +126,6 @@ export function WedgeInput({ source, label, ref, children }: Props) {
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  // An input with no size, or with `display: none`, cannot take the focus.
+  // An input with no size, or with `display: none`, cannot be focused.
   hidden: { position: 'absolute', width: '100%', height: 1, fontSize: 1, opacity: 0, pointerEvents: 'none' },
 });

@@ -1,54 +1,54 @@
 import { GS } from '@dockbeam/core/barcode/barcode';
 import type { ScanOrigin } from '../scan';
-import { FieldTail, type FieldTailOptions } from './field-tail';
-import { Framer } from './framer';
+import { InputDiff, type InputDiffOptions } from './input-diff';
+import { ScanFramer } from './scan-framer';
 
 export interface Key {
   key: string;
   ctrlKey?: boolean;
 }
 
-/** GS has no key of its own, so scanners send the chord that a terminal would. */
+/** GS has no key, so scanners send its terminal control sequence, Ctrl+]. */
 export const isSeparatorChord = ({ key, ctrlKey }: Key) => ctrlKey === true && key === ']';
 
-/** Turns the events of the hidden input into scans. */
+/** Converts the events of the hidden input to scans. */
 export class WedgeReader {
-  private readonly tail: FieldTail;
-  private readonly framer: Framer;
+  private readonly diff: InputDiff;
+  private readonly framer: ScanFramer;
 
-  constructor(options: FieldTailOptions & { onScan(text: string, origin: ScanOrigin): void }) {
-    this.tail = new FieldTail(options);
-    this.framer = new Framer((text, origin) => {
-      this.tail.clearWhenIdle();
+  constructor(options: InputDiffOptions & { onScan(text: string, origin: ScanOrigin): void }) {
+    this.diff = new InputDiff(options);
+    this.framer = new ScanFramer((text, origin) => {
+      this.diff.scheduleClear();
       options.onScan(text, origin);
     });
   }
 
-  changed(text: string) {
-    const added = this.tail.changed(text);
-    if (added === null) this.framer.backspace();
-    else this.framer.add(added);
+  handleChange(text: string) {
+    const addedText = this.diff.readChange(text);
+    if (addedText === null) this.framer.deleteLastCharacter();
+    else this.framer.addText(addedText);
   }
 
-  submitted(text: string) {
-    this.framer.add(this.tail.submitted(text));
-    this.framer.end();
+  handleSubmit(text: string) {
+    this.framer.addText(this.diff.readSubmit(text));
+    this.framer.endFrame();
   }
 
-  /** Takes the keys that put nothing in the field. Returns whether the key was a scanner's, and so is used up. */
-  pressed(key: Key): boolean {
-    if (isSeparatorChord(key)) this.framer.add(GS);
-    else if (key.key === 'Enter' || (key.key === 'Tab' && this.framer.isActive)) this.framer.end();
+  /** Handles the keys that insert no text. Returns whether it consumed `key`. */
+  handleKeyPress(key: Key): boolean {
+    if (isSeparatorChord(key)) this.framer.addText(GS);
+    else if (key.key === 'Enter' || (key.key === 'Tab' && this.framer.isReceiving())) this.framer.endFrame();
     else return false;
     return true;
   }
 
-  blurred() {
-    this.framer.interrupt();
+  handleBlur() {
+    this.framer.handleBlur();
   }
 
-  stop() {
-    this.framer.stop();
-    this.tail.stop();
+  dispose() {
+    this.framer.reset();
+    this.diff.dispose();
   }
 }
