@@ -43,16 +43,17 @@ export function useZodForm<Values extends FormikValues, Output>(options: ZodForm
     return touched ? error : undefined;
   }
 
-  /** Shows all field errors and focuses the first, which scrolls it into view. Returns whether the form is valid. */
-  function validateForm() {
-    const invalidNames = Object.keys(validateValues(formik.values));
+  /** Returns whether `names` are all valid. Otherwise shows their errors and focuses the first, scrolling to it. */
+  function validateFields(names: FieldName<Values>[] = Object.keys(formik.values)) {
+    const errors = validateValues(formik.values);
+    const invalidNames = names.filter((name) => name in errors);
     invalidNames.forEach((name) => void formik.setFieldTouched(name));
     if (invalidNames[0]) focusField(invalidNames[0]);
     return invalidNames.length === 0;
   }
 
   function submitForm() {
-    if (validateForm()) void formik.submitForm();
+    if (validateFields()) void formik.submitForm();
   }
 
   /** The keyboard's return key moves to `nextName`, or submits the form if there is none. */
@@ -74,7 +75,7 @@ export function useZodForm<Values extends FormikValues, Output>(options: ZodForm
     submitError: submission.error,
     setValue,
     getError,
-    validateForm,
+    validateFields,
     submitForm,
     getTextFieldProps,
   };

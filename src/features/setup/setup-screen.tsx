@@ -1,0 +1,113 @@
+import type { ConnectionFinding } from '@dockbeam/core/api/company';
+import type { Company } from '@dockbeam/core/model/account';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ConfirmSheet } from '../../components/confirm-sheet';
+import { FormFooter } from '../../components/form-footer';
+import { IconButton } from '../../components/icon-button';
+import { Notice } from '../../components/notice';
+import { goBack, Page, PageBody, PageHeader } from '../../components/page';
+import { useSnackbar } from '../../components/snackbar-provider';
+import { UnsavedChangesGuard } from '../../components/unsaved-changes-guard';
+import { useHandheld } from '../../lib/runtime';
+import { useStatus } from '../../lib/status-slice';
+import { useZodForm } from '../../lib/use-zod-form';
+import { ConfirmSaveSheet } from './confirm-save-sheet';
+import { ConnectionFields } from './connection-fields';
+import { ConnectionTest } from './connection-test';
+import { SettingRows } from './setting-rows';
+import { getConnectionKey, getInitialValues, getTestKey, setupFormSchema, type Setup } from './setup-form';
+
+export function SetupScreen() {
+  const company = useStatus((status) => status.account?.company);
+  return company ? <SetupForm company={company} /> : null;
+}
+
+interface PendingSave {
+  setup: Setup;
+  findings: ConnectionFinding[];
+  replacesConnection: boolean;
+}
+
+function SetupForm({ company }: { company: Company }) {
+  const { t } = useTranslation();
+  const { session, callApi } = useHandheld();
+  const showSnackbar = useSnackbar();
+  const [pendingSave, setPendingSave] = useState<PendingSave | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const initialValues = getInitialValues(company);
+  const isFirstRun = company.connection === null;
+
+  const form = useZodForm({
+    schema: setupFormSchema,
+    initialValues,
+    errorMessages: {
+      tenantId: t('setup.tenant.invalid'),
+      environment: t('setup.environment.invalid'),
+      erpCompanyId: t('setup.company.invalid'),
+    },
+    onSubmit: requestSave,
+  });
+
+  async function saveSetup(setup: Setup) {
+    await session.saveCompany(setup);
+    showSnackbar(t('setup.saved'));
+    setIsSaved(true);
+  }
+
+  /** A save reaches every handheld, so it needs confirmation if it fails the test or replaces the connection. */
+  async function requestSave(setup: Setup) {
+    const needsTest = getTestKey({ ...setup.connection, ...setup.settings }) !== getTestKey(initialValues);
+    const findings = needsTest ? (await callApi('testConnection', { body: setup })).findings : [];
+    const replacesConnection = !isFirstRun && getConnectionKey(setup.connection) !== getConnectionKey(initialValues);
+    if (findings.length > 0 || replacesConnection) setPendingSave({ setup, findings, replacesConnection });
+    else await saveSetup(setup);
+  }
+
+  return (
+    <Page>
+      <PageHeader title={t('setup.title')} onBack={isFirstRun ? null : goBack}>
+        {isFirstRun && <SignOutButton />}
+      </PageHeader>
+      <PageBody>
+        {isFirstRun && <Notice signal="info" text={t('setup.firstRun', { company: company.name })} />}
+        <View className="gap-2">
+          <ConnectionFields form={form} />
+          <ConnectionTest form={form} />
+        </View>
+        <SettingRows form={form} />
+      </PageBody>
+      <FormFooter form={form} label={t('common.save')} />
+      <UnsavedChangesGuard isDirty={form.isDirty} isSaved={isSaved} />
+      {pendingSave && (
+        <ConfirmSaveSheet
+          {...pendingSave}
+          onConfirm={() => saveSetup(pendingSave.setup)}
+          onClose={() => setPendingSave(null)}
+        />
+      )}
+    </Page>
+  );
+}
+
+/** Settings is unreachable until the company has a connection, so the first run needs its own way out. */
+function SignOutButton() {
+  const { t } = useTranslation();
+  const { session } = useHandheld();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <IconButton large icon="logout" label={t('session.signOut')} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('setup.confirm.signOutTitle')}
+          message={t('setup.confirm.signOutMessage')}
+          confirmLabel={t('session.signOut')}
+          onConfirm={session.signOut}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
