@@ -28,7 +28,7 @@ export function useDecodedScans<Value>({ decode, onDecode, errorMessage, ...opti
     onDecode(value);
     return 'good';
   };
-  useScans(handleScan, { ...options, feedback, fits: (barcode) => decode(barcode) !== null });
+  useScans(handleScan, { ...options, feedback, isExpected: (barcode) => decode(barcode) !== null });
 
   return { scanError: feedback?.text, clearScanError: () => setFeedback(null) };
 }

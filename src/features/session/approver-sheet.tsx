@@ -13,7 +13,7 @@ import { useScanner } from '../../lib/scan-input/scan-provider';
 import { useIsSupervisor } from '../../lib/status-slice';
 import { useDecodedScans } from '../../lib/use-decoded-scans';
 import { CredentialsForm } from './credentials-form';
-import { PinEntry } from './pin-entry';
+import { PinSheet } from './pin-sheet';
 
 interface ApproverSheetProps {
   title: string;
@@ -58,9 +58,12 @@ function SupervisorCredentialsSheet({ title, message, children, onApprove, onClo
 
   if (step.name === 'pin') {
     return (
-      <Sheet title={t('session.approval.enterPin')} onClose={showSummary}>
-        <PinEntry initialBadge={step.badge} onSubmit={submitCredentials} />
-      </Sheet>
+      <PinSheet
+        title={t('session.approval.enterPin')}
+        initialBadge={step.badge}
+        onSubmit={submitCredentials}
+        onClose={showSummary}
+      />
     );
   }
   if (step.name === 'password') {

@@ -1,11 +1,10 @@
 import type { Credentials } from '@dockbeam/core/api/auth';
 import { useTranslation } from 'react-i18next';
-import { Sheet } from '../../components/sheet';
 import { useSnackbar } from '../../components/snackbar-provider';
 import { Text } from '../../components/text';
 import { useHandheld } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';
-import { PinEntry } from './pin-entry';
+import { PinSheet } from './pin-sheet';
 
 /** Signs in the owner of `badge` (from `readBadgeCode`), replacing the current user only if the PIN is correct. */
 export function BadgePinSheet({ badge, onClose }: { badge: string; onClose: () => void }) {
@@ -21,13 +20,12 @@ export function BadgePinSheet({ badge, onClose }: { badge: string; onClose: () =
   }
 
   return (
-    <Sheet title={t('session.pin.title')} onClose={onClose}>
+    <PinSheet title={t('session.pin.title')} initialBadge={badge} onSubmit={signIn} onClose={onClose}>
       {currentUserName !== undefined && (
         <Text variant="bodySmall" tone="quiet">
           {t('session.pin.takeOver', { name: currentUserName })}
         </Text>
       )}
-      <PinEntry initialBadge={badge} onSubmit={signIn} />
-    </Sheet>
+    </PinSheet>
   );
 }

@@ -14,14 +14,14 @@ import { getTestKey, setupFormSchema, type SetupValues } from './setup-form';
 export function ConnectionTest({ form }: { form: ZodForm<SetupValues> }) {
   const { t } = useTranslation();
   const { callApi } = useHandheld();
-  const { takeKeyboard } = useScanner();
+  const { forceFocus } = useScanner();
   const [result, setResult] = useState<{ testKey: string; findings: ConnectionFinding[] } | null>(null);
   const testKey = getTestKey(form.values);
   const findings = result?.testKey === testKey ? result.findings : null;
 
   const test = useAction(async () => {
     if (!form.validateFields()) return;
-    takeKeyboard();
+    forceFocus();
     setResult(null);
     const response = await callApi('testConnection', { body: setupFormSchema.parse(form.values) });
     setResult({ testKey, findings: response.findings });

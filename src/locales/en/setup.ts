@@ -62,7 +62,8 @@ export const setup = {
     invalid: 'Enter a number from {{min}} to {{max}}.',
     overReceiptPct: {
       title: 'Over-receipt tolerance',
-      message: 'How much more than ordered may be received. Business Central needs an over-receipt code that allows it.',
+      message:
+        'How much more than ordered may be received. Business Central needs an over-receipt code that allows it.',
     },
     productionTolerancePct: {
       title: 'Production tolerance',

@@ -1,10 +1,11 @@
 import { readBadgeCode } from '@dockbeam/core/barcode/own-codes';
 import { pinSchema } from '@dockbeam/core/model/account';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Keypad } from '../../components/keypad';
 import { Notice } from '../../components/notice';
+import { Sheet } from '../../components/sheet';
 import type { ScanHandler } from '../../lib/scan-input/scan';
 import { useScans } from '../../lib/scan-input/use-scans';
 import { useAction } from '../../lib/use-action';
@@ -12,13 +13,16 @@ import { colors } from '../../theme/tokens';
 
 const PIN_LENGTH = 4;
 
-interface PinEntryProps {
+interface PinSheetProps {
+  title: string;
   initialBadge: string;
+  children?: ReactNode;
   onSubmit: (credentials: { badge: string; pin: string }) => Promise<unknown>;
+  onClose: () => void;
 }
 
 /** Submits on the last digit. Also accepts a PIN typed on hardware keys, and another badge in place of the first. */
-export function PinEntry({ initialBadge, onSubmit }: PinEntryProps) {
+export function PinSheet({ title, initialBadge, children, onSubmit, onClose }: PinSheetProps) {
   const { t } = useTranslation();
   const [badge, setBadge] = useState(initialBadge);
   const [digits, setDigits] = useState('');
@@ -45,7 +49,8 @@ export function PinEntry({ initialBadge, onSubmit }: PinEntryProps) {
   useScans(handleScan, { layer: 'sheet' });
 
   return (
-    <View className="gap-3">
+    <Sheet title={title} onClose={onClose}>
+      {children}
       <View className="h-8 justify-center">
         {submission.busy ? (
           <ActivityIndicator aria-label={t('session.pin.checking')} color={colors.primary} />
@@ -55,7 +60,7 @@ export function PinEntry({ initialBadge, onSubmit }: PinEntryProps) {
       </View>
       {submission.error && <Notice signal="bad" text={submission.error} />}
       <Keypad onKey={appendDigit} onErase={() => setDigits(digits.slice(0, -1))} />
-    </View>
+    </Sheet>
   );
 }
 

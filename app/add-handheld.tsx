@@ -1,0 +1,1 @@
+export { AddHandheldScreen as default } from '../src/features/setup/add-handheld-screen';

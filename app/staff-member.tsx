@@ -1,0 +1,1 @@
+export { StaffMemberScreen as default } from '../src/features/staff/staff-member-screen';
