@@ -1,0 +1,1 @@
+export { ScannerTestScreen as default } from '../src/features/scanner/scanner-test-screen';

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OptionGroup, OptionRow } from '../../components/option-row';
+import { PickerSheet } from '../../components/picker-sheet';
+import { Text } from '../../components/text';
+import { STAND_IN_SEPARATORS } from '../../lib/scan-input/scan-source';
+
+const SEPARATOR_NAMES = { '~': 'tilde', '|': 'verticalBar' } as const;
+
+interface SeparatorSettingProps {
+  separator: string | null;
+  onSelect(separator: string | null): void;
+}
+
+export function SeparatorSetting({ separator, onSelect }: SeparatorSettingProps) {
+  const { t } = useTranslation();
+  const [isPickerOpen, setPickerOpen] = useState(false);
+  const choices = [
+    { value: null, label: t('scanner.separator.none') },
+    ...STAND_IN_SEPARATORS.map((value) => ({ value, label: t(`scanner.separator.${SEPARATOR_NAMES[value]}`) })),
+  ];
+  return (
+    <>
+      <OptionGroup>
+        <OptionRow
+          icon="keyboard-settings"
+          hue="violet"
+          title={t('scanner.separator.title')}
+          description={choices.find(({ value }) => value === separator)?.label}
+          onPress={() => setPickerOpen(true)}
+        />
+      </OptionGroup>
+      {isPickerOpen && (
+        <PickerSheet
+          title={t('scanner.separator.title')}
+          choices={choices}
+          selected={separator}
+          onPick={onSelect}
+          onClose={() => setPickerOpen(false)}
+        >
+          <Text variant="bodySmall" tone="quiet">
+            {t('scanner.separator.hint')}
+          </Text>
+        </PickerSheet>
+      )}
+    </>
+  );
+}
