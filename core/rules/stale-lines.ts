@@ -15,6 +15,9 @@ export const hasSameGoods = (before: LineGoods, after: LineGoods) =>
   before.uom === after.uom &&
   before.qtyPerUom === after.qtyPerUom;
 
+export const isLineStale = (before: DocLine, after: DocLine | null) =>
+  !after || !hasSameGoods(before, after) || before.expectedQty !== after.expectedQty;
+
 /**
  * The lines with entries whose quantity, item, variant or unit differ from what the user saw. `seen` may be a posting
  * payload; `current` is null for a closed document.
@@ -28,5 +31,5 @@ export function findStaleLines(
   return seen.lines
     .filter(({ id }) => postedLineIds.has(id))
     .map((before) => ({ before, after: currentLines.get(before.id) ?? null }))
-    .filter(({ before, after }) => !after || !hasSameGoods(before, after) || before.expectedQty !== after.expectedQty);
+    .filter(({ before, after }) => isLineStale(before, after));
 }

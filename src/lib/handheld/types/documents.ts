@@ -2,6 +2,7 @@ import type { Credentials } from '@dockbeam/core/api/auth';
 import type { PostedEntry } from '@dockbeam/core/api/documents';
 import type { DocLine, DocumentKind, WorkDocument } from '@dockbeam/core/model/document';
 import type { Quantity } from '@dockbeam/core/quantity';
+import type { LineTotal } from '@dockbeam/core/rules/line-totals';
 
 export interface DocumentSummary extends Pick<WorkDocument, 'id' | 'kind' | 'number' | 'partnerName' | 'dueDate'> {
   /** A posted document is no longer listed; after a partial posting its remainder is open. */
@@ -18,11 +19,6 @@ export interface LineChange {
   capturedQty: Quantity;
   /** What other handhelds have posted on this line. */
   postedByOthers: PostedEntry[];
-}
-
-export interface LineTotal {
-  line: DocLine;
-  capturedQty: Quantity;
 }
 
 export type PostResult =

@@ -1,5 +1,6 @@
 import type { DocLine, WorkDocument } from '@dockbeam/core/model/document';
 import type { Capture, Short } from '@dockbeam/core/model/posting';
+import type { Catalog } from '@dockbeam/core/warehouse/catalog';
 
 export type DocumentHeader = Pick<WorkDocument, 'id' | 'kind' | 'number' | 'partnerName' | 'locationCode'>;
 
@@ -39,6 +40,8 @@ export interface PendingEntries {
 
 /** The storage under a work session, for one company, connection and location. */
 export interface WorkStore {
+  /** Updated in place while this is the current location. Its topic is `catalog`. */
+  catalog: Catalog;
   /** Null for a document that is closed or unknown. */
   readWork(documentId: string): Promise<StoredWork | null>;
   /** One SQL statement, ahead of background work. Pass the document that the user sees: its lines are kept too. */

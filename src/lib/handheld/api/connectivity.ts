@@ -1,0 +1,54 @@
+import type { Background } from '../background';
+import type { Events } from '../events';
+
+const PROBE_INTERVAL_MS = 2_000;
+
+/** Online means that our server answers. While it does not, it is probed. */
+export class Connectivity {
+  /** Rises when an outage ends. A single dropped request is no outage, so it does not cancel a posting's backoff. */
+  reconnectCount = 0;
+  private state: 'online' | 'requestFailed' | 'outage' = 'online';
+  private cancelProbeTimer = () => {};
+
+  constructor(
+    private readonly events: Events,
+    private readonly background: Background,
+    private readonly requestHealth: () => Promise<unknown>,
+  ) {}
+
+  isOnline(): boolean {
+    return this.state === 'online';
+  }
+
+  markReachable(): void {
+    if (this.state === 'online') return;
+    if (this.state === 'outage') this.reconnectCount++;
+    this.state = 'online';
+    this.cancelProbeTimer();
+    this.events.emit('status');
+  }
+
+  markUnreachable(): void {
+    if (this.state !== 'online') return;
+    this.state = 'requestFailed';
+    // Probes overlap on purpose: one that hangs until its timeout must not delay the next.
+    this.cancelProbeTimer = this.background.setInterval(PROBE_INTERVAL_MS, () => this.probeIfOffline());
+    this.events.emit('status');
+  }
+
+  handleLinkChange(linked: boolean): void {
+    if (linked) return this.probeIfOffline();
+    this.markUnreachable();
+    this.state = 'outage';
+  }
+
+  probeIfOffline(): void {
+    if (this.isOnline()) return;
+    this.requestHealth().then(
+      () => this.markReachable(),
+      () => {
+        if (!this.isOnline()) this.state = 'outage';
+      },
+    );
+  }
+}

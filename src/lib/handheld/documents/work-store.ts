@@ -1,0 +1,105 @@
+import type { WorkDocument } from '@dockbeam/core/model/document';
+import type { Capture } from '@dockbeam/core/model/posting';
+import { isLineStale } from '@dockbeam/core/rules/stale-lines';
+import { ApiError } from '../api/api-error';
+import { createSessionError } from '../api/error-kinds';
+import type { HandheldContext } from '../context';
+import { getPayloadHeader } from '../postings/payload';
+import type { Posting } from '../postings/posting-repository';
+import type { Connection } from '../storage/database';
+import { createCatalogLookups } from '../sync/catalog-lookups';
+import type { LocationCache } from '../sync/location-cache';
+import type { PendingEntries, StoredWork, WorkChange, WorkStore } from '../types/work-store';
+import type { Workers } from '../workers';
+import type { WorkEntry } from './document-work';
+import { findLine, indexLines } from './lines';
+
+const postingEntries = new WeakMap<Posting, PendingEntries>();
+
+function getPostingEntries(posting: Posting): PendingEntries {
+  const { payload } = posting;
+  const entries = postingEntries.get(posting) ?? {
+    header: getPayloadHeader(payload),
+    inPosting: true,
+    lines: indexLines(payload.lines),
+    captures: new Map(payload.entries.map((capture) => [capture.id, capture])),
+  };
+  postingEntries.set(posting, entries);
+  return entries;
+}
+
+function createEntry(document: WorkDocument, capture: Capture, previous: WorkEntry | undefined): WorkEntry {
+  const line = findLine(document, capture.lineId);
+  if (!line) throw new Error(`The document has no line for capture ${capture.id}.`);
+  // Amending an entry must not hide a change of its line from the stale check.
+  const keepsPreviousLine = previous?.line.id === line.id && isLineStale(previous.line, line);
+  return { capture, line: keepsPreviousLine ? previous.line : line };
+}
+
+export function createWorkStore(context: HandheldContext, workers: Workers, cache: LocationCache): WorkStore {
+  const { database, events, postings, records, sessions, work } = context;
+  const { scope, catalog } = cache;
+
+  async function readWork(connection: Connection, documentId: string): Promise<StoredWork | null> {
+    const document = await records.loadDocument(connection, scope, documentId);
+    if (!document) return null;
+    // Builds the index now, so that the first scan does not.
+    indexLines(document.lines);
+    const payload = postings.findByDocument(scope, documentId)?.payload;
+    if (payload) return { document, captures: payload.entries, shorts: payload.shorts, draft: null, readOnly: true };
+    const documentWork = work.getWork(scope, documentId);
+    return {
+      document,
+      captures: [...(documentWork?.getOpenEntries().captures.values() ?? [])],
+      shorts: [...(documentWork?.shorts.values() ?? [])].filter(({ lineId }) => findLine(document, lineId)),
+      draft: documentWork?.state.draft ?? null,
+      readOnly: false,
+    };
+  }
+
+  async function saveWork(connection: Connection, document: WorkDocument, change: WorkChange) {
+    const { id, kind, number, partnerName, locationCode } = document;
+    const { draft, putCaptures = [], ...otherChanges } = change;
+    if (!sessions.isCurrentCompany(scope)) throw createSessionError();
+    if (postings.findByDocument(scope, id)) throw ApiError.refused('notAllowed', 'The document has a pending posting.');
+
+    const { user } = sessions.requireSession().account;
+    const state = { header: { id, kind, number, partnerName, locationCode }, userId: user.id, userName: user.name };
+    const storedEntries = work.getWork(scope, id)?.entries;
+    await work.writeUpdate(connection, scope, {
+      ...otherChanges,
+      state: draft === undefined ? state : { ...state, draft },
+      putEntries: putCaptures.map((capture) => createEntry(document, capture, storedEntries?.get(capture.id))),
+    });
+    connection.afterCommit(() => {
+      events.emit('documents');
+      // A scan against an outdated copy may have recorded unposted work.
+      if (records.getLoadedDocument(scope, id) !== document) events.emit('queue');
+    });
+  }
+
+  return {
+    ...createCatalogLookups(context, scope),
+    catalog,
+    allocateSscc: workers.ssccPool.allocateSscc,
+    readWork: (documentId) => database.runExclusive('scan', (connection) => readWork(connection, documentId)),
+    saveWork: (document, change) =>
+      database.runExclusive('scan', (connection) => saveWork(connection, document, change)),
+    watchDocument(documentId, listener) {
+      const stopWatching = work.watchDocument(scope, documentId, listener);
+      void workers.exchangePresence();
+      return () => {
+        stopWatching();
+        void workers.exchangePresence();
+      };
+    },
+    getPendingEntries() {
+      const unposted = work.listWorkInScope(scope).map((documentWork) => {
+        const { lines, captures } = documentWork.getOpenEntries();
+        return { header: documentWork.state.header, inPosting: false, lines, captures };
+      });
+      const inPostings = postings.listOwnPostingsInScope(scope).map(getPostingEntries);
+      return [...inPostings, ...unposted.filter(({ captures }) => captures.size > 0)];
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import type { PostingSummary } from '@dockbeam/core/api/postings';
+import type { User } from '@dockbeam/core/model/account';
+import { getStateForError, isQueued } from '@dockbeam/core/posting/posting-state';
+import type { HandheldContext } from '../context';
+import type { DocumentWork, WorkEntry } from '../documents/document-work';
+import { listSendable } from '../postings/outbox';
+import { toPayloadFields } from '../postings/payload';
+import { summarizePosting } from '../postings/posted-history';
+import type { Posting } from '../postings/posting-repository';
+import type { QueueAction, QueueRow, QueueState } from '../types/queue';
+
+/** A row with the record that its actions work on. */
+export type QueueItem =
+  | { source: 'outbox'; row: QueueRow; posting: Posting }
+  | { source: 'work'; row: QueueRow; work: DocumentWork; entries: WorkEntry[] }
+  | { source: 'server'; row: QueueRow; summary: PostingSummary };
+
+export const ROW_DEFAULTS = {
+  otherDevice: false,
+  postedAt: null,
+  erpNumbers: [],
+  attempts: 0,
+  error: null,
+  blocked: false,
+  unpostedReason: null,
+  actions: [],
+} satisfies Partial<QueueRow>;
+
+const SUPERVISOR_ACTIONS: Partial<Record<QueueState, QueueAction[]>> = {
+  failed: ['retry', 'edit', 'discard'],
+  stale: ['edit', 'discard'],
+  awaitingApproval: ['approve', 'edit', 'discard'],
+  unposted: ['writeOff'],
+};
+
+/** A supervisor can enter credentials on an operator's device. */
+const OPERATOR_ACTIONS: Partial<Record<QueueState, QueueAction[]>> = { awaitingApproval: ['approve'] };
+
+export const requiresAction = ({ state }: QueueRow) => state in SUPERVISOR_ACTIONS;
+
+const listActions = (state: QueueState, { role }: User) =>
+  (role === 'supervisor' ? SUPERVISOR_ACTIONS : OPERATOR_ACTIONS)[state] ?? [];
+
+function listOwnPostingActions({ delivery, payload }: Posting, user: User): QueueAction[] {
+  if (delivery.state === 'stale') return ['review'];
+  const canWithdraw = !delivery.sent && (payload.authorId === user.id || user.role === 'supervisor');
+  return canWithdraw ? ['withdraw'] : listActions(delivery.state, user);
+}
+
+function listOutboxItems(context: HandheldContext, user: User): QueueItem[] {
+  const { postings, sessions } = context;
+  const sendablePostings = new Set(listSendable(context));
+  const createRow = (posting: Posting): QueueRow => {
+    const summary = { ...ROW_DEFAULTS, ...summarizePosting(posting) };
+    if (!sessions.isCurrentConnection(posting.scope)) {
+      return {
+        ...summary,
+        state: 'unposted',
+        unpostedReason: 'otherConnection',
+        actions: listActions('unposted', user),
+      };
+    }
+    const { state, error } = posting.delivery;
+    const blocked = isQueued(posting.delivery) && !sendablePostings.has(posting);
+    return { ...summary, state, error, blocked, actions: listOwnPostingActions(posting, user) };
+  };
+  return postings
+    .listOwnPostings()
+    .filter(({ scope }) => sessions.isCurrentCompany(scope))
+    .map((posting) => ({ source: 'outbox', row: createRow(posting), posting }));
+}
+
+function listWorkItems({ sessions, work: repository }: HandheldContext, user: User): QueueItem[] {
+  return repository.listWork().flatMap((work): QueueItem[] => {
+    if (!sessions.isCurrentCompany(work.scope)) return [];
+    const isCurrentConnection = sessions.isCurrentConnection(work.scope);
+    const entries = isCurrentConnection ? work.listOrphanedEntries() : [...work.entries.values()];
+    const firstCapture = entries[0]?.capture;
+    if (!firstCapture) return [];
+    const closedReason = work.getDocument() ? 'lineClosed' : 'documentClosed';
+    const row: QueueRow = {
+      ...ROW_DEFAULTS,
+      ...toPayloadFields(work.state.header),
+      id: firstCapture.id,
+      state: 'unposted',
+      authorName: work.state.userName,
+      entryCount: entries.length,
+      createdAt: firstCapture.scannedAt,
+      unpostedReason: isCurrentConnection ? closedReason : 'otherConnection',
+      actions: listActions('unposted', user),
+    };
+    return [{ source: 'work', row, work, entries }];
+  });
+}
+
+function createServerItem(summary: PostingSummary, user: User, currentConnectionId: string | undefined): QueueItem {
+  const { connectionId, deviceId: _deviceId, ...fields } = summary;
+  const state = summary.state === 'failed' && summary.error ? getStateForError(summary.error) : summary.state;
+  const actions = listActions(state, user).filter(
+    (action) => connectionId === currentConnectionId || action === 'discard',
+  );
+  return { source: 'server', row: { ...ROW_DEFAULTS, ...fields, state, actions, otherDevice: true }, summary };
+}
+
+/** From memory: every row of the signed-in user's company except this device's posted history. */
+export function listQueueItems(context: HandheldContext, companyPostings: PostingSummary[]): QueueItem[] {
+  const account = context.sessions.getSession()?.account;
+  if (!account) return [];
+  const { user, company } = account;
+  return [
+    ...listOutboxItems(context, user),
+    ...listWorkItems(context, user),
+    ...companyPostings.map((summary) => createServerItem(summary, user, company.connection?.id)),
+  ];
+}

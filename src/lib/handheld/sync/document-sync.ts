@@ -1,0 +1,96 @@
+import { RECORD_TYPES } from '@dockbeam/core/model/changes';
+import { ApiError } from '../api/api-error';
+import { isRejection, isSessionError, toErrorBody } from '../api/error-kinds';
+import type { HandheldContext } from '../context';
+import type { ActiveSession } from '../session/session-store';
+import type { LocationCache } from './location-cache';
+
+const isPowerOfTwo = (value: number) => (value & (value - 1)) === 0;
+
+/** Null for the errors that the status already shows, as offline or as signed out. */
+function toSyncFault(error: unknown) {
+  if (!(error instanceof ApiError)) return { code: 'device', message: 'The documents could not be stored.' };
+  return error.kind === 'unreachable' || isSessionError(error) ? null : toErrorBody(error);
+}
+
+/** Returns the trigger of the delta sync. With `fresh`, the server reads the ERP instead of its snapshot. */
+export function createDocumentSync({ api, background, clock, events, location, records, sessions }: HandheldContext) {
+  let isFreshRequested = false;
+
+  function updateActivity(cache: LocationCache, change: Partial<LocationCache['syncActivity']>) {
+    cache.syncActivity = { ...cache.syncActivity, ...change };
+    events.emit('status');
+  }
+
+  async function downloadPages(session: ActiveSession, cache: LocationCache, fresh: boolean) {
+    const { scope } = cache;
+    const isCurrent = () => sessions.getSession() === session && location.getScope()?.key === scope.key;
+    let doneCount = 0;
+    let hasUnannouncedChanges = false;
+    const announceChanges = () => {
+      if (hasUnannouncedChanges) events.emit('documents', 'catalog');
+      hasUnannouncedChanges = false;
+    };
+
+    try {
+      for (let pageNumber = 1; isCurrent(); pageNumber++) {
+        const { cursor, floor } = records.getSyncState(scope);
+        const page = await api.callForScope(scope, 'documents', {
+          query: {
+            location: scope.locationCode,
+            since: cursor || undefined,
+            fresh: fresh && pageNumber === 1 ? 'true' : undefined,
+          },
+        });
+        const dataAsOf = new Date(clock.now().getTime() - page.ageMs).toISOString();
+        await sessions.updateAccount(session, page.account);
+        if (page.connectionId !== scope.connectionId || page.locationCode !== scope.locationCode) return;
+
+        if ((await records.storeChanges('background', scope, page)) > 0) hasUnannouncedChanges = true;
+        if (!page.more) {
+          if (page.floor > floor) {
+            hasUnannouncedChanges = true;
+            await records.deleteBelowFloor(scope, page.floor);
+          }
+          await records.updateSyncState(scope, { cursor: page.cursor, dataAsOf });
+          updateActivity(cache, { fault: page.erpFault ? { code: 'erpUnavailable', message: page.erpFault } : null });
+          return;
+        }
+
+        await records.updateSyncState(scope, { cursor: page.cursor });
+        doneCount += RECORD_TYPES.reduce((count, type) => count + page[type].length, 0);
+        updateActivity(cache, { progress: { done: doneCount, total: doneCount + page.remaining } });
+        // A list that reloaded after every page would make a first load quadratic.
+        if (isPowerOfTwo(pageNumber)) announceChanges();
+      }
+    } finally {
+      announceChanges();
+    }
+  }
+
+  const runSync = background.createJob(async () => {
+    const fresh = isFreshRequested;
+    isFreshRequested = false;
+    const session = sessions.getSession();
+    const cache = location.getCache();
+    if (!session) return;
+    if (!cache) return api.refreshAccount();
+
+    updateActivity(cache, { running: true });
+    try {
+      await downloadPages(session, cache, fresh);
+    } catch (error) {
+      updateActivity(cache, { fault: toSyncFault(error) });
+      if (!isRejection(error)) throw error;
+      // The user's location or the company's connection may have changed.
+      await api.refreshAccount();
+    } finally {
+      updateActivity(cache, { running: false, progress: null });
+    }
+  });
+
+  return function syncDocuments({ fresh = false } = {}): Promise<void> {
+    isFreshRequested ||= fresh;
+    return runSync();
+  };
+}

@@ -1,0 +1,146 @@
+import type { Changes, RecordType } from '@dockbeam/core/model/changes';
+import type { WorkDocument } from '@dockbeam/core/model/document';
+import type { Events } from '../events';
+import type { Connection, Database, Priority } from '../storage/database';
+import { createScope, getDocumentKey, type Scope } from '../storage/scope';
+import { LocationCache } from './location-cache';
+import { splitIntoSlices, type DocumentListing, type RecordSlice, type TypedRecord } from './record-slices';
+
+const ROWS_PER_DELETE = 200;
+
+export interface SyncState {
+  cursor: number;
+  /** Records below this version have been deleted, and are not accepted again. */
+  floor: number;
+  dataAsOf: string | null;
+}
+
+interface RecordKey {
+  type: RecordType;
+  key: string;
+}
+
+const UPSERT_NEWER_RECORDS = `
+  INSERT INTO records (scope, type, key, version, summary, value)
+  SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?) WHERE value ->> 2 >= ?
+  ON CONFLICT DO UPDATE SET version = excluded.version, summary = excluded.summary, value = excluded.value
+  WHERE excluded.version > records.version
+  RETURNING type, key`;
+
+/** A response names its own connection and location, which differ from the request's after a change on the server. */
+const getScopeOfChanges = (requestScope: Scope, { connectionId, locationCode }: Changes) =>
+  createScope({ ...requestScope, connectionId, locationCode });
+
+/** The local copy of the ERP's documents, items, stock, pallets and bins. */
+export class RecordRepository {
+  private readonly syncStates = new Map<string, SyncState>();
+  /** The documents that have been opened or have work, kept current. Null when closed or unknown. */
+  private readonly loadedDocuments = new Map<string, WorkDocument | null>();
+  private locationCache: LocationCache | null = null;
+
+  constructor(
+    private readonly database: Database,
+    private readonly events: Events,
+  ) {}
+
+  async loadSyncStates(): Promise<void> {
+    const rows = await this.database.queryRows<SyncState & { scope: string }>(
+      'interactive',
+      'SELECT scope, cursor, floor, data_as_of AS dataAsOf FROM sync_states',
+    );
+    for (const { scope, ...state } of rows) this.syncStates.set(scope, state);
+  }
+
+  getSyncState(scope: Scope): SyncState {
+    return this.syncStates.get(scope.key) ?? { cursor: 0, floor: 0, dataAsOf: null };
+  }
+
+  updateSyncState(scope: Scope, change: Partial<SyncState>): Promise<void> {
+    return this.database.runExclusive('background', async (connection) => {
+      const state = { ...this.getSyncState(scope), ...change };
+      const { cursor, floor, dataAsOf } = state;
+      await connection.run('REPLACE INTO sync_states VALUES (?, ?, ?, ?)', [scope.key, cursor, floor, dataAsOf]);
+      this.syncStates.set(scope.key, state);
+    });
+  }
+
+  /** Only one location is cached, so pass the current scope. */
+  getLocationCache(scope: Scope): LocationCache {
+    if (this.locationCache?.scope.key !== scope.key) this.locationCache = new LocationCache(scope, this.database);
+    return this.locationCache;
+  }
+
+  /** Valid for a document that `loadDocument` has been called for. */
+  getLoadedDocument(scope: Scope, documentId: string): WorkDocument | null {
+    return this.loadedDocuments.get(getDocumentKey(scope, documentId)) ?? null;
+  }
+
+  async loadDocument(connection: Connection, scope: Scope, documentId: string): Promise<WorkDocument | null> {
+    const documentKey = getDocumentKey(scope, documentId);
+    if (!this.loadedDocuments.has(documentKey)) {
+      const [row] = await connection.all<{ value: string | null }>(
+        "SELECT value FROM records WHERE scope = ? AND type = 'documents' AND key = ?",
+        [scope.key, documentId],
+      );
+      this.loadedDocuments.set(documentKey, JSON.parse(row?.value ?? 'null') as WorkDocument | null);
+    }
+    return this.getLoadedDocument(scope, documentId);
+  }
+
+  /** One task per slice, so that scans run between them. Returns the number of records that were newer. */
+  async storeChanges(priority: Priority, requestScope: Scope, changes: Changes): Promise<number> {
+    const scope = getScopeOfChanges(requestScope, changes);
+    let storedCount = 0;
+    for (const slice of splitIntoSlices(changes)) {
+      storedCount += await this.database.runExclusive(priority, (connection) =>
+        this.writeSlice(connection, scope, slice),
+      );
+    }
+    return storedCount;
+  }
+
+  /** Within the caller's transaction. */
+  async writeChanges(connection: Connection, requestScope: Scope, changes: Changes): Promise<void> {
+    const scope = getScopeOfChanges(requestScope, changes);
+    for (const slice of splitIntoSlices(changes)) await this.writeSlice(connection, scope, slice);
+  }
+
+  async deleteBelowFloor(scope: Scope, floor: number): Promise<void> {
+    for (let deletedCount = ROWS_PER_DELETE; deletedCount === ROWS_PER_DELETE;) {
+      deletedCount = await this.database.runExclusive('background', async (connection) => {
+        const deletedKeys = await connection.all<RecordKey & { version: number }>(
+          `DELETE FROM records
+           WHERE rowid IN (SELECT rowid FROM records WHERE scope = ? AND version < ? LIMIT ${ROWS_PER_DELETE})
+           RETURNING type, key, version`,
+          [scope.key, floor],
+        );
+        for (const deletedKey of deletedKeys) this.applyRecord(scope, { ...deletedKey, value: null }, null);
+        return deletedKeys.length;
+      });
+    }
+    if (this.locationCache?.scope.key === scope.key) this.locationCache.catalog.dropBelowVersion(floor);
+    await this.updateSyncState(scope, { floor });
+  }
+
+  private async writeSlice(connection: Connection, scope: Scope, { records, jsonRows }: RecordSlice): Promise<number> {
+    const params = [scope.key, `[${jsonRows.join(',')}]`, this.getSyncState(scope).floor];
+    const writtenRows = await connection.all<RecordKey>(UPSERT_NEWER_RECORDS, params);
+    const writtenKeys = new Set(writtenRows.map(({ type, key }) => `${type}:${key}`));
+    connection.afterCommit(() => {
+      for (const { record, listing } of records) {
+        if (writtenKeys.has(`${record.type}:${record.key}`)) this.applyRecord(scope, record, listing);
+      }
+    });
+    return writtenRows.length;
+  }
+
+  private applyRecord(scope: Scope, record: TypedRecord, listing: DocumentListing | null): void {
+    if (this.locationCache?.scope.key === scope.key) this.locationCache.applyRecord(record, listing);
+    if (record.type !== 'documents') return;
+    const documentKey = getDocumentKey(scope, record.key);
+    if (!this.loadedDocuments.has(documentKey)) return;
+    this.loadedDocuments.set(documentKey, record.value);
+    // A closed line turns its entries into unposted work, which the queue lists.
+    this.events.emit(documentKey, 'queue');
+  }
+}

@@ -1,0 +1,50 @@
+import { RECORD_TYPES, type Changes, type RecordType } from '@dockbeam/core/model/changes';
+import type { WorkDocument } from '@dockbeam/core/model/document';
+
+/** A scan waits for at most one slice, both on the JavaScript thread and in SQLite. */
+const SLICE_JSON_LENGTH = 32_000;
+
+/** What a list needs of a document, stored beside it so that listing never parses lines. */
+export interface DocumentListing extends Pick<WorkDocument, 'id' | 'kind' | 'number' | 'partnerName' | 'dueDate'> {
+  lineCount: number;
+  itemNos: string[];
+}
+
+export type TypedRecord = { [Type in RecordType]: { type: Type } & Changes[Type][number] }[RecordType];
+
+export interface RecordSlice {
+  records: { record: TypedRecord; listing: DocumentListing | null }[];
+  /** One JSON array per record: type, key, version, listing, value. */
+  jsonRows: string[];
+}
+
+const createListing = ({ id, kind, number, partnerName, dueDate, lines }: WorkDocument): DocumentListing => ({
+  id,
+  kind,
+  number,
+  partnerName,
+  dueDate,
+  lineCount: lines.length,
+  itemNos: [...new Set(lines.map((line) => line.itemNo))],
+});
+
+/** Lazy, so that serialising a slice happens between two writes and not all at once. */
+export function* splitIntoSlices(changes: Changes): Generator<RecordSlice> {
+  let slice: RecordSlice = { records: [], jsonRows: [] };
+  let jsonLength = 0;
+  for (const type of RECORD_TYPES) {
+    for (const { key, version, value } of changes[type]) {
+      const record = { type, key, version, value } as TypedRecord;
+      const listing = record.type === 'documents' && record.value ? createListing(record.value) : null;
+      const jsonRow = JSON.stringify([type, key, version, listing, value]);
+      slice.records.push({ record, listing });
+      slice.jsonRows.push(jsonRow);
+      jsonLength += jsonRow.length;
+      if (jsonLength < SLICE_JSON_LENGTH) continue;
+      yield slice;
+      slice = { records: [], jsonRows: [] };
+      jsonLength = 0;
+    }
+  }
+  if (slice.records.length > 0) yield slice;
+}

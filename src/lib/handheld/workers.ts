@@ -1,0 +1,80 @@
+import type { HandheldContext } from './context';
+import { createOutbox } from './postings/outbox';
+import { createReconciler } from './postings/reconciler';
+import { createDocumentSync } from './sync/document-sync';
+import { createPresence } from './sync/presence';
+import { createSsccPool } from './sync/sscc-pool';
+
+const HEARTBEAT_INTERVAL_MS = 15_000;
+const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
+
+/** Starts the jobs that run whatever the screens do, and decides when each of them runs. */
+export function startWorkers(context: HandheldContext) {
+  const { background, connectivity, crashes, events, history, location, sessions, work } = context;
+  const outbox = createOutbox(context, () => void reconciler.reconcileLocalPostings());
+  const reconciler = createReconciler(context, () => void outbox.drainOutbox());
+  const syncDocuments = createDocumentSync(context);
+  const exchangePresence = createPresence(context);
+  const ssccPool = createSsccPool(context);
+
+  const cleanUpStorage = background.createJob(async () => {
+    if ((await history.pruneHistory()) > 0) events.emit('queue');
+    await work.deleteEmptyWork();
+  });
+
+  function runHeartbeat() {
+    if (!connectivity.isOnline()) return;
+    // Resumes the outbox after a failed write.
+    void outbox.drainOutbox();
+    void reconciler.reconcileLocalPostings();
+    void reconciler.refreshCompanyPostings();
+    void exchangePresence();
+    void ssccPool.refillPool();
+  }
+
+  function refreshAll() {
+    runHeartbeat();
+    if (connectivity.isOnline()) void syncDocuments();
+  }
+
+  const readConditions = () => ({
+    session: sessions.getSession(),
+    scopeKey: location.getScope()?.key,
+    account: sessions.getSession()?.account,
+    online: connectivity.isOnline(),
+    reconnectCount: connectivity.reconnectCount,
+  });
+
+  let conditions: Partial<ReturnType<typeof readConditions>> = {};
+
+  function handleConditionChange() {
+    const previous = conditions;
+    conditions = readConditions();
+    const hasChanged = (key: keyof typeof conditions) => conditions[key] !== previous[key];
+    const hasNewOwner = hasChanged('session') || hasChanged('scopeKey');
+    if (hasChanged('session')) crashes.identify(conditions.account?.user.id ?? null);
+    if (hasNewOwner) events.emit('documents', 'catalog');
+    if (hasChanged('session') || hasChanged('reconnectCount')) void outbox.flushOutbox();
+    if (hasNewOwner || hasChanged('online')) refreshAll();
+    else if (hasChanged('account')) runHeartbeat();
+  }
+
+  events.subscribe('status', handleConditionChange);
+  // Queueing an edited posting returns the supervisor to their own location.
+  events.subscribe('queue', handleConditionChange);
+  handleConditionChange();
+  void cleanUpStorage();
+  background.setInterval(HEARTBEAT_INTERVAL_MS, runHeartbeat);
+  background.setInterval(CLEANUP_INTERVAL_MS, () => void cleanUpStorage());
+
+  function handleForeground() {
+    connectivity.probeIfOffline();
+    void outbox.flushOutbox();
+    void cleanUpStorage();
+    refreshAll();
+  }
+
+  return { exchangePresence, handleForeground, outbox, reconciler, ssccPool, syncDocuments };
+}
+
+export type Workers = ReturnType<typeof startWorkers>;
