@@ -6,7 +6,7 @@ export type Step = (typeof STEPS)[number];
 
 export type EngineInput =
   /** From the wedge or the camera. It is never read as a quantity. */
-  | { type: 'scan'; barcode: Barcode }
+  | { type: 'scan'; barcode: Barcode; typed?: boolean }
   /** From the keypad, the soft keyboard or hardware keys: the value of the current step. */
   | { type: 'enterText'; text: string }
   | { type: 'acceptSuggestion' }

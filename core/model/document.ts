@@ -13,6 +13,7 @@ export const unsupportedReasonSchema = z.enum([
   'needsWarehouseDocument',
   'needsWarehousePick',
   'operationClosed',
+  'unsupportedSource',
 ]);
 export type UnsupportedReason = z.infer<typeof unsupportedReasonSchema>;
 

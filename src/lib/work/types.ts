@@ -1,14 +1,16 @@
 import type { Barcode } from '@dockbeam/core/barcode/barcode';
 import type { Clock } from '@dockbeam/core/clock';
-import type { IsoDate } from '@dockbeam/core/dates';
 import type { Feedback } from '@dockbeam/core/engine/feedback';
 import type { EngineInput, Step } from '@dockbeam/core/engine/input';
+import type { StockOption } from '@dockbeam/core/engine/stock';
 import type { DocLine } from '@dockbeam/core/model/document';
 import type { Capture, ShortReason } from '@dockbeam/core/model/posting';
 import type { Quantity } from '@dockbeam/core/quantity';
 import type { Handheld } from '../handheld/types/handheld';
 import type { DocumentHeader } from '../handheld/types/work-store';
 import type { Tone } from '../scan-input/scan';
+
+export type { StockOption };
 
 export type WorkInput =
   | EngineInput
@@ -42,17 +44,6 @@ export interface EntryView {
   line: DocLine;
   /** Also whether Undo is allowed. */
   canDelete: boolean;
-}
-
-/** Stock of the item in focus, less what this device has taken. */
-export interface StockOption {
-  binCode: string | null;
-  lotNo: string | null;
-  expiryDate: IsoDate | null;
-  /** In the line's unit. */
-  qty: Quantity;
-  /** Why it cannot be taken, or null if it can. `otherBin`: the company does not allow taking from another bin. */
-  obstacle: 'blocked' | 'expired' | 'otherBin' | null;
 }
 
 /** Plain data whose size does not depend on the document's. Parts that did not change keep their identity. */

@@ -1,0 +1,103 @@
+import type { DocLine } from '../model/document';
+import type { Capture } from '../model/posting';
+import { exceeds, least, minus, plus, type Quantity } from '../quantity';
+import { describeExcess, getCapacity } from './allocation';
+import { checkLot } from './checks/lot';
+import { checkPalletContents, checkPalletReuse } from './checks/pallet';
+import type { EngineContext } from './context';
+import { EMPTY_ENTRY, isPartialEntry, type Draft, type Entry } from './draft';
+import type { Refusal } from './feedback';
+import { findNextOpenLine, focusLine } from './focus';
+import type { Step } from './input';
+import { findContradiction, type Label } from './label';
+import { acceptChange, refuseInput, type Outcome } from './outcome';
+import { isPastDate } from './steps';
+import { findKnownLot } from './stock';
+import { convertWeight, getMatchUnit } from './units';
+import type { RecordedEntry } from './worksheet';
+
+/** The captures of the last entry, while a barcode can still belong to its label. */
+export function listAmendableEntries({ worksheet }: EngineContext, { entry, lastEntry }: Draft): RecordedEntry[] {
+  if (!lastEntry?.isAmendable || isPartialEntry(entry)) return [];
+  return lastEntry.parts.flatMap(({ captureId }) => worksheet.getEntry(captureId) ?? []);
+}
+
+function findMissingStep(capture: Capture, label: Label): Step | null {
+  if (label.palletId && !capture.palletId) return 'pallet';
+  if (label.lotNo && !capture.lotNo) return 'lot';
+  return label.expiryDate && !capture.expiryDate ? 'expiry' : null;
+}
+
+/** Stock shows that the barcode belongs to other goods than the last entry's. */
+function identifiesOtherGoods(
+  context: EngineContext,
+  focusedLine: DocLine,
+  line: DocLine,
+  amended: Entry,
+  label: Label,
+) {
+  const isLotOf = (candidate: DocLine) => !!label.lotNo && findKnownLot(context, candidate, label.lotNo) !== null;
+  if (isLotOf(focusedLine) && !isLotOf(line)) return true;
+  return !!label.palletId && checkPalletContents(context, line, amended) !== null;
+}
+
+function checkAmendment(context: EngineContext, { line, capture }: RecordedEntry, amended: Entry): Refusal | null {
+  const { expiryDate, palletId } = amended;
+  if (expiryDate && isPastDate(context, expiryDate)) {
+    return { code: context.isOutbound ? 'lotExpired' : 'expiryPast', expiryDate };
+  }
+  const reuse = capture.palletId ? null : checkPalletReuse(context, line, amended);
+  if (reuse && palletId && reuse.code !== 'palletInOtherOutput') return { code: 'lastEntryRepeatsPallet', palletId };
+  // Outbound, a lot that could be left out is not tracked, so there is no stock to check it against.
+  return reuse ?? (context.isOutbound ? null : checkLot(context, line, amended));
+}
+
+/** Replaces a quantity that was derived from the label's count with the label's net weight. */
+function amendQuantity(context: EngineContext, draft: Draft, { line, capture }: RecordedEntry, qty: Quantity): Outcome {
+  const { worksheet } = context;
+  const addedQty = minus(qty, capture.qty);
+  if (exceeds(addedQty, getCapacity(context, line, capture.lotNo))) {
+    return refuseInput(describeExcess(context, line, [line], addedQty));
+  }
+  const targetQty = least(line.expectedQty, line.maxQty ?? line.expectedQty);
+  const isOpen = exceeds(targetQty, plus(worksheet.getDoneQty(line), addedQty));
+  const nextDraft: Draft = {
+    ...focusLine(context, draft, isOpen ? line : (findNextOpenLine(context, line) ?? line)),
+    lastEntry: { parts: [{ captureId: capture.id, qty }], quantitySource: 'weight', isAmendable: true },
+  };
+  return acceptChange({ draft: nextDraft, putCaptures: [{ ...capture, qty }] }, { code: 'amended', step: 'quantity' });
+}
+
+/** Gives the last entry what a trailing barcode of its label adds. Null if the barcode starts a new entry instead. */
+export function amendLastEntry(
+  context: EngineContext,
+  draft: Draft,
+  focusedLine: DocLine,
+  label: Label,
+): Outcome | null {
+  const entries = label.item ? [] : listAmendableEntries(context, draft);
+  const [first] = entries;
+  if (!first || first.capture.userId !== context.user.id || findContradiction(first.capture, label)) return null;
+  const { line, capture } = first;
+  if (capture.perUnit !== context.settings.perUnitScan) return null;
+
+  const takesWeight = entries.length === 1 && draft.lastEntry?.quantitySource === 'count';
+  const weightQty = takesWeight ? convertWeight(context, line, label.weight ?? null) : null;
+  const step = weightQty ? 'quantity' : findMissingStep(capture, label);
+  const values = {
+    lotNo: capture.lotNo ?? label.lotNo ?? null,
+    expiryDate: capture.expiryDate ?? label.expiryDate ?? null,
+    palletId: capture.palletId ?? label.palletId ?? null,
+  };
+  const amended = { ...EMPTY_ENTRY, ...values, binCode: capture.binCode, unit: getMatchUnit(context, line) };
+  if (!step || identifiesOtherGoods(context, focusedLine, line, amended, label)) return null;
+
+  const refusal = checkAmendment(context, first, amended);
+  if (refusal) return refuseInput(refusal, line);
+  const amendCapture = (part: Capture) => ({ ...part, ...values, typed: part.typed || label.typed });
+  if (weightQty) return amendQuantity(context, draft, { line, capture: amendCapture(capture) }, weightQty);
+
+  const entry = draft.entry.isCarriedOver ? { ...draft.entry, ...values } : draft.entry;
+  const putCaptures = entries.map((part) => amendCapture(part.capture));
+  return acceptChange({ draft: { ...draft, entry }, putCaptures }, { code: 'amended', step });
+}

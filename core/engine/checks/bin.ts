@@ -1,0 +1,30 @@
+import type { DocLine } from '../../model/document';
+import { isPositive } from '../../quantity';
+import { getMandatoryBin } from '../../rules/flows';
+import { getAvailableQty } from '../../warehouse/availability';
+import type { EngineContext } from '../context';
+import type { Refusal } from '../feedback';
+
+export function checkBinBlock({ catalog, isOutbound }: EngineContext, binCode: string | null): Refusal | null {
+  const bin = binCode === null ? null : catalog.getBin(binCode);
+  return bin?.[isOutbound ? 'outboundBlocked' : 'inboundBlocked'] ? { code: 'binBlocked', binCode: bin.code } : null;
+}
+
+/** Whether the line accepts the bin, whatever the bin holds. */
+export function checkBinChoice(context: EngineContext, line: DocLine, binCode: string): Refusal | null {
+  if (binCode === line.binCode) return null;
+  const isMandatory = getMandatoryBin(context.kind, line, context.settings) !== null;
+  if (line.binCode && (isMandatory || binCode === line.toBinCode)) return { code: 'wrongBin', binCode: line.binCode };
+  return context.catalog.getBin(binCode) ? null : { code: 'unknownBin' };
+}
+
+/** The line's own bin is accepted even if it seems empty: the lot step then reports what is missing. */
+function checkBinStock(context: EngineContext, line: DocLine, binCode: string): Refusal | null {
+  const { itemNo, variantCode } = line;
+  if (!context.isOutbound || binCode === line.binCode) return null;
+  const availableQty = getAvailableQty(context.getStock(itemNo), { variantCode, binCode });
+  return isPositive(availableQty) ? null : { code: 'binLacksItem', binCode, itemNo };
+}
+
+export const checkBin = (context: EngineContext, line: DocLine, binCode: string): Refusal | null =>
+  checkBinChoice(context, line, binCode) ?? checkBinBlock(context, binCode) ?? checkBinStock(context, line, binCode);

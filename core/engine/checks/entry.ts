@@ -1,0 +1,15 @@
+import type { DocLine } from '../../model/document';
+import type { EngineContext } from '../context';
+import type { Entry } from '../draft';
+import type { Refusal } from '../feedback';
+import { getEntryBin } from '../steps';
+import { checkBinBlock } from './bin';
+import { checkLot } from './lot';
+import { checkPalletContents, checkPalletReuse } from './pallet';
+
+/** Checks the values that the entry has so far, except its quantity. */
+export const checkEntry = (context: EngineContext, line: DocLine, entry: Entry): Refusal | null =>
+  checkBinBlock(context, getEntryBin(context, line, entry)) ??
+  checkPalletReuse(context, line, entry) ??
+  checkPalletContents(context, line, entry) ??
+  checkLot(context, line, entry);

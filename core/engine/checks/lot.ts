@@ -1,0 +1,36 @@
+import type { DocLine } from '../../model/document';
+import { exceeds, isPositive, type Quantity } from '../../quantity';
+import type { EngineContext } from '../context';
+import type { Entry } from '../draft';
+import type { Refusal } from '../feedback';
+import { isPastDate } from '../steps';
+import { findEarlierLot, findKnownLot, getEntryAvailability } from '../stock';
+
+/** Without `qty`, any available quantity is enough. */
+export function checkAvailability(context: EngineContext, line: DocLine, entry: Entry, qty?: Quantity): Refusal | null {
+  if (!context.isOutbound) return null;
+  const availableQty = getEntryAvailability(context, line, entry);
+  if (qty ? !exceeds(qty, availableQty) : isPositive(availableQty)) return null;
+  return { code: entry.lotNo ? 'lotNotAvailable' : 'itemNotAvailable', availableQty, uom: line.uom };
+}
+
+function checkOutboundLot(context: EngineContext, line: DocLine, entry: Entry): Refusal | null {
+  const { unit, lotNo, expiryDate } = entry;
+  if (lotNo && findKnownLot(context, line, lotNo)?.blocked) return { code: 'lotBlocked', lotNo };
+  if (expiryDate && isPastDate(context, expiryDate)) return { code: 'lotExpired', expiryDate };
+
+  const shortage = unit || lotNo ? checkAvailability(context, line, entry) : null;
+  if (shortage || context.settings.earliestExpiryFirst !== 'enforce') return shortage;
+  const earlierLot = findEarlierLot(context, line, entry);
+  return earlierLot && { code: 'earlierLotRequired', ...earlierLot };
+}
+
+/** A past date is not compared: it stays in the entry and is refused at the expiry step. */
+function checkInboundLot(context: EngineContext, line: DocLine, { lotNo, expiryDate }: Entry): Refusal | null {
+  if (!lotNo || !expiryDate || isPastDate(context, expiryDate)) return null;
+  const knownDate = findKnownLot(context, line, lotNo)?.expiryDate;
+  return knownDate && knownDate !== expiryDate ? { code: 'expiryMismatch', lotNo, expiryDate: knownDate } : null;
+}
+
+export const checkLot = (context: EngineContext, line: DocLine, entry: Entry) =>
+  context.isOutbound ? checkOutboundLot(context, line, entry) : checkInboundLot(context, line, entry);
