@@ -3,7 +3,8 @@ import { ErpFault } from '../erp/erp-fault';
 
 export type FindingCode = ConnectionFinding['code'];
 
-const CAUSE_AND_CURE: Record<FindingCode, (detail: string) => string> = {
+/** Each message names the cause and what to do about it. */
+const FINDING_MESSAGES: Record<FindingCode, (detail: string) => string> = {
   unreachable: (reason) =>
     `${reason} Check the server's internet access and Microsoft's service health, then try again.`,
   unknownTenant: (tenant) =>
@@ -21,8 +22,8 @@ const CAUSE_AND_CURE: Record<FindingCode, (detail: string) => string> = {
     'The Dockbeam extension is not installed in this environment. Upload it in the Business Central admin center.',
   extensionTooOld: (version) =>
     `The Dockbeam extension (${version}) is too old for this server. Upload the one that came with the server.`,
-  missingPermission: (what) =>
-    `Dockbeam lacks a permission in Business Central (${what}). Assign its permission sets on the Microsoft Entra Applications page.`,
+  missingPermission: (permission) =>
+    `Dockbeam lacks a permission in Business Central (${permission}). Assign its permission sets on the Microsoft Entra Applications page.`,
   unknownLocation: (code) => `This company has no location "${code}". Pick the default location from the list.`,
   unsupportedLocation: (code) =>
     `Location ${code} uses inventory put-aways or inventory picks, which Dockbeam cannot post. On its location card, switch them off or use warehouse documents instead.`,
@@ -32,13 +33,13 @@ const CAUSE_AND_CURE: Record<FindingCode, (detail: string) => string> = {
     `The over-receipt tolerance is ${pct}%, but Business Central has no over-receipt code that allows it. Add one that needs no approval, or set the tolerance to 0.`,
 };
 
-export const finding = (code: FindingCode, detail = ''): ConnectionFinding => ({
+export const createFinding = (code: FindingCode, detail = ''): ConnectionFinding => ({
   code,
-  message: CAUSE_AND_CURE[code](detail),
+  message: FINDING_MESSAGES[code](detail),
   detail,
 });
 
-export function setupFault(code: FindingCode, detail?: string): ErpFault {
-  const found = finding(code, detail);
-  return new ErpFault('setup', found.message, { finding: found });
+export function createSetupFault(code: FindingCode, detail?: string): ErpFault {
+  const finding = createFinding(code, detail);
+  return new ErpFault('setup', finding.message, { finding });
 }

@@ -28,9 +28,9 @@ export function createBusinessCentralGateway({
   apiUrl = 'https://api.businesscentral.dynamics.com',
   networkClient,
 }: BusinessCentralOptions): ErpGateway {
-  const client = new ODataClient({ apiUrl, tokens: createTokenSource(credentials, networkClient), clock, timeoutMs });
+  const client = new ODataClient({ apiUrl, getToken: createTokenSource(credentials, networkClient), clock, timeoutMs });
   return {
     connect: (connection) => new BusinessCentralCompany(client, connection),
-    listCompanies: (environment) => client.list(environment, COMPANIES_PATH, companyRow, 'lookup'),
+    listCompanies: (environment) => client.listRows(environment, COMPANIES_PATH, companyRow, 'lookup'),
   };
 }

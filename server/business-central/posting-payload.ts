@@ -10,17 +10,17 @@ type Payload = z.infer<typeof payloadJson>;
 type Entry = Payload['lines'][number]['entries'][number];
 
 /** Business Central refuses tracking that an item does not have, so such lots and pallets stay in our own record. */
-const placeAndTracking = (line: DocLine, capture: Capture): Omit<Entry, 'qty'> => ({
+const toEntryCodes = (line: DocLine, capture: Capture): Omit<Entry, 'qty'> => ({
   binCode: capture.binCode ?? '',
   lotNo: (line.lotTracked && capture.lotNo) || '',
   expiryDate: (line.expiryTracked && capture.expiryDate) || EMPTY_DATE,
   palletId: (line.palletTracked && capture.palletId) || '',
 });
 
-function mergedEntries(line: DocLine, captures: Capture[]): Entry[] {
+function mergeEntries(line: DocLine, captures: Capture[]): Entry[] {
   const totals = new Map<string, Omit<Entry, 'qty'> & { qty: string }>();
   for (const capture of captures) {
-    const entry = placeAndTracking(line, capture);
+    const entry = toEntryCodes(line, capture);
     const key = JSON.stringify(entry);
     totals.set(key, { ...entry, qty: plus(totals.get(key)?.qty ?? '0', capture.qty) });
   }
@@ -28,9 +28,9 @@ function mergedEntries(line: DocLine, captures: Capture[]): Entry[] {
 }
 
 export function toWirePayload({ payload, partialApproved, productionTolerancePct }: ErpPosting): Payload {
-  const work = new Map(payload.lines.map((line) => [line.id, { line, captures: [] as Capture[] }]));
+  const linesById = new Map(payload.lines.map((line) => [line.id, { line, captures: [] as Capture[] }]));
   for (const capture of payload.entries) {
-    const captures = work.get(capture.lineId)?.captures;
+    const captures = linesById.get(capture.lineId)?.captures;
     if (!captures) throw new ErpFault('rejected', 'An entry belongs to no line of the posting.');
     captures.push(capture);
   }
@@ -40,7 +40,7 @@ export function toWirePayload({ payload, partialApproved, productionTolerancePct
     postingDate: payload.postingDate,
     partialApproved,
     productionTolerancePct,
-    lines: [...work.values()]
+    lines: [...linesById.values()]
       .filter(({ captures }) => captures.length > 0)
       .map(({ line, captures }) => ({
         id: line.id,
@@ -49,7 +49,7 @@ export function toWirePayload({ payload, partialApproved, productionTolerancePct
         uom: line.uom,
         qtyPerUom: Number(line.qtyPerUom),
         expectedQty: Number(line.expectedQty),
-        entries: mergedEntries(line, captures),
+        entries: mergeEntries(line, captures),
       })),
   };
 }

@@ -1,21 +1,27 @@
 import type { z } from 'zod';
 import { ErpFault } from '../erp/erp-fault';
 
-/** Never a rejection: a posting may have committed behind a reply that we cannot read. */
-export const unreadableReply = (where = '') =>
-  new ErpFault('unavailable', `Business Central sent a reply that Dockbeam cannot read${where && ` (at ${where})`}.`);
-
-export function readReply<Value>(schema: z.ZodType<Value>, reply: unknown): Value {
-  const read = schema.safeParse(reply);
-  if (!read.success) throw unreadableReply(read.error.issues[0]?.path.join('.'));
-  return read.data;
+/** The kind is never `rejected`, because a posting may have committed although its reply is unreadable. */
+export function createUnreadableReplyFault(fieldPath = ''): ErpFault {
+  const position = fieldPath && ` (at ${fieldPath})`;
+  return new ErpFault('unavailable', `Business Central sent a reply that Dockbeam cannot read${position}.`);
 }
 
-/** Reads the JSON that a row holds as text. */
-export function readContent<Value>(schema: z.ZodType<Value>, content: string): Value {
+/** Returns undefined for invalid JSON, such as a proxy's HTML page. */
+export function parseJson(text: string): unknown {
   try {
-    return readReply(schema, JSON.parse(content));
-  } catch (error) {
-    throw error instanceof ErpFault ? error : unreadableReply();
+    return JSON.parse(text);
+  } catch {
+    return undefined;
   }
 }
+
+export function parseReply<Value>(schema: z.ZodType<Value>, reply: unknown): Value {
+  const result = schema.safeParse(reply);
+  if (!result.success) throw createUnreadableReplyFault(result.error.issues[0]?.path.join('.'));
+  return result.data;
+}
+
+/** Parses the JSON that a row holds as text. */
+export const parseContent = <Value>(schema: z.ZodType<Value>, content: string) =>
+  parseReply(schema, parseJson(content));

@@ -1,6 +1,6 @@
 import { AuthError, ConfidentialClientApplication, ServerError, type INetworkModule } from '@azure/msal-node';
 import { ErpFault } from '../erp/erp-fault';
-import { setupFault, type FindingCode } from './findings';
+import { createSetupFault, type FindingCode } from './findings';
 
 const LOGIN_URL = 'https://login.microsoftonline.com';
 const SCOPE = 'https://api.businesscentral.dynamics.com/.default';
@@ -10,7 +10,7 @@ export interface EntraCredentials {
   clientSecret: string;
 }
 
-/** `renew` passes over a cached token that Business Central has refused. */
+/** `renew` bypasses the cache, after Business Central has refused the cached token. */
 export type TokenSource = (tenantId: string, options: { renew: boolean }) => Promise<string>;
 
 /** By AADSTS number, else by the OAuth or msal error code. */
@@ -25,17 +25,19 @@ const ENTRA_FINDINGS: Record<string, FindingCode> = {
   missing_tenant_id_error: 'unknownTenant',
 };
 
-function signInFault(error: unknown, tenantId: string): ErpFault {
-  const number = error instanceof ServerError ? error.errorNo : undefined;
-  const code = ENTRA_FINDINGS[number ?? ''] ?? (error instanceof AuthError && ENTRA_FINDINGS[error.errorCode]);
-  if (code) return setupFault(code, tenantId);
+function toSignInFault(error: unknown, tenantId: string): ErpFault {
+  const errorNumber = error instanceof ServerError ? error.errorNo : undefined;
+  const code = ENTRA_FINDINGS[errorNumber ?? ''] ?? (error instanceof AuthError && ENTRA_FINDINGS[error.errorCode]);
+  if (code) return createSetupFault(code, tenantId);
   return new ErpFault(
     'unavailable',
-    number ? `Microsoft's sign-in service answered AADSTS${number}.` : "Microsoft's sign-in service did not answer.",
+    errorNumber
+      ? `Microsoft's sign-in service answered AADSTS${errorNumber}.`
+      : "Microsoft's sign-in service did not answer.",
   );
 }
 
-/** msal keeps each tenant's token until shortly before it expires. */
+/** msal caches each tenant's token until shortly before it expires. */
 export function createTokenSource(credentials: EntraCredentials, networkClient?: INetworkModule): TokenSource {
   const application = new ConfidentialClientApplication({
     auth: credentials,
@@ -46,9 +48,9 @@ export function createTokenSource(credentials: EntraCredentials, networkClient?:
     const result = await application
       .acquireTokenByClientCredential({ authority: `${LOGIN_URL}/${tenantId}`, scopes: [SCOPE], skipCache: renew })
       .catch((error: unknown) => {
-        throw signInFault(error, tenantId);
+        throw toSignInFault(error, tenantId);
       });
-    if (!result?.accessToken) throw signInFault(null, tenantId);
+    if (!result?.accessToken) throw toSignInFault(null, tenantId);
     return result.accessToken;
   };
 }

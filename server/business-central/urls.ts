@@ -1,7 +1,7 @@
 import { erpConnectionSchema, type ErpConnection } from '@dockbeam/core/model/account';
 import * as field from '@dockbeam/core/model/fields';
 import { z } from 'zod';
-import { setupFault } from './findings';
+import { createSetupFault } from './findings';
 import { API_ROUTE, FILTER_LENGTHS, type ENTITY_SETS, type EntitySet } from './wire';
 
 export type Environment = Omit<ErpConnection, 'erpCompanyId'>;
@@ -9,41 +9,44 @@ export type Environment = Omit<ErpConnection, 'erpCompanyId'>;
 type FilterField<Set extends EntitySet> = (typeof ENTITY_SETS)[Set]['filters'][number];
 export type Filter<Set extends EntitySet> = Record<FilterField<Set>, string>;
 
-const UNKNOWN = {
+const INVALID_SEGMENT_FINDINGS = {
   tenantId: 'unknownTenant',
   environment: 'unknownEnvironment',
   erpCompanyId: 'unknownCompany',
 } as const;
 
-/** Checked again here, wherever the value came from, because it becomes part of a path that gets our token. */
-function segment(part: keyof ErpConnection, value: string): string {
-  const checked = erpConnectionSchema.shape[part].safeParse(value);
-  if (!checked.success) throw setupFault(UNKNOWN[part], value);
-  return checked.data;
+/** `value` is validated here whatever its source, because it becomes part of a URL that receives the access token. */
+function validateSegment(part: keyof ErpConnection, value: string): string {
+  const result = erpConnectionSchema.shape[part].safeParse(value);
+  if (!result.success) throw createSetupFault(INVALID_SEGMENT_FINDINGS[part], value);
+  return result.data;
 }
 
-export const checkedEnvironment = ({ tenantId, environment }: Environment): Environment => ({
-  tenantId: segment('tenantId', tenantId),
-  environment: segment('environment', environment),
+export const validateEnvironment = ({ tenantId, environment }: Environment): Environment => ({
+  tenantId: validateSegment('tenantId', tenantId),
+  environment: validateSegment('environment', environment),
 });
 
 export const COMPANIES_PATH = 'api/v2.0/companies';
 
-export const entitySetPath = ({ erpCompanyId }: ErpConnection, set: EntitySet) =>
-  `${API_ROUTE}/companies(${segment('erpCompanyId', erpCompanyId)})/${set}`;
+export const buildEntitySetPath = ({ erpCompanyId }: ErpConnection, set: EntitySet) =>
+  `${API_ROUTE}/companies(${validateSegment('erpCompanyId', erpCompanyId)})/${set}`;
 
-const quoted = (maxLength: number) => field.code(maxLength).transform((value) => `'${value.replaceAll("'", "''")}'`);
+const createStringLiteralSchema = (maxLength: number) =>
+  field.code(maxLength).transform((value) => `'${value.replaceAll("'", "''")}'`);
 
-const LITERALS: Record<string, z.ZodType<string>> = {
+const LITERAL_SCHEMAS: Record<string, z.ZodType<string>> = {
   id: z.guid(),
-  ...Object.fromEntries(Object.entries(FILTER_LENGTHS).map(([name, length]) => [name, quoted(length)])),
+  ...Object.fromEntries(
+    Object.entries(FILTER_LENGTHS).map(([name, length]) => [name, createStringLiteralSchema(length)]),
+  ),
 };
 
-/** Null where a value cannot be in its field. No row has it, and Business Central would answer with an error. */
-export function filterQuery(filter: Record<string, string>): string | null {
+/** Returns null if a value is invalid for its field: no row can match, and Business Central would answer 400. */
+export function buildFilterQuery(filter: Record<string, string>): string | null {
   const terms = [];
   for (const [name, value] of Object.entries(filter)) {
-    const literal = LITERALS[name]?.safeParse(value).data;
+    const literal = LITERAL_SCHEMAS[name]?.safeParse(value).data;
     if (!literal) return null;
     terms.push(`${name} eq ${literal}`);
   }

@@ -27,12 +27,12 @@ export const REFUSAL_MARKS = {
 export const DOCUMENT_ID = /^[A-Za-z]{1,30}-[0-9a-f]{32}-[0-9a-f]{32}$/;
 
 const text = z.string();
-const blankAsNull = <Value extends string>(value: Value | '') => (value === '' ? null : value);
-const optionalCode = text.transform(blankAsNull);
+const convertBlankToNull = <Value extends string>(value: Value | '') => (value === '' ? null : value);
+const optionalCode = text.transform(convertBlankToNull);
 const date = z.iso.date().transform((value) => (value === EMPTY_DATE ? null : value));
-const exact = (value: number) => (Number.isSafeInteger(value) ? String(value) : toQuantity(value));
-const quantity = z.number().transform(exact);
-const positiveQuantity = z.number().min(0.00001).transform(exact);
+const toExactQuantity = (value: number) => (Number.isSafeInteger(value) ? String(value) : toQuantity(value));
+const quantity = z.number().transform(toExactQuantity);
+const positiveQuantity = z.number().min(0.00001).transform(toExactQuantity);
 
 // JSON inside a row's `content` or `result`. The fields mean what they do in core/model.
 
@@ -52,13 +52,13 @@ const lineJson = z.object({
   qtyPrecision: positiveQuantity,
   expectedQty: quantity,
   /** -1 where the ERP sets no cap. */
-  maxQty: z.number().transform((value) => (value < 0 ? null : exact(value))),
+  maxQty: z.number().transform((value) => (value < 0 ? null : toExactQuantity(value))),
   lotTracked: z.boolean(),
   expiryTracked: z.boolean(),
   palletTracked: z.boolean(),
   /** In the line's unit. */
   assignedLots: z.array(z.object({ lotNo: text, qty: quantity })),
-  unsupported: z.enum(['', ...unsupportedReasonSchema.options]).transform(blankAsNull),
+  unsupported: z.enum(['', ...unsupportedReasonSchema.options]).transform(convertBlankToNull),
 });
 
 /** Holds only lines with something outstanding, and does not exist without one. */
@@ -82,7 +82,7 @@ export const itemJson = z.object({
       uom: text,
       qtyPerUom: positiveQuantity,
       /** From the unit's International Standard Code: KGM, GRM, TNE, LBR. */
-      weight: z.enum(['', 'kg', 'g', 't', 'lb']).transform(blankAsNull),
+      weight: z.enum(['', 'kg', 'g', 't', 'lb']).transform(convertBlankToNull),
     }),
   ),
   /** `uom` is the base unit for the GTIN and for a reference without a unit. */

@@ -9,12 +9,13 @@ import type { CompanyData } from '../company-data';
 import { createGatewayOptions } from '../gateway-options';
 import { startBusinessCentral, type StandInOptions } from '../stand-in';
 import { STAND_IN_CONNECTION } from '../tenant';
+import { TEST_COMPANY } from './test-company';
 
 export const TODAY = '2027-01-07';
 export const OPERATOR_EMAIL = 'operator@example.com';
 
 /** A clock whose time and timers move only through `advanceTime`. */
-function createManualClock() {
+export function createManualClock() {
   let nowMs = Date.parse(`${TODAY}T08:00:00Z`);
   const timers = new Set<{ dueMs: number; task: () => void }>();
   const clock: Clock = {
@@ -33,6 +34,12 @@ function createManualClock() {
     }
   }
   return { clock, advanceTime };
+}
+
+export function createDeferred() {
+  let resolve!: () => void;
+  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
 }
 
 /** An entry's `lineId` defaults to the document's first line. */
@@ -58,17 +65,19 @@ export function createPosting(document: WorkDocument, entries: Partial<Capture>[
 }
 
 /** Starts a stand-in for the current test, with the real connector in front of it. */
-export async function startFixture(data: CompanyData, options: Partial<StandInOptions> = {}) {
+export async function startFixture(data: CompanyData = TEST_COMPANY, options: Partial<StandInOptions> = {}) {
   const { clock, advanceTime } = createManualClock();
   const standIn = await startBusinessCentral({ data, clock, ...options });
   onTestFinished(() => standIn.close());
 
-  const createGateway = () => createBusinessCentralGateway({ ...createGatewayOptions(standIn.url), clock });
+  const createGateway = (overrides = {}) =>
+    createBusinessCentralGateway({ ...createGatewayOptions(standIn.url), clock, ...overrides });
   const gateway = createGateway();
   const erp = gateway.connect(STAND_IN_CONNECTION);
   const { company } = standIn;
   const getDocument = (kind, number) => company.findDocument(company.getDocumentId(kind, number));
   const postEntries = (kind, number, entries, overrides = {}) =>
     erp.post(createPosting(getDocument(kind, number), entries, overrides));
-  return { standIn, company, gateway, createGateway, erp, clock, advanceTime, getDocument, postEntries };
+  const createReceipt = (qty = '4') => createPosting(getDocument('receive', 'PO-PLAIN'), [{ qty }]);
+  return { standIn, company, gateway, createGateway, erp, clock, advanceTime, getDocument, postEntries, createReceipt };
 }
