@@ -16,7 +16,15 @@ export interface CheckedLine {
   totalQty: number;
 }
 
-const COMPARED_FIELDS = ['itemNo', 'variantCode', 'uom', 'qtyPerUom', 'expectedQty'] as const;
+export interface StaleCheckOptions {
+  compareExpectedQty: boolean;
+}
+
+const COMPARED_FIELDS = ['itemNo', 'variantCode', 'uom', 'qtyPerUom'] as const;
+
+const hasChanged = (line: LineJson, payloadLine: PayloadLine, { compareExpectedQty }: StaleCheckOptions) =>
+  COMPARED_FIELDS.some((field) => line[field] !== payloadLine[field]) ||
+  (compareExpectedQty && line.expectedQty !== payloadLine.expectedQty);
 
 function describeExcess(kind: DocumentKind, { itemNo, maxQty }: LineJson, totalQty: number): string {
   if (kind === 'receive') return `You cannot receive more than ${maxQty} units.`;
@@ -70,11 +78,11 @@ function checkShipmentComplete(document: DocumentJson, checkedLines: CheckedLine
 }
 
 /** Pairs the payload's lines with the document's. Every line is compared before any rule is applied. */
-export function checkLines(document: DocumentJson, payload: PayloadJson): CheckedLine[] {
+export function checkLines(document: DocumentJson, payload: PayloadJson, options: StaleCheckOptions): CheckedLine[] {
   const unmatchedLines = new Map(document.lines.map((line) => [line.id, line]));
   const checkedLines = payload.lines.map((payloadLine) => {
     const line = unmatchedLines.get(payloadLine.id);
-    if (!line || COMPARED_FIELDS.some((field) => line[field] !== payloadLine[field])) {
+    if (!line || hasChanged(line, payloadLine, options)) {
       throw new DialogError(`The line for item ${payloadLine.itemNo} has changed in Business Central.`, 'stale');
     }
     unmatchedLines.delete(line.id);

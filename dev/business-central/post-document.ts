@@ -1,7 +1,13 @@
 import type { DocumentKind } from '@dockbeam/core/model/document';
 import type { PostingRequest } from '../../server/business-central/wire';
 import { createDocumentId } from './build-documents';
-import { checkLines, getRemainingAssignedLots, type CheckedLine, type PayloadJson } from './check-lines';
+import {
+  checkLines,
+  getRemainingAssignedLots,
+  type CheckedLine,
+  type PayloadJson,
+  type StaleCheckOptions,
+} from './check-lines';
 import {
   getRecord,
   type CompanyState,
@@ -57,11 +63,16 @@ function recordPostedQuantities(state: CompanyState, document: DocumentRecord, c
 }
 
 /** One transaction: it either throws an `ODataError` and leaves `state` unchanged, or posts every entry. */
-export function postDocument(state: CompanyState, request: PostingRequest, payload: PayloadJson): PostingRecord {
+export function postDocument(
+  state: CompanyState,
+  request: PostingRequest,
+  payload: PayloadJson,
+  options: StaleCheckOptions,
+): PostingRecord {
   const document = state.documents.get(payload.documentId);
   const openDocument = document && toDocumentJson(state, document);
   if (!openDocument) throw new DialogError('The document is no longer open in Business Central.', 'stale');
-  const checkedLines = checkLines(openDocument, payload);
+  const checkedLines = checkLines(openDocument, payload, options);
 
   const { postingDate } = payload;
   if (postingDate < state.allowPostingFrom) {

@@ -38,35 +38,43 @@ function toPostingRow(state: CompanyState, posting: PostingRecord): PostingRow {
   return { id, state: posting.state, payloadHash, operator, payload: '', result };
 }
 
-function createVoidRecord({ id, operator }: PostingRequest): PostingRecord {
-  const blankFields = { payloadHash: '', documentId: '', locationCode: '', itemNos: [], erpNumbers: [] };
-  return { id, state: 'voided', operator, ...blankFields };
+function storePosting(company: StandInCompany, posting: PostingRecord) {
+  company.state.postings.set(posting.id, posting);
+  company.saveState();
 }
 
-/** Returns the record of whichever request claimed the id first. */
-function claimPostingId(company: StandInCompany, request: PostingRequest, settings: StandInSettings): PostingRecord {
-  const isVoid = request.state === 'voided';
-  if (isVoid && !settings.voidClaimsId) return createVoidRecord(request);
+function voidPosting(company: StandInCompany, { id, operator }: PostingRequest, settings: StandInSettings) {
+  const blankFields = { payloadHash: '', documentId: '', locationCode: '', itemNos: [], erpNumbers: [] };
+  const voidRecord: PostingRecord = { id, state: 'voided', operator, ...blankFields };
+  if (!settings.voidClaimsId) return voidRecord;
 
-  const existing = isVoid || settings.checkPostingId ? company.state.postings.get(request.id) : undefined;
-  if (existing?.state === 'posted' && !isVoid && existing.payloadHash !== request.payloadHash) {
+  const existing = company.state.postings.get(id);
+  if (!existing) storePosting(company, voidRecord);
+  return existing ?? voidRecord;
+}
+
+function postOnce(company: StandInCompany, request: PostingRequest, settings: StandInSettings): PostingRecord {
+  const { checkPostingId, voidClaimsId, postingRejection } = settings;
+  const existing = checkPostingId ? company.state.postings.get(request.id) : undefined;
+  if (existing?.state === 'posted' && existing.payloadHash !== request.payloadHash) {
     throw new DialogError('This posting id was already used for other entries.', 'idReused');
   }
   if (existing) return existing;
-  if (!isVoid && settings.postingRejection !== null) throw new DialogError(settings.postingRejection);
+  if (postingRejection !== null) throw new DialogError(postingRejection);
 
-  const posting = isVoid
-    ? createVoidRecord(request)
-    : postDocument(company.state, request, parseJson(payloadJson, request.payload));
-  company.state.postings.set(posting.id, posting);
-  company.saveState();
+  const payload = parseJson(payloadJson, request.payload);
+  const posting = postDocument(company.state, request, payload, { compareExpectedQty: checkPostingId && voidClaimsId });
+  if (checkPostingId) storePosting(company, posting);
   return posting;
 }
 
+/** Returns the row of whichever request claimed the id first. */
 export function insertPosting(company: StandInCompany, body: string, settings: StandInSettings): PostingRow {
   // Business Central refuses a property that the API page does not have.
-  const request = parseJson(postingRequest.strict(), body);
-  return toPostingRow(company.state, claimPostingId(company, { ...request, id: request.id.toLowerCase() }, settings));
+  const fields = parseJson(postingRequest.strict(), body);
+  const request = { ...fields, id: fields.id.toLowerCase() };
+  const claimId = request.state === 'voided' ? voidPosting : postOnce;
+  return toPostingRow(company.state, claimId(company, request, settings));
 }
 
 export function readPostings(state: CompanyState, id: string): PostingRow[] {

@@ -41,9 +41,11 @@ export interface StandInSettings {
   setupFault: SetupFault | null;
   /** Called for each API request that has no injected fault. */
   chooseFault: (operation: Operation) => Fault | null;
-  /** When false, a replayed posting is posted again. It shows that the soak detects doubles. */
+  // The next two switches let the soak show that it detects doubles. While either is false, the comparison of
+  // `expectedQty` is skipped too, because it would refuse the duplicate as stale.
+  /** When false, a posting's id is neither looked up nor stored, so a replay is posted again. */
   checkPostingId: boolean;
-  /** When false, a void answers "voided" without reading or claiming the id. It has the same purpose. */
+  /** When false, a void answers "voided" without reading or claiming the id. */
   voidClaimsId: boolean;
 }
 
