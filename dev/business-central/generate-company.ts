@@ -27,7 +27,7 @@ export interface GeneratorOptions {
 type GeneratedLine = LineData & { binCode: string };
 
 /** A linear congruential generator of integers from 0 to `limit - 1`. */
-function createRandomInteger(seed: number) {
+export function createRandomInteger(seed: number) {
   let state = seed;
   return (limit: number) => {
     state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;

@@ -155,14 +155,14 @@ export class BusinessCentralStandIn {
       }
     };
     await waitForDelay({ delayMs: this.settings.latencyMs });
-    const fault = this.takeFault(getOperation(request));
+    const fault = this.takeFault(getOperation(request), request.body);
     return fault ? applyFault(fault, executeRequest) : executeRequest();
   }
 
-  private takeFault(operation: Operation): Fault | null {
+  private takeFault(operation: Operation, requestBody: string): Fault | null {
     if (this.settings.setupFault === 'unreachable') return { type: 'outage' };
     const injected = this.injectedFaults.find((candidate) => candidate.operation === operation);
-    if (!injected) return this.settings.chooseFault(operation);
+    if (!injected) return this.settings.chooseFault(operation, requestBody);
     this.injectedFaults.splice(this.injectedFaults.indexOf(injected), 1);
     injected.notifyTriggered();
     return injected.fault;
