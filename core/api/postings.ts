@@ -41,7 +41,7 @@ const voidRequestSchema = z.discriminatedUnion('outcome', [
 ]);
 export type VoidRequest = z.infer<typeof voidRequestSchema>;
 
-const postingSummarySchema = postingPayloadSchema
+export const postingSummarySchema = postingPayloadSchema
   .pick({
     connectionId: true,
     documentId: true,

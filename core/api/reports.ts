@@ -5,7 +5,7 @@ import { shortReasonSchema } from '../model/posting';
 import type { Route } from './route';
 
 /** A posted entry, with the document and the people around it. */
-const movementSchema = z.object({
+export const movementSchema = z.object({
   id: field.id,
   kind: documentKindSchema,
   postingDate: field.isoDate,
@@ -40,7 +40,7 @@ export const reportRoutes = {
     /** `code` is tried as a lot and as a pallet. `itemNo` tells apart items that share a lot number. */
     body: z.object({ code: field.code(100), itemNo: field.itemNo.optional() }),
     response: z.object({
-      /** Every movement of the lot or pallet itself. */
+      /** Every movement of the lot, or of the pallet and the lots on it. */
       own: z.array(traceStepSchema),
       /** The lots made from it, and where those went. */
       forward: z.array(traceStepSchema),

@@ -1,0 +1,52 @@
+import type { Context } from '../context';
+import { ApiError } from '../http/api-error';
+import type { Handler } from '../http/handler';
+import { getSnapshotLockKey, getVersionAt, readSnapshot, rebaseSnapshot, toChanges } from '../snapshots/records';
+import { refreshSnapshot } from '../snapshots/refresh';
+import type { PageLimits, Snapshot, SnapshotScope } from '../snapshots/snapshot-store';
+import { addMs, DAY_MS } from '../time';
+import { toAccount } from '../users/users';
+import { connectErp, resolveScope } from './location-scope';
+
+/** A handheld parses a page on the thread that also handles scans. */
+const PAGE_LIMITS: PageLimits = { maxRecords: 1_000, maxSize: 200_000 };
+
+/** A cursor above the snapshot's version was issued before the database was restored from a backup. */
+function rebaseAboveCursor({ store, clock }: Context, scope: SnapshotScope, cursor: number): Promise<Snapshot> {
+  if (cursor > getVersionAt(addMs(clock.now(), DAY_MS))) {
+    throw new ApiError('invalidRequest', `The cursor since=${cursor} was not issued by this server.`);
+  }
+  return store.runTransaction(getSnapshotLockKey(scope), async (transaction) => {
+    const { version } = await readSnapshot(transaction, scope);
+    if (cursor > version) await rebaseSnapshot(transaction, clock, scope, cursor);
+    return readSnapshot(transaction, scope);
+  });
+}
+
+export const listDocuments: Handler<'documents'> = async (context, { query }) => {
+  const { store, clock } = context;
+  const { kind, since = 0 } = query;
+  const scope = resolveScope(context, query.location);
+
+  let snapshot = await refreshSnapshot(context, connectErp(context), scope, { force: query.fresh === 'true' });
+  const { readAt, error } = snapshot;
+  if (!readAt) {
+    throw new ApiError(error?.code ?? 'erpUnavailable', error?.message ?? 'Business Central has not answered yet.');
+  }
+  if (since > snapshot.version) snapshot = await rebaseAboveCursor(context, scope, since);
+
+  const page = since < snapshot.version ? await store.snapshots.readPage(scope, since, PAGE_LIMITS) : [];
+  const cursor = page.at(-1)?.version ?? since;
+  const remaining = cursor < snapshot.version ? await store.snapshots.countRecords(scope, cursor) : 0;
+  const records = page.filter(({ type, value }) => !kind || type !== 'documents' || !value || value.kind === kind);
+  return {
+    ...toChanges(scope, records),
+    cursor,
+    more: remaining > 0,
+    remaining,
+    floor: snapshot.floor,
+    ageMs: Math.max(0, clock.now().getTime() - readAt.getTime()),
+    erpFault: error?.message ?? null,
+    account: toAccount(context),
+  };
+};

@@ -1,0 +1,9 @@
+import type { ParsedRequest, RouteName, RouteResponse, Routes } from '@dockbeam/core/api/routes';
+import type { CallerContext, Context } from '../context';
+
+export type Handler<Name extends RouteName> = (
+  context: Routes[Name]['access'] extends 'anyone' ? Context : CallerContext,
+  request: ParsedRequest<Name>,
+) => Promise<RouteResponse<Name>>;
+
+export type Handlers<Names extends RouteName = RouteName> = { [Name in Names]: Handler<Name> };

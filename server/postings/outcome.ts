@@ -1,0 +1,95 @@
+import type { ErrorBody } from '@dockbeam/core/api/errors';
+import type { PostingPayload } from '@dockbeam/core/model/posting';
+import type { Context } from '../context';
+import type { Erp, ErpOutcome } from '../erp/erp';
+import { ApiError } from '../http/api-error';
+import { groupByPallet, listPalletMovements } from '../pallets/pallet-records';
+import { toMovements } from '../reports/movements';
+import { patchSnapshot } from '../snapshots/patch';
+import { appendRecords, getSnapshotLockKey, hashUpdate, toStockUpdate } from '../snapshots/records';
+import type { RecordUpdate } from '../snapshots/snapshot-store';
+import type { Stores, Transaction } from '../store';
+import type { PostingKey, PostingRecord } from './posting-store';
+import { getPostingLockKey, isFinal } from './receive';
+
+const createNotFoundError = () => new ApiError('notFound', 'The server has no such posting.');
+
+export async function requirePosting({ postings }: Stores, key: PostingKey): Promise<PostingRecord> {
+  const posting = await postings.get(key);
+  if (!posting) throw createNotFoundError();
+  return posting;
+}
+
+export async function requirePayload({ postings }: Stores, key: PostingKey): Promise<PostingPayload> {
+  const payload = await postings.getPayload(key);
+  if (!payload) throw createNotFoundError();
+  return payload;
+}
+
+async function publishPalletRecords({ clock }: Context, transaction: Transaction, posting: PostingRecord) {
+  if (posting.palletIds.length === 0) return;
+  await transaction.acquireLock(getSnapshotLockKey(posting));
+  const records = groupByPallet(await listPalletMovements(transaction, posting.connectionId, posting.palletIds));
+  const updates = [...records].map(([key, value]) => hashUpdate({ type: 'pallets', key, value }));
+  await appendRecords(transaction, clock, posting, updates);
+}
+
+function markPosted(context: Context, key: PostingKey, erpNumbers: string[]): Promise<void> {
+  return context.store.runTransaction(getPostingLockKey(key), async (transaction) => {
+    const posting = await requirePosting(transaction, key);
+    if (posting.state === 'posted') return;
+    const change = {
+      state: 'posted',
+      erpNumbers,
+      error: null,
+      openAttemptCount: 0,
+      updatedAt: context.clock.now(),
+    } as const;
+    await transaction.postings.update(key, change);
+
+    const payload = await requirePayload(transaction, key);
+    const userIds = new Set(payload.entries.map(({ userId }) => userId));
+    const users = await transaction.users.getMany(key.companyId, [...userIds]);
+    const userNames = new Map(users.map(({ id, name }) => [id, name]));
+    await transaction.movements.insertMany(toMovements({ ...posting, ...change }, payload, userNames));
+    await publishPalletRecords(context, transaction, posting);
+    context.log.info({ postingId: key.id }, 'posting posted');
+  });
+}
+
+/**
+ * Calls the ERP about a posting and stores a `posted` outcome. The snapshot is patched first, so it always reflects
+ * every posting whose state is `posted`.
+ */
+export async function fetchOutcome(
+  context: Context,
+  posting: PostingRecord,
+  callErp: (erp: Erp) => Promise<ErpOutcome | null>,
+): Promise<ErpOutcome | null> {
+  const erp = context.erp.connect(posting.connection);
+  const outcome = await patchSnapshot(context, posting, {
+    callErp: () => callErp(erp),
+    reread: () => erp.findPosting(posting.id),
+    toUpdates: (result): RecordUpdate[] =>
+      result?.state === 'posted'
+        ? [...result.stock.map(toStockUpdate), { type: 'documents', key: posting.documentId, value: result.document }]
+        : [],
+  });
+  if (outcome?.state === 'posted') await markPosted(context, posting, outcome.erpNumbers);
+  return outcome;
+}
+
+/** Stores `error` and the change that `getChange` returns, unless the posting's state is final. */
+export function recordError(
+  { store, clock, log }: Context,
+  key: PostingKey,
+  error: ErrorBody,
+  getChange: (posting: PostingRecord) => Partial<PostingRecord>,
+): Promise<void> {
+  log.warn({ postingId: key.id, errorCode: error.code }, 'posting not posted');
+  return store.runTransaction(getPostingLockKey(key), async (transaction) => {
+    const posting = await requirePosting(transaction, key);
+    if (isFinal(posting)) return;
+    await transaction.postings.update(key, { error, updatedAt: clock.now(), ...getChange(posting) });
+  });
+}

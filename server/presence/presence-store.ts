@@ -1,0 +1,18 @@
+import type { SnapshotScope } from '../snapshots/snapshot-store';
+
+export interface PresenceRecord extends SnapshotScope {
+  deviceId: string;
+  userName: string;
+  documentIds: string[];
+  expiresAt: Date;
+}
+
+export interface PresenceStore {
+  /** Replaces the record with the same `connectionId` and `deviceId`. */
+  put(presence: PresenceRecord): Promise<void>;
+  listUnexpired(
+    scope: SnapshotScope,
+    now: Date,
+  ): Promise<Pick<PresenceRecord, 'deviceId' | 'userName' | 'documentIds'>[]>;
+  deleteExpired(now: Date): Promise<void>;
+}

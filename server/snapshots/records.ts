@@ -1,0 +1,92 @@
+import type { Clock } from '@dockbeam/core/clock';
+import type { Changes, Versioned } from '@dockbeam/core/model/changes';
+import type { Item, ItemStock } from '@dockbeam/core/model/inventory';
+import { hashText } from '../hash';
+import type { Stores, Transaction } from '../store';
+import type { RecordId, RecordUpdate, Snapshot, SnapshotScope, VersionedRecord } from './snapshot-store';
+
+export type HashedUpdate = RecordUpdate & { hash: string | null; size: number };
+
+export const getSnapshotLockKey = (scope: SnapshotScope) => `snapshot:${scope.connectionId}:${scope.locationCode}`;
+
+export const formatRecordId = ({ type, key }: RecordId) => `${type}:${key}`;
+
+export const toItemUpdate = (value: Item): RecordUpdate => ({ type: 'items', key: value.itemNo, value });
+export const toStockUpdate = (value: ItemStock): RecordUpdate => ({ type: 'stock', key: value.itemNo, value });
+
+export function hashUpdate(update: RecordUpdate): HashedUpdate {
+  const json = JSON.stringify([update.key, update.value]);
+  return { ...update, hash: update.value && hashText(json), size: json.length };
+}
+
+export async function readSnapshot(stores: Stores, { connectionId, locationCode }: SnapshotScope): Promise<Snapshot> {
+  const snapshot = await stores.snapshots.get({ connectionId, locationCode });
+  return (
+    snapshot ?? {
+      connectionId,
+      locationCode,
+      version: 0,
+      floor: 0,
+      readAt: null,
+      lastStartedRefresh: 0,
+      lastFinishedRefresh: 0,
+      leasedAt: null,
+      failedAt: null,
+      error: null,
+    }
+  );
+}
+
+/** Versions keep pace with the time in microseconds, so a database restored from a backup never reissues one. */
+export const getVersionAt = (instant: Date) => instant.getTime() * 1_000;
+
+const getNextVersion = (clock: Clock, version: number) => Math.max(version + 1, getVersionAt(clock.now()));
+
+/** Stores `updates` under new versions, in their order. The transaction must hold the snapshot's lock. */
+export async function appendRecords(
+  transaction: Transaction,
+  clock: Clock,
+  scope: SnapshotScope,
+  updates: HashedUpdate[],
+) {
+  if (updates.length === 0) return;
+  const snapshot = await readSnapshot(transaction, scope);
+  const firstVersion = getNextVersion(clock, snapshot.version);
+  const uniqueUpdates = new Map(updates.map((update) => [formatRecordId(update), update]));
+  const records = [...uniqueUpdates.values()].map((update, index) => ({ ...update, version: firstVersion + index }));
+  await transaction.snapshots.put({ ...snapshot, version: firstVersion + records.length - 1 });
+  await transaction.snapshots.putRecords(scope, records);
+}
+
+/**
+ * Drops the tombstones and renumbers the other records above `minVersion` and a new floor, which makes every handheld
+ * load the location again. The transaction must hold the snapshot's lock.
+ */
+export async function rebaseSnapshot(transaction: Transaction, clock: Clock, scope: SnapshotScope, minVersion = 0) {
+  const snapshot = await readSnapshot(transaction, scope);
+  const floor = getNextVersion(clock, Math.max(snapshot.version, minVersion));
+  await transaction.snapshots.deleteTombstones(scope);
+  const recordCount = await transaction.snapshots.renumberRecords(scope, floor);
+  await transaction.snapshots.put({ ...snapshot, floor, version: floor + recordCount - 1 });
+}
+
+export function toChanges({ connectionId, locationCode }: SnapshotScope, records: VersionedRecord[]): Changes {
+  const changes: Changes = {
+    connectionId,
+    locationCode,
+    layouts: [],
+    items: [],
+    stock: [],
+    pallets: [],
+    documents: [],
+  };
+  for (const { type, key, version, value } of records) {
+    const recordsOfType: Versioned<unknown>[] = changes[type];
+    recordsOfType.push({ key, version, value });
+  }
+  return changes;
+}
+
+/** The snapshot's current copies of the records `ids`. */
+export const readChanges = async ({ snapshots }: Stores, scope: SnapshotScope, ids: RecordId[]) =>
+  toChanges(scope, await snapshots.getRecords(scope, ids));
