@@ -1,0 +1,39 @@
+import { getTableName } from 'drizzle-orm';
+import { migrateDatabase, runWithConnection } from '../../server/database/migrate';
+import { createPostgresStore } from '../../server/database/postgres-store';
+import * as schema from '../../server/database/schema';
+import type { Store } from '../../server/store';
+import type { DevState } from './dev-api';
+import { createMemoryStore } from './memory/memory-store';
+import { createThrowawayDatabase } from './throwaway-database';
+
+export type StoreKind = DevState['store'];
+
+export interface DevStore extends Store {
+  kind: StoreKind;
+  /** Set if `kind` is `postgres`. */
+  databaseUrl?: string;
+  deleteAllData(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function openPostgresStore(databaseUrl: string): Promise<DevStore> {
+  await migrateDatabase(databaseUrl);
+  const tableNames = Object.values(schema).map(getTableName);
+  return {
+    ...createPostgresStore(databaseUrl),
+    kind: 'postgres',
+    databaseUrl,
+    async deleteAllData() {
+      await runWithConnection(databaseUrl, (client) => client.query(`truncate ${tableNames.join(', ')}`));
+    },
+  };
+}
+
+/** An empty store whose data ends with `close`. */
+export async function openThrowawayStore(kind: StoreKind): Promise<DevStore> {
+  if (kind === 'memory') return createMemoryStore();
+  const database = await createThrowawayDatabase();
+  const store = await openPostgresStore(database.url);
+  return { ...store, close: () => store.close().finally(database.drop) };
+}
