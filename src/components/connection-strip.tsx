@@ -9,8 +9,7 @@ import { Text } from './text';
 // An online posting is queued for one round trip; without this delay the strip would flash on every Post.
 const QUEUED_DELAY_MS = 2_000;
 
-/** Shows queued postings, offline state, sync faults and sync progress. Renders nothing when there are none. */
-export function ConnectionStrip() {
+function useConnectionMessage(): { icon: IconName; text: string } | null {
   const { t } = useTranslation();
   const isOnline = useStatus((status) => status.online);
   const queuedCount = useStatus((status) => status.queuedCount);
@@ -19,23 +18,29 @@ export function ConnectionStrip() {
   const isQueueDelayed = useDelayedFlag(queuedCount > 0, QUEUED_DELAY_MS);
 
   if (queuedCount > 0 && (!isOnline || isQueueDelayed)) {
-    return <Strip icon="cloud-off-outline" text={t('shell.offlineWaiting', { count: queuedCount })} />;
+    return { icon: 'cloud-off-outline', text: t('shell.offlineWaiting', { count: queuedCount }) };
   }
-  if (!isOnline) return <Strip icon="cloud-off-outline" text={t('shell.offlineSaved')} />;
-  if (fault) return <Strip icon="cloud-alert" text={t('shell.erpFault', { reason: describeRefusal(fault) })} />;
+  if (!isOnline) return { icon: 'cloud-off-outline', text: t('shell.offlineSaved') };
+  if (fault) return { icon: 'cloud-alert', text: t('shell.erpFault', { reason: describeRefusal(fault) }) };
   if (progress) {
     const percent = Math.round((progress.done / progress.total) * 100);
-    return <Strip icon="cloud-download-outline" text={t('shell.loadingDocuments', { percent })} />;
+    return { icon: 'cloud-download-outline', text: t('shell.loadingDocuments', { percent }) };
   }
   return null;
 }
 
-function Strip({ icon, text }: { icon: IconName; text: string }) {
+/** Shows queued postings, offline state, sync faults and sync progress. Renders nothing when there are none. */
+export function ConnectionStrip({ className = '' }: { className?: string }) {
+  const message = useConnectionMessage();
+  if (!message) return null;
   return (
-    <View role="status" className="flex-row items-center justify-center gap-2 bg-surface-container px-4 py-2">
-      <Icon name={icon} size={18} />
+    <View
+      role="status"
+      className={`flex-row items-center justify-center gap-2 bg-surface-container px-4 py-2 ${className}`}
+    >
+      <Icon name={message.icon} size={18} />
       <Text variant="caption" tone="quiet" className="shrink">
-        {text}
+        {message.text}
       </Text>
     </View>
   );

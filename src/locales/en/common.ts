@@ -11,6 +11,7 @@ export const common = {
   erase: 'Erase',
   keypad: 'Keypad',
   all: 'All',
+  showMore: 'Show more ({{hiddenCount}})',
   scan: 'Scan',
   scanWithCamera: 'Scan with camera',
   clearSearch: 'Clear search',

@@ -1,7 +1,7 @@
 export const shell = {
   tabs: { tasks: 'Tasks', queue: 'Queue', settings: 'Settings' },
-  needsPerson_one: '{{count}} needs attention',
-  needsPerson_other: '{{count}} need attention',
+  actionRequired_one: '{{count}} needs attention',
+  actionRequired_other: '{{count}} need attention',
   offlineWaiting_one: 'Offline – {{count}} posting waiting',
   offlineWaiting_other: 'Offline – {{count}} postings waiting',
   offlineSaved: 'Offline – showing saved data',

@@ -1,0 +1,85 @@
+export const tasks = {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  today: 'Today',
+  due_one: '{{count}} document due',
+  due_other: '{{count}} documents due',
+  nothingDue: 'Nothing is due',
+  resume: 'Resume {{number}}',
+  tileLabel: '{{name}}, {{openCount}} open',
+  chooseLocationFirst: 'Choose a location to see its work',
+  scanInstruction: 'Scan a document, label or badge',
+  chooseFlow: 'Which task for {{number}}?',
+  location: {
+    title: 'Location',
+    current: 'Location {{locationCode}}',
+    choose: 'Choose a location',
+    assigned: 'You are assigned to {{locationCode}}. A supervisor can change that under Staff.',
+  },
+  noConnection: {
+    title: 'Not connected to Business Central yet',
+    operator: 'Ask a supervisor to set up the connection. Your work appears here as soon as they have.',
+    supervisor: 'Connect the company to see its open documents.',
+  },
+};
+
+export const documents = {
+  search: 'Search or scan',
+  filter: 'Filter',
+  filters: { all: 'All', due: 'Due', inProgress: 'In progress', open: 'Not started' },
+  status: { open: 'Open', inProgress: 'In progress', captured: 'In queue' },
+  progress: 'Progress',
+  percent: '{{percent}}%',
+  dueOn: 'Due {{date}}',
+  dueToday: 'Due today, {{date}}',
+  overdue: 'Overdue since {{date}}',
+  colleagues: 'Also working on it: {{names}}',
+  scanInstruction: 'Scan a document or an item',
+  unknownScan: 'No document in this list matches {{code}}',
+  otherFlow: '{{number}} belongs to {{flow}}',
+  withItem: 'With item {{itemNo}}',
+  showAll: 'Show all',
+  empty: {
+    title: 'No open documents at this location',
+    sentence: 'Released documents appear here by themselves.',
+  },
+  noMatch: { title: 'Nothing matches', sentence: 'Try another number, name or filter.' },
+  notLoaded: {
+    title: 'No saved data for this location yet',
+    sentence: 'The documents load as soon as the server and the ERP answer.',
+  },
+};
+
+export const settings = {
+  companySection: 'Company',
+  deviceSection: 'This handheld',
+  accountSection: 'Account',
+  setup: { title: 'Connection Setup', description: 'Business Central and the scanning rules' },
+  staff: { title: 'Staff', description: 'Users, roles and badges' },
+  addHandheld: { title: 'Add a handheld', description: 'Show the set-up code' },
+  recall: { title: 'Recall trace', description: 'Follow a lot or pallet' },
+  activity: { title: 'Activity', description: 'Postings, short picks and approvals' },
+  language: 'Language',
+  scannerTest: { title: 'Scanner test', description: 'See what the scanner sends' },
+  server: 'Server',
+  password: 'Change password',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Scans and queued postings stay on this handheld, and are sent when the next colleague signs in.',
+  },
+  version: 'Dockbeam {{version}}',
+};
+
+export const lookup = {
+  title: 'Look-up',
+  search: 'Item, bin, lot or pallet',
+  instruction: 'Scan an item, bin, lot or pallet',
+  sentence: 'You see its stock at this location, earliest expiry first.',
+  unknownScan: 'Nothing at this location matches {{code}}',
+  dataAsOf: 'Stock as of {{moment}}',
+  total: '{{amount}} in stock',
+  upTo: 'up to {{amount}}',
+  noStock: 'No stock at this location.',
+  fromRecord: 'The ERP does not track this pallet. This is what was recorded on it in Dockbeam.',
+  openDocuments: 'Open documents with this item',
+};
