@@ -1,0 +1,61 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Card } from '../../components/card';
+import { Icon } from '../../components/icon';
+import { IconButton } from '../../components/icon-button';
+import { LabeledValue } from '../../components/labeled-value';
+import { formatAmount } from '../../lib/format';
+import type { EntryView } from '../../lib/work/types';
+import { PrintLabelButton } from '../steps/print-label-button';
+import { TrackingFields } from './tracking-fields';
+
+interface EntryRowProps {
+  entry: EntryView;
+  canPrint: boolean;
+  onDelete: (entry: EntryView) => void;
+}
+
+const renderDeleteIndicator = () => (
+  <View className="w-24 items-center justify-center rounded-card bg-error-container">
+    <Icon name="trash-can" color="on-error-container" />
+  </View>
+);
+
+export function EntryRow({ entry, canPrint, onDelete }: EntryRowProps) {
+  const { t } = useTranslation();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const { capture, line, canDelete } = entry;
+
+  function handleSwipeOpen() {
+    swipeableRef.current?.close();
+    onDelete(entry);
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={canDelete}
+      overshootRight={false}
+      renderRightActions={renderDeleteIndicator}
+      onSwipeableWillOpen={handleSwipeOpen}
+    >
+      <Card testID="review-entry" className="flex-row items-center py-2 pl-3 pr-1">
+        <TrackingFields tracking={capture}>
+          <LabeledValue label={t('steps.names.quantity')} value={formatAmount(capture.qty, line.uom)} tone="info" />
+          {capture.typed && <LabeledValue label={t('review.source')} value={t('review.typed')} tone="warning" />}
+        </TrackingFields>
+        {canPrint && <PrintLabelButton entry={entry} />}
+        {canDelete && (
+          <IconButton
+            look="bare"
+            icon="trash-can-outline"
+            label={t('review.delete.action')}
+            onPress={() => onDelete(entry)}
+          />
+        )}
+      </Card>
+    </Swipeable>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { Notice } from '../../components/notice';
+import { useSnackbar } from '../../components/snackbar-provider';
+import type { Approver } from '../../lib/handheld/types/documents';
+import type { DocumentHeader } from '../../lib/handheld/types/work-store';
+import { useHandheld } from '../../lib/runtime';
+import { useAction } from '../../lib/use-action';
+import { PostRefusalSheet, type PostRefusal } from './post-refusal-sheet';
+
+export function PostButton({ document, disabled }: { document: DocumentHeader; disabled: boolean }) {
+  const { t } = useTranslation();
+  const { documents } = useHandheld();
+  const showSnackbar = useSnackbar();
+  const [refusal, setRefusal] = useState<PostRefusal | null>(null);
+
+  async function postDocument(approver?: Approver) {
+    const result = await documents.postDocument(document.id, approver);
+    if (result.outcome === 'queued') {
+      showSnackbar(t('review.queued', { number: document.number }));
+      router.dismissTo({ pathname: '/flow/[kind]', params: { kind: document.kind } });
+    } else if (result.outcome !== 'nothingToPost') {
+      setRefusal(result);
+    }
+  }
+  const postAction = useAction(postDocument);
+
+  // An approval can end in a different refusal, which the approval sheet's own close must not dismiss.
+  const closeSheet = () => setRefusal((current) => (current === refusal ? null : current));
+
+  return (
+    <>
+      {postAction.error && <Notice signal="bad" text={postAction.error} />}
+      <Button
+        icon="cloud-upload"
+        label={t('review.post')}
+        disabled={disabled}
+        busy={postAction.busy}
+        onPress={postAction.run}
+      />
+      {refusal && (
+        <PostRefusalSheet document={document} refusal={refusal} onApprove={postDocument} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CameraButton } from '../../components/camera-button';
+import { CardList } from '../../components/card-list';
+import { ConfirmSheet } from '../../components/confirm-sheet';
+import { ConnectionStrip } from '../../components/connection-strip';
+import { Notice } from '../../components/notice';
+import { Page, PageFooter, PageHeader } from '../../components/page';
+import { formatAmount, joinFacts } from '../../lib/format';
+import type { EntryView, WorkInput } from '../../lib/work/types';
+import { LineSummary } from '../steps/line-summary';
+import { StepFeedback } from '../steps/step-feedback';
+import { useWorkView } from '../steps/steps-slice';
+import { WorkScanHandler } from '../steps/work-scan-handler';
+import { useWorkSession } from '../steps/work-session-context';
+import { describeTracking } from './describe-tracking';
+import { EntryRow } from './entry-row';
+import { PostButton } from './post-button';
+import { buildReviewRows, type ReviewRow } from './review-rows';
+
+export function ReviewScreen() {
+  const { t } = useTranslation();
+  const session = useWorkSession();
+  // Subscribes to the whole view, because any change to it can change the lines and entries.
+  const { document, access, entryCount, lineCount, openLineCount } = useWorkView((view) => view);
+  const [entryToDelete, setEntryToDelete] = useState<EntryView | null>(null);
+
+  function returnToSteps() {
+    router.dismissTo({ pathname: '/work/[id]', params: { id: document.id } });
+  }
+
+  async function submitInput(input: WorkInput) {
+    const tone = await session.submitInput(input);
+    if (session.getView().hasPartialEntry || input.type === 'goToLine') returnToSteps();
+    return tone;
+  }
+
+  function renderRow(row: ReviewRow) {
+    if (row.type === 'entry') {
+      return <EntryRow entry={row.entry} canPrint={document.kind === 'output'} onDelete={setEntryToDelete} />;
+    }
+    return (
+      <View testID="review-line" className="px-1 pt-3">
+        <LineSummary lineView={row.lineView} />
+      </View>
+    );
+  }
+
+  return (
+    <Page>
+      <PageHeader
+        title={t('review.title', { number: document.number })}
+        subtitle={joinFacts(
+          t('review.entryCount', { count: entryCount }),
+          t('review.linesDone', { doneCount: lineCount - openLineCount, lineCount }),
+        )}
+        onBack={returnToSteps}
+      >
+        <CameraButton />
+      </PageHeader>
+      <ConnectionStrip />
+      <CardList
+        data={buildReviewRows(session.listLines(), session.listEntries())}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        ListHeaderComponent={entryCount === 0 ? <Notice signal="quiet" text={t('review.empty')} /> : null}
+      />
+      <PageFooter>
+        {access === 'editable' ? (
+          <StepFeedback isCompact onInput={submitInput} />
+        ) : (
+          <Notice signal="quiet" icon="file-lock" text={t(`steps.${access}.sentence`)} />
+        )}
+        <PostButton document={document} disabled={entryCount === 0 || access !== 'editable'} />
+      </PageFooter>
+      <WorkScanHandler onInput={submitInput} />
+      {entryToDelete && (
+        <ConfirmSheet
+          danger
+          title={t('review.delete.title')}
+          message={joinFacts(
+            formatAmount(entryToDelete.capture.qty, entryToDelete.line.uom),
+            entryToDelete.line.itemName,
+            describeTracking(entryToDelete.capture),
+          )}
+          confirmLabel={t('review.delete.confirm')}
+          onConfirm={() => session.submitInput({ type: 'deleteCapture', captureId: entryToDelete.capture.id })}
+          onClose={() => setEntryToDelete(null)}
+        />
+      )}
+    </Page>
+  );
+}

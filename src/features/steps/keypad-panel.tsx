@@ -1,0 +1,86 @@
+import { parseTypedDate } from '@dockbeam/core/dates';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/button';
+import { Keypad } from '../../components/keypad';
+import { Text, type TextTone } from '../../components/text';
+import { decimalMark, formatDate, formatQuantity } from '../../lib/format';
+import { useToday } from '../../lib/use-today';
+import type { WorkInput } from '../../lib/work/types';
+import { appendKey, type KeypadStep } from './keypad-step';
+import { StepFeedback } from './step-feedback';
+import { StepPanel } from './step-panel';
+import { useWorkView } from './steps-slice';
+
+interface KeypadPanelProps {
+  step: KeypadStep;
+  isCompact: boolean;
+  onInput: (input: WorkInput) => void;
+}
+
+/** The current step when it is entered on the keypad. */
+export function KeypadPanel(props: KeypadPanelProps) {
+  // Digits typed for one entry must not carry over when a scan moves on to another.
+  const entryKey = useWorkView((view) => `${props.step}/${view.focus?.line.id}/${view.entryCount}`);
+  return <KeypadForm key={entryKey} {...props} />;
+}
+
+function KeypadForm({ step, isCompact, onInput }: KeypadPanelProps) {
+  const { t } = useTranslation();
+  const [typedText, setTypedText] = useState('');
+  const hasSuggestion = useWorkView((view) => view.suggestedQty !== null);
+  const display = useKeypadDisplay(step, typedText);
+  const handleKey = useCallback((key: string) => setTypedText((text) => appendKey(step, text, key)), [step]);
+  const handleErase = useCallback(() => setTypedText((text) => text.slice(0, -1)), []);
+
+  function submitValue() {
+    onInput(typedText === '' ? { type: 'acceptSuggestion' } : { type: 'enterText', text: typedText });
+    setTypedText('');
+  }
+
+  return (
+    <>
+      <StepPanel isCompact={isCompact}>
+        <View className={`flex-row items-center gap-2 ${isCompact ? 'pl-2' : 'pl-1'}`}>
+          <View className="flex-1">
+            <Text role="heading" aria-live="polite" variant={isCompact ? 'label' : 'headline'}>
+              {t(`steps.instructions.${step}`)}
+            </Text>
+            <Text variant={isCompact ? 'headlineLarge' : 'display'} tone={display.tone}>
+              {display.text}
+            </Text>
+          </View>
+          <Button
+            label={t('steps.confirm')}
+            disabled={typedText === '' && !hasSuggestion}
+            onPress={submitValue}
+            className="min-w-20"
+          />
+        </View>
+        <StepFeedback isCompact={isCompact} onInput={onInput} />
+      </StepPanel>
+      <Keypad onKey={handleKey} onErase={handleErase} mark={step === 'quantity' ? decimalMark() : undefined} />
+    </>
+  );
+}
+
+function useKeypadDisplay(step: KeypadStep, typedText: string): { text: string; tone: TextTone } {
+  const { t } = useTranslation();
+  const today = useToday();
+  const uom = useWorkView((view) => view.focus?.line.uom ?? '');
+  const suggestedQty = useWorkView((view) => view.suggestedQty);
+  const rejectedDate = useWorkView((view) => view.steps.find(({ state }) => state === 'rejected')?.value);
+
+  if (step === 'quantity') {
+    if (typedText !== '') return { text: `${typedText} ${uom}`, tone: 'plain' };
+    if (suggestedQty !== null) return { text: `${formatQuantity(suggestedQty)} ${uom}`, tone: 'info' };
+    return { text: `– ${uom}`, tone: 'quiet' };
+  }
+  if (typedText !== '') {
+    const date = parseTypedDate(typedText, today);
+    return { text: date ? formatDate(date) : typedText, tone: 'plain' };
+  }
+  if (rejectedDate) return { text: formatDate(rejectedDate), tone: 'bad' };
+  return { text: t('steps.datePlaceholder'), tone: 'quiet' };
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StatusPill, type StatusLook } from '../../components/status-pill';
+import { Text } from '../../components/text';
+import { formatQuantity, joinFacts } from '../../lib/format';
+import type { LineStatus, LineView } from '../../lib/work/types';
+
+const STATUS_STYLES: Record<LineStatus, StatusLook> = {
+  open: { signal: 'quiet', icon: 'circle-outline' },
+  inProgress: { signal: 'info', icon: 'progress-clock' },
+  skipped: { signal: 'warning', icon: 'debug-step-over' },
+  complete: { signal: 'good', icon: 'check-circle' },
+  short: { signal: 'warning', icon: 'alert' },
+  capped: { signal: 'warning', icon: 'timer-sand' },
+  unsupported: { signal: 'bad', icon: 'cancel' },
+};
+
+/** Formats done against expected, for example "4/10". */
+export function formatLineTotal({ doneQty, line }: Pick<LineView, 'doneQty' | 'line'>) {
+  return `${formatQuantity(doneQty)}/${formatQuantity(line.expectedQty)}`;
+}
+
+/** A line's item, status and total, as listed in the Lines sheet and in Review. */
+export function LineSummary({ lineView }: { lineView: LineView }) {
+  const { t } = useTranslation();
+  const { line, index, status, shortReason } = lineView;
+  const statusLabel = joinFacts(t(`steps.lineStatus.${status}`), shortReason && t(`steps.shortReasons.${shortReason}`));
+  return (
+    <View className="gap-1">
+      <Text variant="title">{line.itemName}</Text>
+      <Text variant="caption" tone="quiet">
+        {joinFacts(
+          t('steps.lineNumber', { position: index + 1 }),
+          line.itemNo,
+          line.variantCode,
+          line.binCode && `${t('steps.names.bin')} ${line.binCode}`,
+        )}
+      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <StatusPill {...STATUS_STYLES[status]} label={statusLabel} />
+        <Text variant="titleLarge">{`${formatLineTotal(lineView)} ${line.uom}`}</Text>
+      </View>
+      {line.unsupported && (
+        <Text variant="bodySmall" tone="quiet">
+          {t(`feedback.lineUnsupported.${line.unsupported}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
