@@ -9,6 +9,7 @@ import { i18n, isLanguage } from '../../lib/i18n';
 import type { DeviceServices } from '../../lib/services';
 import { createStatusSlice } from '../../lib/status-slice';
 import { fontFiles } from '../../theme/font-files';
+import { stepsSlice } from '../steps/steps-slice';
 
 function applyLanguage(chosen: string | null) {
   const language = [chosen, ...getLocales().map((locale) => locale.languageCode)].find(isLanguage) ?? 'en';
@@ -23,7 +24,7 @@ export async function boot(services: DeviceServices) {
   ]);
 
   const status = createStatusSlice(handheld.getStatus());
-  const store = configureStore({ reducer: combineSlices(status) });
+  const store = configureStore({ reducer: combineSlices(status, stepsSlice) });
   applyLanguage(handheld.getStatus().preferences.language);
   handheld.subscribe('status', () => {
     const { preferences } = handheld.getStatus();

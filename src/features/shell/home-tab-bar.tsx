@@ -1,0 +1,81 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { RoundCameraButton } from '../../components/camera-button';
+import { ConnectionStrip } from '../../components/connection-strip';
+import { Icon, type IconName } from '../../components/icon';
+import { Text } from '../../components/text';
+import { useStatus } from '../../lib/status-slice';
+import { shadows } from '../../theme/tokens';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'tasks', icon: 'view-grid-outline', selectedIcon: 'view-grid' },
+  { routeName: 'queue', labelKey: 'queue', icon: 'cloud-upload-outline', selectedIcon: 'cloud-upload' },
+  { routeName: 'settings', labelKey: 'settings', icon: 'cog-outline', selectedIcon: 'cog' },
+] as const;
+
+export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const actionRequiredCount = useStatus((status) => status.actionRequiredCount);
+  const selectedRouteName = state.routes[state.index]?.name;
+
+  return (
+    <View>
+      <ConnectionStrip className="pr-20" />
+      <View className="bg-surface" style={{ boxShadow: shadows.bar, paddingBottom: insets.bottom }}>
+        <View className="h-[62px] w-full max-w-column flex-row self-center pl-2 pr-3">
+          <View role="tablist" className="flex-1 flex-row">
+            {TABS.map(({ routeName, labelKey, icon, selectedIcon }) => (
+              <TabButton
+                key={routeName}
+                label={t(`shell.tabs.${labelKey}`)}
+                icon={routeName === selectedRouteName ? selectedIcon : icon}
+                isSelected={routeName === selectedRouteName}
+                badgeCount={routeName === 'queue' ? actionRequiredCount : 0}
+                onPress={() => navigation.navigate(routeName)}
+              />
+            ))}
+          </View>
+          <View className="-mt-4 ml-2 h-16 w-16 items-center justify-center rounded-full bg-surface">
+            <RoundCameraButton />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+interface TabButtonProps {
+  label: string;
+  icon: IconName;
+  isSelected: boolean;
+  badgeCount: number;
+  onPress: () => void;
+}
+
+function TabButton({ label, icon, isSelected, badgeCount, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={badgeCount > 0 ? `${label}, ${t('shell.actionRequired', { count: badgeCount })}` : label}
+      onPress={onPress}
+      className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
+    >
+      <View>
+        <Icon name={icon} color={isSelected ? 'primary' : 'on-surface-variant'} />
+        {badgeCount > 0 && (
+          <View className="absolute -top-1 left-4 min-w-4 items-center rounded-full bg-on-error-container px-1">
+            <Text variant="caption" tone="inverse" numberOfLines={1}>
+              {badgeCount}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text variant="caption" tone={isSelected ? 'info' : 'quiet'} numberOfLines={1}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

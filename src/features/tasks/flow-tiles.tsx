@@ -1,0 +1,46 @@
+import type { DocumentKind } from '@dockbeam/core/model/document';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/card';
+import { FLOW_LOOKS } from '../../components/flow-look';
+import { IconSquare } from '../../components/icon';
+import { Text } from '../../components/text';
+import type { Handheld } from '../../lib/handheld/types/handheld';
+import { useStatus } from '../../lib/status-slice';
+import { useQuery } from '../../lib/use-query';
+
+const TILE_ROWS: DocumentKind[][] = [['receive', 'prodPick'], ['consumption', 'output'], ['ship']];
+
+const loadCounts = (handheld: Handheld) => handheld.documents.countByKind();
+
+export function FlowTiles() {
+  const { t } = useTranslation();
+  const hasData = useStatus((status) => status.sync.dataAsOf !== null);
+  const { data: counts } = useQuery(loadCounts, 'documents');
+
+  function renderTile(kind: DocumentKind) {
+    const name = t(`flows.${kind}`);
+    const count = hasData ? counts?.[kind] : undefined;
+    return (
+      <Card
+        key={kind}
+        label={count === undefined ? name : t('tasks.tileLabel', { name, openCount: count })}
+        onPress={() => router.push({ pathname: '/flow/[kind]', params: { kind } })}
+        className="flex-1 gap-2 p-3"
+      >
+        <View className="flex-row flex-wrap items-center justify-between">
+          <IconSquare {...FLOW_LOOKS[kind]} size={48} />
+          <Text variant="display">{count ?? '–'}</Text>
+        </View>
+        <Text variant="title">{name}</Text>
+      </Card>
+    );
+  }
+
+  return TILE_ROWS.map((kinds) => (
+    <View key={kinds[0]} className="flex-row gap-3">
+      {kinds.map(renderTile)}
+    </View>
+  ));
+}

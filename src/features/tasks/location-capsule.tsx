@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { Icon } from '../../components/icon';
+import { Notice } from '../../components/notice';
+import type { Choice } from '../../components/picker-sheet';
+import { QueryPickerSheet } from '../../components/query-picker-sheet';
+import { Sheet } from '../../components/sheet';
+import { Text } from '../../components/text';
+import type { Handheld } from '../../lib/handheld/types/handheld';
+import { useStatus } from '../../lib/status-slice';
+import { useSavePreferences } from '../settings/use-save-preferences';
+
+async function fetchLocationChoices(handheld: Handheld): Promise<Choice<string | null>[]> {
+  const { locations } = await handheld.callApi('locations', {});
+  return locations.map(({ code, name }) => ({ value: code, label: code, description: name, icon: 'warehouse' }));
+}
+
+export function LocationCapsule() {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const locationCode = useStatus((status) => status.locationCode);
+  const isAssigned = useStatus((status) => Boolean(status.account?.user.locationCode));
+  const closeSheet = () => setIsSheetOpen(false);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        onPress={() => setIsSheetOpen(true)}
+        className="min-h-12 flex-1 flex-row items-center gap-2 rounded-full border border-outline-variant bg-surface px-4 active:opacity-70"
+      >
+        <Icon name="warehouse" size={20} color="primary" />
+        <Text variant="label" numberOfLines={1} className="flex-1">
+          {locationCode ? t('tasks.location.current', { locationCode }) : t('tasks.location.choose')}
+        </Text>
+        <Icon name="chevron-down" size={20} />
+      </Pressable>
+      {isSheetOpen && isAssigned && (
+        <Sheet title={t('tasks.location.title')} onClose={closeSheet}>
+          <Notice signal="info" text={t('tasks.location.assigned', { locationCode })} />
+        </Sheet>
+      )}
+      {isSheetOpen && !isAssigned && <LocationPicker onClose={closeSheet} />}
+    </>
+  );
+}
+
+function LocationPicker({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const savePreferences = useSavePreferences();
+  const selectedCode = useStatus((status) => status.locationCode);
+  const defaultCode = useStatus((status) => status.account?.company.settings.defaultLocation);
+
+  return (
+    <QueryPickerSheet
+      title={t('tasks.location.title')}
+      fetchChoices={fetchLocationChoices}
+      selected={selectedCode}
+      // Null follows the company's default, so a later change of the default reaches this handheld.
+      onPick={(code) => savePreferences({ locationCode: code === defaultCode ? null : code })}
+      onClose={onClose}
+    />
+  );
+}

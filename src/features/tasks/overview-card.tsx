@@ -1,0 +1,78 @@
+import { DOCUMENT_KINDS } from '@dockbeam/core/model/document';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/card';
+import { FLOW_LOOKS } from '../../components/flow-look';
+import { Icon, IconSquare, type IconName } from '../../components/icon';
+import { Text } from '../../components/text';
+import { formatDate, joinFacts } from '../../lib/format';
+import type { DocumentSummary } from '../../lib/handheld/types/documents';
+import type { Handheld } from '../../lib/handheld/types/handheld';
+import { useStatus } from '../../lib/status-slice';
+import { useQuery } from '../../lib/use-query';
+import { useToday } from '../../lib/use-today';
+import { isDue } from '../documents/document-filters';
+import { DocumentProgress } from '../documents/document-progress';
+import { openDocument } from '../documents/open-document';
+
+async function loadOverview({ documents }: Handheld) {
+  const documentLists = await Promise.all(DOCUMENT_KINDS.map((kind) => documents.listByKind(kind)));
+  return { openDocuments: documentLists.flat(), resumable: await documents.findResumable() };
+}
+
+/** Shows the document to resume, or else the number of documents due today. */
+export function OverviewCard() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const hasLocation = useStatus((status) => status.locationCode !== null);
+  const hasData = useStatus((status) => status.sync.dataAsOf !== null);
+  const canSync = useStatus((status) => status.online && status.sync.fault === null);
+  const { data, error } = useQuery(loadOverview, 'documents');
+
+  if (!hasLocation) return <TodayCard icon="map-marker-question" text={t('tasks.chooseLocationFirst')} />;
+  if (error) return <TodayCard icon="alert-circle" text={t('common.notLoaded')} />;
+  if (!hasData && !canSync) return <TodayCard icon="cloud-off-outline" text={t('documents.notLoaded.title')} />;
+  if (!data || !hasData) return <TodayCard icon="cloud-download" text={t('common.loading')} />;
+  if (data.resumable) return <ResumeCard document={data.resumable} />;
+
+  const dueCount = data.openDocuments.filter((document) => isDue(document, today)).length;
+  if (dueCount === 0) return <TodayCard icon="calendar-check" text={t('tasks.nothingDue')} />;
+  return <TodayCard icon="calendar-clock" text={t('tasks.due', { count: dueCount })} />;
+}
+
+function TodayCard({ icon, text }: { icon: IconName; text: string }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <Card floating className="flex-row items-center gap-3 p-4">
+      <IconSquare name={icon} />
+      <View className="flex-1">
+        <Text variant="overline" tone="quiet">
+          {joinFacts(t('tasks.today'), formatDate(today))}
+        </Text>
+        <Text variant="titleLarge">{text}</Text>
+      </View>
+    </Card>
+  );
+}
+
+function ResumeCard({ document }: { document: DocumentSummary }) {
+  const { t } = useTranslation();
+  return (
+    <Card floating className="gap-2 p-4" onPress={() => openDocument(document.id)}>
+      <View className="flex-row items-center gap-3">
+        <IconSquare {...FLOW_LOOKS[document.kind]} />
+        <View className="flex-1">
+          <Text variant="titleLarge" numberOfLines={1}>
+            {t('tasks.resume', { number: document.number })}
+          </Text>
+          <Text variant="bodySmall" tone="quiet" numberOfLines={1}>
+            {joinFacts(t(`flows.${document.kind}`), document.partnerName)}
+          </Text>
+        </View>
+        <Icon name="chevron-right" />
+      </View>
+      <DocumentProgress document={document} />
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { GradientBand } from '../../components/gradient-band';
+import { IconButton } from '../../components/icon-button';
+import { RolePill } from '../../components/role-pill';
+import { Text } from '../../components/text';
+import { UserAvatar } from '../../components/user-avatar';
+import { useServices } from '../../lib/runtime';
+import { useStatus } from '../../lib/status-slice';
+import { FlowTiles } from './flow-tiles';
+import { LocationCapsule } from './location-capsule';
+import { NoConnectionCard } from './no-connection-card';
+import { OverviewCard } from './overview-card';
+
+function getDayPeriod(hour: number) {
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}
+
+export function TasksScreen() {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const account = useStatus((status) => status.account);
+  const hasLocation = useStatus((status) => status.locationCode !== null);
+  if (!account) return null;
+  const { user, company } = account;
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <GradientBand>
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="label" tone="inverse">
+              {t(`tasks.greeting.${getDayPeriod(clock.now().getHours())}`)}
+            </Text>
+            <Text role="heading" variant="headlineLarge" tone="inverse" numberOfLines={1}>
+              {user.name}
+            </Text>
+          </View>
+          <UserAvatar name={user.name} />
+        </View>
+        <View className="mt-2 flex-row items-center gap-2">
+          <RolePill userRole={user.role} />
+          <Text variant="label" tone="inverse" numberOfLines={1} className="flex-1">
+            {company.name}
+          </Text>
+        </View>
+      </GradientBand>
+      <View className="-mt-8 w-full max-w-column gap-3 self-center px-4 pb-8">
+        {company.connection ? (
+          <>
+            <OverviewCard />
+            <View className="flex-row items-center gap-1">
+              <LocationCapsule />
+              {hasLocation && (
+                <IconButton
+                  look="tinted"
+                  icon="magnify"
+                  label={t('lookup.title')}
+                  onPress={() => router.push('/lookup')}
+                />
+              )}
+            </View>
+            {hasLocation && <FlowTiles />}
+          </>
+        ) : (
+          <NoConnectionCard />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
