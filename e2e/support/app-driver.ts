@@ -1,0 +1,148 @@
+import type { IsoDate } from '@dockbeam/core/dates';
+import { expect, type CDPSession, type Page } from '@playwright/test';
+import { SWITCHES_KEY } from '../../dev/browser/device-switches';
+import { OPERATOR, type SampleAccount } from '../../dev/sample/accounts';
+
+type PasswordCredentials = Pick<SampleAccount, 'email' | 'password'>;
+
+/** Operates the app as a user with a hardware scanner does. */
+export class AppDriver {
+  private constructor(
+    readonly page: Page,
+    readonly devTools: CDPSession,
+  ) {}
+
+  /** Loads the app from `url` with the device's clock at 09:00 on `today`. */
+  static async loadApp(page: Page, url: string, today: IsoDate) {
+    const switches = JSON.stringify({ clockOffsetMs: Date.parse(`${today}T09:00:00Z`) - Date.now() });
+    await page.addInitScript(
+      ({ key, value }) => {
+        if (window === window.top && location.origin !== 'null' && !localStorage.getItem(key))
+          localStorage.setItem(key, value);
+      },
+      { key: SWITCHES_KEY, value: switches },
+    );
+    await page.goto(url);
+    return new AppDriver(page, await page.context().newCDPSession(page));
+  }
+
+  get sheet() {
+    return this.page.getByRole('dialog').last();
+  }
+
+  get currentStep() {
+    return this.getByTestId('current-step');
+  }
+
+  get lineCard() {
+    return this.getByTestId('line-card');
+  }
+
+  /** Screens lower in the navigation stack stay in the DOM, so locators exclude hidden elements. */
+  getByTestId(testId: string) {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  getText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getHeading(name: string | RegExp) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  getQueueRow(documentNumber: string) {
+    return this.getByTestId('queue-row').filter({ has: this.page.getByText(documentNumber, { exact: true }) });
+  }
+
+  /** Sends key events without waiting for each one, as a keyboard wedge does. */
+  async scanBarcode(text: string) {
+    const keys = [
+      ...Array.from(text, (key) => ({ key, text: key })),
+      { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
+    ];
+    await Promise.all(
+      keys.map((key) =>
+        // Chromium inserts no control character for a key event.
+        key.text < ' ' && key.key !== 'Enter'
+          ? this.devTools.send('Input.insertText', { text: key.text })
+          : this.devTools.send('Input.dispatchKeyEvent', { type: 'keyDown', ...key }),
+      ),
+    );
+    await this.devTools.send('Input.dispatchKeyEvent', { type: 'keyUp', key: 'Enter', windowsVirtualKeyCode: 13 });
+  }
+
+  async scanBarcodes(...texts: string[]) {
+    for (const text of texts) await this.scanBarcode(text);
+  }
+
+  async pressButton(name: string | RegExp) {
+    await this.getButton(name).click();
+  }
+
+  async fillCredentials({ email, password }: PasswordCredentials) {
+    await this.page.getByLabel('Email', { exact: true }).fill(email);
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+  }
+
+  async submitSignIn(account: PasswordCredentials) {
+    await this.fillCredentials(account);
+    await this.pressButton('Sign in');
+  }
+
+  /** Signs in and waits until the location's documents are on the device. */
+  async signIn(account: PasswordCredentials = OPERATOR) {
+    await this.submitSignIn(account);
+    await expect(this.getButton(/^Receive, \d+ open$/)).toBeVisible();
+  }
+
+  async signOut() {
+    await this.openTab('Settings');
+    await this.pressButton('Sign out');
+    await this.sheet.getByRole('button', { name: 'Sign out' }).click();
+    await expect(this.getButton('Sign in')).toBeVisible();
+  }
+
+  async openTab(name: 'Tasks' | 'Queue' | 'Settings') {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** From Tasks. */
+  async openFlow(flowName: string) {
+    await this.pressButton(new RegExp(`^${flowName}, `));
+    await expect(this.getHeading(flowName)).toBeVisible();
+  }
+
+  /** From Tasks: opens the flow's list and scans the document's number. */
+  async openDocument(flowName: string, documentNumber: string) {
+    await this.openFlow(flowName);
+    await this.scanBarcode(documentNumber);
+    await expect(this.lineCard).toBeVisible();
+  }
+
+  /** Types `digits` on the app's keypad and presses OK. */
+  async enterOnKeypad(digits: string) {
+    for (const key of digits) await this.pressButton(key);
+    await this.pressButton('OK');
+  }
+
+  /** From Review: posts, and waits for the document list. */
+  async postDocument() {
+    await this.pressButton('Post');
+    await expect(this.page.getByRole('searchbox')).toBeVisible();
+  }
+
+  /** From a document list. */
+  async openQueue() {
+    await this.pressButton('Back');
+    await this.openTab('Queue');
+  }
+
+  async setOffline(isOffline: boolean) {
+    await this.page.context().setOffline(isOffline);
+  }
+}
