@@ -1,0 +1,36 @@
+import { parseArgs } from 'node:util';
+import { ADMIN_COMMANDS } from './commands/admin-commands';
+import { runCommand } from './commands/run-command';
+import { databaseConfigSchema, readConfig } from './config';
+import { migrateDatabase } from './database/migrate';
+import { createPostgresStore } from './database/postgres-store';
+
+const USAGE = `Usage: npm run admin -- COMMAND
+
+  create-company --company NAME --email ADDRESS --name NAME   Create a company and its first supervisor
+  reset-password --email ADDRESS                              Set a user's password
+  finish-restore --skip-ssccs COUNT                           Run once after restoring a backup
+
+Passwords are read from the terminal or from standard input.`;
+
+runCommand(async () => {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: {
+      company: { type: 'string' },
+      email: { type: 'string' },
+      name: { type: 'string' },
+      'skip-ssccs': { type: 'string' },
+    },
+  });
+  const [commandName = '', extraArgument] = positionals;
+  const runAdminCommand = ADMIN_COMMANDS.get(commandName);
+  if (!runAdminCommand) throw new Error(USAGE);
+  if (extraArgument) throw new Error(`Unexpected argument "${extraArgument}". Put quotes around a name with spaces.`);
+
+  const { DATABASE_URL } = readConfig(databaseConfigSchema, process.env);
+  await migrateDatabase(DATABASE_URL);
+  const store = createPostgresStore(DATABASE_URL);
+  console.log(await runAdminCommand(store, values));
+  await store.close();
+});
