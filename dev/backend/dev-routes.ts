@@ -1,8 +1,10 @@
 import { routes, type RouteName } from '@dockbeam/core/api/routes';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { ApiError } from '../../server/http/api-error';
 import type { DevControls } from './controls';
 import type { DevRoutes } from './dev-api';
+import { LOOPBACK } from './dev-server';
 
 type CommandName = Extract<keyof DevRoutes, `POST ${string}`>;
 
@@ -27,6 +29,12 @@ export function registerDevRoutes(app: FastifyInstance, controls: DevControls): 
     });
   }
 
+  // The controls need no token, so they stay closed when the server is opened to the local network.
+  app.addHook('onRequest', async ({ ip, routeOptions }) => {
+    if (routeOptions.url?.startsWith('/dev/') && ip !== LOOPBACK) {
+      throw new ApiError('forbidden', 'The dev controls accept requests from loopback only.');
+    }
+  });
   app.get('/dev/state', async () => controls.getState());
   app.get('/dev/erp/ledger', async () => ({ rows: controls.listLedgerRows() }));
   addCommand('POST /dev/next-call', callFaultSchema, (fault) => controls.failNextCall(fault));
