@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStatus } from '../lib/status-slice';
 import { StatusPill, type StatusLook } from './status-pill';
 
-const ROLE_STYLES: Record<Role, StatusLook> = {
+export const ROLE_STYLES: Record<Role, StatusLook> = {
   operator: { signal: 'info', icon: 'account-hard-hat' },
   supervisor: { signal: 'warning', icon: 'shield-account' },
 };

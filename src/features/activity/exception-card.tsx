@@ -16,7 +16,7 @@ export function ExceptionCard({ row }: { row: ExceptionRow }) {
         posting={row}
         title={t('activity.short', { amount: formatAmount(row.missingQty, row.uom) })}
         subtitle={row.itemName}
-        details={joinFacts(row.itemNo, t(`activity.shortReasons.${row.reason}`))}
+        details={joinFacts(row.itemNo, t(`steps.shortReasons.${row.reason}`))}
       />
     );
   }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlankSlate } from '../../components/blank-slate';
 import { CameraButton } from '../../components/camera-button';
-import { FilterPills } from '../../components/filter-pills';
 import { IconButton } from '../../components/icon-button';
 import { Notice } from '../../components/notice';
 import { OfflineNotice } from '../../components/offline-notice';
@@ -11,7 +10,7 @@ import { Page, PageBody, PageHeader } from '../../components/page';
 import { SearchField } from '../../components/search-field';
 import { useScanner } from '../../lib/scan-input/scan-provider';
 import { useDecodedScans } from '../../lib/use-decoded-scans';
-import { getScannedCodes, getTypedCodes, type TraceCodes } from './trace-codes';
+import { getScannedCode, getTypedCode } from './trace-code';
 import { TraceResults } from './trace-results';
 
 export function RecallScreen() {
@@ -20,27 +19,27 @@ export function RecallScreen() {
   const [searchText, setSearchText] = useState('');
   const [isTextInvalid, setIsTextInvalid] = useState(false);
   // `key` remounts the results, so repeating a search fetches again.
-  const [search, setSearch] = useState<{ key: number; codes: TraceCodes } | null>(null);
+  const [search, setSearch] = useState<{ key: number; code: string } | null>(null);
 
-  function startSearch(codes: TraceCodes) {
+  function startSearch(code: string) {
     setIsTextInvalid(false);
-    setSearchText(codes.code);
-    setSearch((previous) => ({ key: (previous?.key ?? 0) + 1, codes }));
+    setSearchText(code);
+    setSearch((previous) => ({ key: (previous?.key ?? 0) + 1, code }));
   }
 
   const { scanError, clearScanError } = useDecodedScans({
     instruction: t('recall.instruction'),
     errorMessage: t('recall.noCode'),
-    decode: getScannedCodes,
+    decode: getScannedCode,
     onDecode: startSearch,
   });
 
   function submitSearchText() {
     clearScanError();
-    const codes = getTypedCodes(source.parseText(searchText));
-    if (!codes) return setIsTextInvalid(true);
+    const code = getTypedCode(source.parseText(searchText));
+    if (!code) return setIsTextInvalid(true);
     forceFocus();
-    startSearch(codes);
+    startSearch(code);
   }
 
   const error = scanError ?? (isTextInvalid && t('recall.invalidCode'));
@@ -65,7 +64,7 @@ export function RecallScreen() {
         {error && <Notice signal="bad" text={error} />}
       </View>
       {search ? (
-        <SearchResults key={search.key} codes={search.codes} />
+        <TraceResults key={search.key} code={search.code} />
       ) : (
         <PageBody>
           <OfflineNotice text={t('recall.offline')} />
@@ -74,28 +73,5 @@ export function RecallScreen() {
         </PageBody>
       )}
     </Page>
-  );
-}
-
-function SearchResults({ codes: { code, palletId } }: { codes: TraceCodes }) {
-  const { t } = useTranslation();
-  const [selectedCode, setSelectedCode] = useState(code);
-  return (
-    <>
-      {palletId && (
-        <View className="w-full max-w-column self-center">
-          <FilterPills
-            label={t('recall.codes.label')}
-            options={[
-              { value: code, label: t('recall.codes.lot', { code }) },
-              { value: palletId, label: t('recall.codes.pallet', { code: palletId }) },
-            ]}
-            selected={selectedCode}
-            onSelect={setSelectedCode}
-          />
-        </View>
-      )}
-      <TraceResults key={selectedCode} code={selectedCode} />
-    </>
   );
 }

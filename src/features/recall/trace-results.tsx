@@ -74,6 +74,7 @@ function TraceList({ code, trace, itemPills }: { code: string; trace: Trace; ite
       </View>
       {trace.truncated && <Notice signal="warning" text={t('recall.truncated')} />}
       <TraceSummary groups={summariseTrace(trace, direction)} />
+      {trace.own.some((step) => step.palletId === code) && <Notice signal="info" text={t('recall.palletByLot')} />}
       <Notice signal="quiet" text={t('recall.coverage')} />
     </View>
   );
@@ -82,11 +83,10 @@ function TraceList({ code, trace, itemPills }: { code: string; trace: Trace; ite
     <>
       <CardList
         data={listTraceRows(trace, ['own', direction])}
-        keyExtractor={({ relation, step }) => `${relation}/${step.id}`}
         ListHeaderComponent={header}
         renderItem={({ step, relation, startsSection }) => (
           <View className={startsSection ? 'pt-4' : ''}>
-            <Section title={startsSection ? t(`recall.sections.${relation}`, { code, depth: step.depth }) : undefined}>
+            <Section title={startsSection ? t(`recall.sections.${relation}`, { depth: step.depth }) : undefined}>
               <MovementCard movement={step} />
             </Section>
           </View>

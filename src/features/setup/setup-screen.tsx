@@ -3,11 +3,9 @@ import type { Company } from '@dockbeam/core/model/account';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ConfirmSheet } from '../../components/confirm-sheet';
 import { FormFooter } from '../../components/form-footer';
-import { IconButton } from '../../components/icon-button';
 import { Notice } from '../../components/notice';
-import { goBack, Page, PageBody, PageHeader } from '../../components/page';
+import { Page, PageBody, PageHeader } from '../../components/page';
 import { useSnackbar } from '../../components/snackbar-provider';
 import { UnsavedChangesGuard } from '../../components/unsaved-changes-guard';
 import { useHandheld } from '../../lib/runtime';
@@ -67,9 +65,7 @@ function SetupForm({ company }: { company: Company }) {
 
   return (
     <Page>
-      <PageHeader title={t('setup.title')} onBack={isFirstRun ? null : goBack}>
-        {isFirstRun && <SignOutButton />}
-      </PageHeader>
+      <PageHeader title={t('setup.title')} />
       <PageBody>
         {isFirstRun && <Notice signal="info" text={t('setup.firstRun', { company: company.name })} />}
         <View className="gap-2">
@@ -88,26 +84,5 @@ function SetupForm({ company }: { company: Company }) {
         />
       )}
     </Page>
-  );
-}
-
-/** Settings is unreachable until the company has a connection, so the first run needs its own way out. */
-function SignOutButton() {
-  const { t } = useTranslation();
-  const { session } = useHandheld();
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <IconButton large icon="logout" label={t('session.signOut')} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('setup.confirm.signOutTitle')}
-          message={t('setup.confirm.signOutMessage')}
-          confirmLabel={t('session.signOut')}
-          onConfirm={session.signOut}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
   );
 }

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { OptionGroup } from '../../components/option-row';
 import { PickerSheet, type Choice } from '../../components/picker-sheet';
 import { QueryPickerSheet } from '../../components/query-picker-sheet';
+import { ROLE_STYLES } from '../../components/role-pill';
 import { SheetRow } from '../../components/sheet-row';
 import { TextField } from '../../components/text-field';
 import type { Handheld } from '../../lib/handheld/types/handheld';
 import { i18n } from '../../lib/i18n';
 import { toLocationChoice } from '../setup/erp-choices';
-import { ROLE_LOOKS } from './user-card';
 
 async function fetchLocationChoices({ callApi }: Handheld): Promise<Choice<string | null>[]> {
   const { locations } = await callApi('locations', {});
@@ -42,13 +42,13 @@ export function AssignmentRows({ values, onRoleChange, onLocationChange }: Assig
     value: role,
     label: t(`roles.${role}`),
     description: t(`staff.role.${role}`),
-    icon: ROLE_LOOKS[role].icon,
+    icon: ROLE_STYLES[role].icon,
   }));
 
   return (
     <OptionGroup title={t('staff.groups.work')}>
       <SheetRow
-        icon={ROLE_LOOKS[values.role].icon}
+        icon={ROLE_STYLES[values.role].icon}
         title={t('staff.role.title')}
         description={t(`roles.${values.role}`)}
         renderSheet={(sheetProps) => (

@@ -11,6 +11,7 @@ import { Loaded } from '../../components/loaded';
 import { Page, PageFooter, PageHeader } from '../../components/page';
 import { SearchField } from '../../components/search-field';
 import type { Handheld } from '../../lib/handheld/types/handheld';
+import { filterByText } from '../../lib/text-search';
 import { useServerQuery } from '../../lib/use-server-query';
 import { UserCard } from './user-card';
 
@@ -20,10 +21,9 @@ type Filter = (typeof FILTERS)[number];
 const fetchUsers = ({ callApi }: Handheld) => callApi('users', {});
 
 function filterUsers(users: User[], filter: Filter, searchText: string) {
-  const searchTerm = searchText.trim().toLowerCase();
   const matchesFilter = ({ active, role }: User) =>
     active ? filter === 'active' || filter === role : filter === 'deactivated';
-  return users.filter((user) => matchesFilter(user) && `${user.name} ${user.email}`.toLowerCase().includes(searchTerm));
+  return filterByText(users.filter(matchesFilter), searchText, ({ name, email }) => `${name} ${email}`);
 }
 
 export function StaffScreen() {

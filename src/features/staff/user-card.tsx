@@ -1,18 +1,14 @@
-import type { Role, User } from '@dockbeam/core/model/account';
+import type { User } from '@dockbeam/core/model/account';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/card';
-import { Icon } from '../../components/icon';
+import { RolePill } from '../../components/role-pill';
 import { StatusPill, type StatusLook } from '../../components/status-pill';
 import { Text } from '../../components/text';
+import { UserAvatar } from '../../components/user-avatar';
 
-export const ROLE_LOOKS: Record<Role, StatusLook> = {
-  operator: { signal: 'quiet', icon: 'account-hard-hat' },
-  supervisor: { signal: 'info', icon: 'shield-account' },
-};
-
-const BADGE_LOOKS: Record<Exclude<User['badge'], 'none'>, StatusLook> = {
+const BADGE_STYLES: Record<Exclude<User['badge'], 'none'>, StatusLook> = {
   active: { signal: 'good', icon: 'badge-account-horizontal' },
   locked: { signal: 'bad', icon: 'lock' },
 };
@@ -21,9 +17,10 @@ export function UserCard({ user }: { user: User }) {
   const { t } = useTranslation();
   return (
     <Card
-      className="flex-row items-center gap-2 py-3 pl-4 pr-2"
+      className="flex-row gap-3 p-3"
       onPress={() => router.push({ pathname: '/staff-member', params: { id: user.id } })}
     >
+      <UserAvatar name={user.name} />
       <View className="flex-1">
         <Text variant="title" numberOfLines={2}>
           {user.name}
@@ -32,15 +29,14 @@ export function UserCard({ user }: { user: User }) {
           {user.email}
         </Text>
         <View className="mt-2 flex-row flex-wrap gap-1">
-          {!user.active && <StatusPill signal="warning" icon="account-off" label={t('staff.deactivated')} />}
-          <StatusPill {...ROLE_LOOKS[user.role]} label={t(`roles.${user.role}`)} />
+          {!user.active && <StatusPill signal="bad" icon="account-off" label={t('staff.deactivated')} />}
+          <RolePill userRole={user.role} />
           {user.locationCode && <StatusPill signal="quiet" icon="map-marker" label={user.locationCode} />}
           {user.badge !== 'none' && (
-            <StatusPill {...BADGE_LOOKS[user.badge]} label={t(`staff.badge.states.${user.badge}`)} />
+            <StatusPill {...BADGE_STYLES[user.badge]} label={t(`staff.badge.states.${user.badge}`)} />
           )}
         </View>
       </View>
-      <Icon name="chevron-right" />
     </Card>
   );
 }

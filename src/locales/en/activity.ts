@@ -13,13 +13,6 @@ export const activity = {
   },
   truncated: 'Only the newest rows are listed. The chart counts every posting.',
   short: '{{amount}} short',
-  shortReasons: {
-    notFound: 'Not found',
-    notEnough: 'Not enough',
-    damaged: 'Damaged',
-    expired: 'Expired',
-    other: 'Other reason',
-  },
   partialShipment: 'Partial shipment',
   approvedBy: 'Approved by {{name}}',
 };

@@ -13,7 +13,7 @@ export const recall = {
   offline: 'Offline – a trace needs the server.',
   coverage: 'This covers what was posted through Dockbeam. Anything posted directly in Business Central is missing.',
   truncated: 'The trace is too large and is incomplete. Trace the listed lots one by one to see the rest.',
-  codes: { label: 'What to trace', lot: 'Lot {{code}}', pallet: 'Pallet {{code}}' },
+  palletByLot: 'A pallet is traced by its lots, so their other pallets are included.',
   items: { label: 'Item', all: 'All items' },
   directions: { label: 'Direction', forward: 'Forwards', backward: 'Backwards' },
   summary: {
@@ -26,7 +26,7 @@ export const recall = {
     more: '{{names}} and {{hiddenCount}} more',
   },
   sections: {
-    own: 'Movements of {{code}}',
+    own: 'The traced goods',
     forward: 'Made from it · stage {{depth}}',
     backward: 'Used to make it · stage {{depth}}',
   },
@@ -37,7 +37,6 @@ export const recall = {
     output: 'Made by order {{order}}',
     ship: 'Shipped to {{partner}}',
   },
-  expires: 'Expires {{date}}',
   share: 'Share as CSV',
   csv: {
     relations: { own: 'Traced', forward: 'Made from it', backward: 'Used to make it' },

@@ -2,7 +2,6 @@ export const session = {
   appName: 'Dockbeam',
   tagline: 'Scan it once. Post it right.',
   signIn: 'Sign in',
-  signOut: 'Sign out',
   passwordMissing: 'Enter the password.',
   scanBadge: 'Scan badge',
   scanBadgeOrSetupCode: 'Scan your badge or a set-up code',

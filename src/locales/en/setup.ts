@@ -40,8 +40,6 @@ export const setup = {
     switchMessage:
       'Every handheld moves to the new connection. Work scanned under the present one is kept, and is never posted to the new one.',
     switch: 'Change connection',
-    signOutTitle: 'Sign out?',
-    signOutMessage: 'Nothing on this screen is saved, and nobody can work until the company is connected.',
   },
   switches: {
     requireBin: { title: 'Require bin scan', description: 'At locations that have bins' },

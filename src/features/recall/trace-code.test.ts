@@ -1,20 +1,20 @@
 import { parseBarcode } from '@dockbeam/core/barcode/parse';
 import { describe, expect, test } from 'vitest';
-import { getScannedCodes, getTypedCodes } from './trace-codes';
+import { getScannedCode, getTypedCode } from './trace-code';
 
 const SSCC = '106141411234567897';
 const GTIN = '09506000134352';
 const parseText = (text: string) => parseBarcode(text, '2027-01-07');
 
-describe('getScannedCodes', () => {
+describe('getScannedCode', () => {
   test.each([
-    ['an item label', `]C101${GTIN}10l1`, { code: 'L1' }],
-    ['a pallet label', `]C100${SSCC}`, { code: SSCC }],
-    ['a label with a lot and an SSCC', `]C100${SSCC}01${GTIN}10L1`, { code: 'L1', palletId: SSCC }],
-    ['a plain lot barcode', 'batch-7', { code: 'BATCH-7' }],
-    ['a numeric lot with a valid GTIN check digit', '96385074', { code: '96385074' }],
+    ['an item label', `]C101${GTIN}10l1`, 'L1'],
+    ['a pallet label', `]C100${SSCC}`, SSCC],
+    ['a label with a lot and an SSCC', `]C100${SSCC}01${GTIN}10L1`, 'L1'],
+    ['a plain lot barcode', 'batch-7', 'BATCH-7'],
+    ['a numeric lot with a valid GTIN check digit', '96385074', '96385074'],
   ])('decodes %s', (_, text, expected) => {
-    expect(getScannedCodes(parseText(text))).toEqual(expected);
+    expect(getScannedCode(parseText(text))).toBe(expected);
   });
 
   test.each([
@@ -22,11 +22,11 @@ describe('getScannedCodes', () => {
     ['a bad check digit', ']C100106141411234567890'],
     ['a staff badge', 'DBBADGE00112233445566778899AABB'],
   ])('rejects %s', (_, text) => {
-    expect(getScannedCodes(parseText(text))).toBeNull();
+    expect(getScannedCode(parseText(text))).toBeNull();
   });
 });
 
-describe('getTypedCodes', () => {
+describe('getTypedCode', () => {
   test.each([
     [' l1 ', 'L1'],
     ['000123', '000123'],
@@ -37,10 +37,10 @@ describe('getTypedCodes', () => {
     [`(01)${GTIN}(10)L1`, 'L1'],
     ['(10) L1', 'L1'],
   ])('decodes %j as %s', (text, expected) => {
-    expect(getTypedCodes(parseText(text))).toEqual({ code: expected });
+    expect(getTypedCode(parseText(text))).toBe(expected);
   });
 
   test.each(['  ', 'A'.repeat(101)])('rejects %j', (text) => {
-    expect(getTypedCodes(parseText(text))).toBeNull();
+    expect(getTypedCode(parseText(text))).toBeNull();
   });
 });
