@@ -69,12 +69,12 @@ function checkAssignedLots(checkedLine: CheckedLine) {
 function checkShipmentComplete(document: DocumentJson, checkedLines: CheckedLine[], partialApproved: boolean) {
   const completeLineCount = checkedLines.filter(({ line, totalQty }) => totalQty >= line.expectedQty).length;
   if (completeLineCount === document.lines.length) return;
+  if (!partialApproved) throw new DialogError('A supervisor must confirm a partial shipment.', 'partialNotApproved');
   if (document.shipComplete) {
     throw new DialogError(
       'This document cannot be shipped completely. Change the value in the Shipping Advice field to Partial.',
     );
   }
-  if (!partialApproved) throw new DialogError('A supervisor must confirm a partial shipment.', 'partialNotApproved');
 }
 
 /** Pairs the payload's lines with the document's. Every line is compared before any rule is applied. */

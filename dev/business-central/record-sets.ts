@@ -13,7 +13,7 @@ const documentRowCache = new WeakMap<DocumentRecord, RecordRow[]>();
 const toRow = (recordType: RecordRow['recordType'], recordKey: string, content: object): RecordRow => ({
   recordType,
   recordKey,
-  content: JSON.stringify(content),
+  recordJson: JSON.stringify(content),
 });
 
 /** One row, or none when no line is open. */

@@ -82,9 +82,9 @@ export class BusinessCentralCompany implements Erp {
     return toOutcome(await this.client.insertRow(this.connection, path, wire.postingRow, values));
   }
 
-  private async readRecords<Set extends RecordSet, Value>(set: Set, filter: Filter<Set>, content: z.ZodType<Value>) {
+  private async readRecords<Set extends RecordSet, Value>(set: Set, filter: Filter<Set>, schema: z.ZodType<Value>) {
     const records = await this.readRows(set, filter, wire.recordRow, 'lookup');
-    return records.map((record) => parseContent(content, record.content));
+    return records.map((record) => parseContent(schema, record.recordJson));
   }
 
   private async readRows<Set extends wire.EntitySet, Row>(

@@ -11,10 +11,10 @@ export async function toLocationContents(records: RecordRow[]): Promise<Location
   async function parseRecords<Value>(type: RecordRow['recordType'], schema: z.ZodType<Value>): Promise<Value[]> {
     const values = [];
     let characterCount = 0;
-    for (const { recordType, content } of records) {
+    for (const { recordType, recordJson } of records) {
       if (recordType !== type) continue;
-      values.push(parseContent(schema, content));
-      characterCount += content.length;
+      values.push(parseContent(schema, recordJson));
+      characterCount += recordJson.length;
       if (characterCount < CHARACTERS_PER_BATCH) continue;
       characterCount = 0;
       await yieldToEventLoop();

@@ -34,7 +34,7 @@ const toExactQuantity = (value: number) => (Number.isSafeInteger(value) ? String
 const quantity = z.number().transform(toExactQuantity);
 const positiveQuantity = z.number().min(0.00001).transform(toExactQuantity);
 
-// JSON inside a row's `content` or `result`. The fields mean what they do in core/model.
+// JSON inside a row's `recordJson` or `result`. The fields mean what they do in core/model.
 
 const lineJson = z.object({
   id: text,
@@ -154,11 +154,11 @@ export const resultJson = z.object({
 
 // Rows.
 
-/** `recordKey` is the location code, bin code, document id or item number; `content` is that type's JSON. */
+/** `recordKey` is the location code, bin code, document id or item number; `recordJson` is that type's JSON. */
 export const recordRow = z.object({
   recordType: z.enum(['location', 'bin', 'document', 'item', 'stock']),
   recordKey: text,
-  content: text,
+  recordJson: text,
 });
 export type RecordRow = z.infer<typeof recordRow>;
 
