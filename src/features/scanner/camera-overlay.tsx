@@ -19,7 +19,7 @@ import { useCameraAccess } from './use-camera-access';
 /** Mounted once, inside PaperProvider. It covers screens and sheets from `openCamera` until `closeCamera`. */
 export function CameraOverlay() {
   const { source } = useScanner();
-  const prompt = useSyncExternalStore(source.subscribeToCamera, source.getCameraPrompt);
+  const prompt = useSyncExternalStore(source.addListener, source.getCameraPrompt);
   // A portal, because a native modal would take the focus from the hardware scanner's input.
   return (
     prompt && (

@@ -47,6 +47,7 @@ export function ScanProvider({ services: { clock, crashes }, separator, inputLab
       closeCamera: source.closeCamera,
       forceFocus: () => wedge.current?.forceFocus(),
       restoreFocus: () => wedge.current?.restoreFocus(),
+      clearTypedText: () => wedge.current?.clearTypedText(),
     };
   }, [playTone, clock, crashes]);
 

@@ -118,7 +118,7 @@ describe('the camera', () => {
     const { source } = createSource();
     const { consumer } = addConsumer(source);
     const instructions = [];
-    source.subscribeToCamera(() => instructions.push(source.getCameraPrompt()?.instruction));
+    source.addListener(() => instructions.push(source.getCameraPrompt()?.instruction));
     source.openCamera();
     source.setPrompt(consumer, { instruction: 'Scan lot' });
     expect(instructions).toEqual(['Scan item', 'Scan lot']);

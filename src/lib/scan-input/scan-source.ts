@@ -23,6 +23,7 @@ export class ScanSource {
   private cameraConsumer: ScanConsumer | null = null;
   private readonly prompts = new WeakMap<ScanConsumer, ScanPrompt>();
   private readonly listeners = new Set<() => void>();
+  private typedText = '';
   private queue: Scan[] = [];
   private isDraining = false;
   private cancelDiscard: (() => void) | null = null;
@@ -67,7 +68,16 @@ export class ScanSource {
   /** Null while the camera is closed. */
   getCameraPrompt = (): ScanPrompt | null => (this.cameraConsumer && this.prompts.get(this.cameraConsumer)) ?? null;
 
-  subscribeToCamera = (listener: () => void) => {
+  getTypedText = () => this.typedText;
+
+  setTypedText(text: string) {
+    if (text === this.typedText) return;
+    this.typedText = text;
+    this.notifyListeners();
+  }
+
+  /** `listener` is called when the camera prompt or the typed text changes. */
+  addListener = (listener: () => void) => {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   };

@@ -16,6 +16,12 @@ const MAX_FRAME_LENGTH = LIMITS.scanLength + 4;
 const END_TIMEOUT_MS = { noSuffix: 120, unknown: 400, suffix: 1_000 };
 const DISCARD_TYPED_TIMEOUT_MS = 10_000;
 
+export interface ScanFramerOptions {
+  onScan(text: string, origin: ScanOrigin): void;
+  /** Receives what a person has typed since the last Enter. The keys of a scan never appear in it. */
+  onTypedTextChange(text: string): void;
+}
+
 /** Splits a stream of characters into scans, and distinguishes a scanner from a person by the key rate. */
 export class ScanFramer {
   /** Typed by a person before the last pause. */
@@ -24,11 +30,13 @@ export class ScanFramer {
   private burst = '';
   /** Fast key intervals minus slow ones, so that one delay does not classify a scan as typing. */
   private speedScore = 0;
+  /** The last key was not followed by another at scanner speed. */
+  private isTyping = false;
   private lastKeyAt = -Infinity;
   private suffixMode: keyof typeof END_TIMEOUT_MS = 'unknown';
   private cancelTimer?: () => void;
 
-  constructor(private readonly onFrame: (text: string, origin: ScanOrigin) => void) {}
+  constructor(private readonly options: ScanFramerOptions) {}
 
   /** Whether a key that arrives now probably belongs to a scan or its suffix. */
   isReceiving() {
@@ -49,6 +57,7 @@ export class ScanFramer {
     this.typedText = (this.typedText + this.burst).slice(0, -1);
     this.burst = '';
     this.markBurstAsTyped();
+    this.options.onTypedTextChange(this.typedText);
   }
 
   /** Call on Enter or Tab. */
@@ -64,11 +73,17 @@ export class ScanFramer {
     if (this.isFastBurst()) this.restartTimer(END_TIMEOUT_MS.noSuffix, () => this.emitFrame());
   }
 
+  /** A scan in progress is not affected. */
+  clearTypedText() {
+    if (this.isTyping) this.reset();
+  }
+
   reset() {
     this.cancelTimer?.();
     this.typedText = '';
     this.burst = '';
     this.speedScore = 0;
+    this.options.onTypedTextChange('');
   }
 
   private appendToBurst(text: string) {
@@ -76,14 +91,22 @@ export class ScanFramer {
     if (this.burst !== '') this.scoreKeyInterval();
     const isWholeString = this.burst === '' && text.length >= MIN_BURST_LENGTH;
     this.lastKeyAt = performance.now();
+    this.isTyping = false;
     this.speedScore += text.length - 1;
     this.burst = (this.burst + text).slice(0, MAX_FRAME_LENGTH);
 
     if (this.isFastBurst()) {
       this.restartTimer(END_TIMEOUT_MS[isWholeString ? 'noSuffix' : this.suffixMode], () => this.endFrameByTimeout());
     } else {
-      this.restartTimer(END_TIMEOUT_MS.suffix, () => this.markBurstAsTyped());
+      this.restartTimer(MAX_SCANNER_KEY_INTERVAL_MS, () => this.handleSlowKey());
     }
+  }
+
+  /** The burst is reported as typed but stays open, because it may still be the start of a delayed scan. */
+  private handleSlowKey() {
+    this.isTyping = true;
+    this.options.onTypedTextChange(this.typedText + this.burst);
+    this.restartTimer(END_TIMEOUT_MS.suffix, () => this.markBurstAsTyped());
   }
 
   private scoreKeyInterval() {
@@ -119,7 +142,7 @@ export class ScanFramer {
     const origin = this.isScan() ? 'wedge' : 'keyboard';
     const text = (origin === 'wedge' ? this.burst : this.typedText + this.burst).trim();
     this.reset();
-    if (text !== '') this.onFrame(text, origin);
+    if (text !== '') this.options.onScan(text, origin);
   }
 
   private restartTimer(timeoutMs: number, callback: () => void) {

@@ -16,6 +16,8 @@ export interface WedgeInputHandle {
   forceFocus(): void;
   /** Focuses the hidden input unless a visible field is focused. */
   restoreFocus(): void;
+  /** Discards the text of `useTypedText`, for a screen that has used it without waiting for Enter. */
+  clearTypedText(): void;
 }
 
 interface WedgeInputProps {
@@ -46,11 +48,16 @@ export function WedgeInput({ source, label, ref, children }: WedgeInputProps) {
     input?.focus();
   }, [input]);
 
-  useImperativeHandle(ref, () => ({ forceFocus, restoreFocus }), [forceFocus, restoreFocus]);
+  useImperativeHandle(
+    ref,
+    () => ({ forceFocus, restoreFocus, clearTypedText: () => reader.current?.clearTypedText() }),
+    [forceFocus, restoreFocus],
+  );
 
   useEffect(() => {
     const newReader = new WedgeReader({
       onScan: (text, origin) => source.pushScan(text, origin),
+      onTypedTextChange: (text) => source.setTypedText(text),
       clearInput: () => input?.clear(),
       clearLatencyMs: CLEAR_LATENCY_MS,
     });

@@ -233,3 +233,38 @@ describe('a person on hardware keys', () => {
     expect(input.getTexts()).toEqual([LABEL]);
   });
 });
+
+describe('the typed text', () => {
+  test('follows each key, Backspace and Enter', () => {
+    const input = createFakeInput();
+    input.typeKeys('13', HUMAN_KEY_INTERVAL_MS);
+    input.pressBackspace();
+    input.pressEnter();
+    expect(input.onTypedTextChange.mock.calls.flat()).toEqual(['1', '13', '1', '']);
+  });
+
+  test('stays empty during a scan', () => {
+    const input = createFakeInput();
+    input.typeKeys(LABEL, 40);
+    input.pressEnter();
+    expect(input.onTypedTextChange.mock.calls.flat()).toEqual(['']);
+  });
+
+  test('is not part of the next value after it was cleared', () => {
+    const input = createFakeInput();
+    input.typeKeys('12', HUMAN_KEY_INTERVAL_MS);
+    input.reader.clearTypedText();
+    input.typeKeys('5', HUMAN_KEY_INTERVAL_MS);
+    input.pressEnter();
+    expect(input.getTexts()).toEqual(['5']);
+  });
+
+  test.each([1, 10])('can be cleared after %i keys of a scan without affecting the scan', (keyCount) => {
+    const input = createFakeInput();
+    input.typeKeys(LABEL.slice(0, keyCount));
+    input.reader.clearTypedText();
+    input.typeKeys(LABEL.slice(keyCount));
+    input.pressEnter();
+    expect(input.getTexts()).toEqual([LABEL]);
+  });
+});

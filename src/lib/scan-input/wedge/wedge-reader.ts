@@ -1,7 +1,6 @@
 import { GS } from '@dockbeam/core/barcode/barcode';
-import type { ScanOrigin } from '../scan';
 import { InputDiff, type InputDiffOptions } from './input-diff';
-import { ScanFramer } from './scan-framer';
+import { ScanFramer, type ScanFramerOptions } from './scan-framer';
 
 export interface Key {
   key: string;
@@ -16,11 +15,14 @@ export class WedgeReader {
   private readonly diff: InputDiff;
   private readonly framer: ScanFramer;
 
-  constructor(options: InputDiffOptions & { onScan(text: string, origin: ScanOrigin): void }) {
+  constructor(options: InputDiffOptions & ScanFramerOptions) {
     this.diff = new InputDiff(options);
-    this.framer = new ScanFramer((text, origin) => {
-      this.diff.scheduleClear();
-      options.onScan(text, origin);
+    this.framer = new ScanFramer({
+      onTypedTextChange: options.onTypedTextChange,
+      onScan: (text, origin) => {
+        this.diff.scheduleClear();
+        options.onScan(text, origin);
+      },
     });
   }
 
@@ -45,6 +47,10 @@ export class WedgeReader {
 
   handleBlur() {
     this.framer.handleBlur();
+  }
+
+  clearTypedText() {
+    this.framer.clearTypedText();
   }
 
   dispose() {

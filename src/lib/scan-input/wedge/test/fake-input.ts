@@ -17,9 +17,11 @@ export function createFakeInput({ clearDelayMs = 30 } = {}) {
       if (eventCount === expectedEventCount) beforeCaret = afterCaret = '';
     }, clearDelayMs);
   });
+  const onTypedTextChange = vi.fn();
   const reader = new WedgeReader({
     clearInput,
     clearLatencyMs: 120,
+    onTypedTextChange,
     onScan: (text, origin) => scans.push({ text, origin }),
   });
   const getValue = () => beforeCaret + afterCaret;
@@ -34,6 +36,7 @@ export function createFakeInput({ clearDelayMs = 30 } = {}) {
     reader,
     scans,
     clearInput,
+    onTypedTextChange,
     getValue,
     getTexts: () => scans.map(({ text }) => text),
     insertText: (text: string) => editText(beforeCaret + text),
