@@ -1,6 +1,9 @@
 import '@expo/metro-runtime';
 import { startApp } from '../src/start-app';
+import { configureBarcodeDecoder } from './browser/barcode-decoder';
 import { browserServices } from './browser/browser-services';
+import { applyPendingReset } from './browser/device-reset';
 import { DevFrame } from './panel/dev-frame';
 
-startApp(browserServices, DevFrame);
+configureBarcodeDecoder();
+void applyPendingReset().finally(() => startApp(browserServices, DevFrame));

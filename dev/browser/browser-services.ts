@@ -4,25 +4,27 @@ import { systemClock } from '../../src/lib/system-clock';
 import { browserPaperwork } from './browser-paperwork';
 import { deviceSwitches } from './device-switches';
 
-function withAirplaneSwitch(network: Network): Network {
-  const grounded = () => deviceSwitches.get().airplaneMode;
+/** The API serves a web export itself. Only under Metro's dev server does it have another origin. */
+export const DEV_SERVER_URL = (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || location.origin;
+
+function addAirplaneSwitch(network: Network): Network {
+  const isAirplaneMode = () => deviceSwitches.get().airplaneMode;
   return {
     fetch: (url, init) =>
-      grounded() ? Promise.reject(new TypeError('Airplane mode is on')) : network.fetch(url, init),
+      isAirplaneMode() ? Promise.reject(new TypeError('Airplane mode is on')) : network.fetch(url, init),
     onLinkChange(listener) {
-      const stops = [
-        network.onLinkChange((linked) => listener(linked && !grounded())),
-        deviceSwitches.subscribe(() => listener(navigator.onLine && !grounded())),
+      const unsubscribers = [
+        network.onLinkChange((linked) => listener(linked && !isAirplaneMode())),
+        deviceSwitches.subscribe(() => listener(navigator.onLine && !isAirplaneMode())),
       ];
-      return () => stops.forEach((stop) => stop());
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
   };
 }
 
 /** Stands in for what a browser lacks: the keychain, Crashlytics, the device's settings, and printing by Expo. */
 export const browserServices: DeviceServices = {
-  // An export is served by the API itself. Only the dev server names another address.
-  defaultServerUrl: (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || location.origin,
+  defaultServerUrl: DEV_SERVER_URL,
   vault: {
     read: async (key) => localStorage.getItem(key),
     write: async (key, value) => localStorage.setItem(key, value),
@@ -33,7 +35,7 @@ export const browserServices: DeviceServices = {
     reportPostingError: (code) => console.debug('Crash reports: posting error', code),
     reportCrash: (error) => console.debug('Crash reports: crash', error.name),
   },
-  network: withAirplaneSwitch(createNetwork()),
+  network: addAirplaneSwitch(createNetwork()),
   clock: { ...systemClock, now: () => new Date(Date.now() + deviceSwitches.get().clockOffsetMs) },
   paperwork: browserPaperwork,
   openDeviceSettings: async () =>
