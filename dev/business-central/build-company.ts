@@ -16,6 +16,7 @@ function buildLocation(data: LocationData): LocationRecord {
     bins: new Map(bins.map((bin) => [bin.code, bin])),
     unsupportedKinds: data.unsupportedKinds ?? [],
     pickMandatory: data.pickMandatory ?? false,
+    requiresWarehouseDocuments: data.requiresWarehouseDocuments ?? false,
   };
 }
 

@@ -32,7 +32,7 @@ function buildLine(state: CompanyState, header: DocumentHeader, data: LineData, 
     uom: toCode(data.uom ?? item.baseUom),
     qty: data.qty,
     postedQty: 0,
-    pickedQty: null,
+    pickedQty: data.pickedQty ?? null,
     assignedLots: (data.assignedLots ?? []).map(({ lotNo, qty }) => ({ lotNo: toCode(lotNo), qty })),
     unsupported: data.unsupported ?? '',
   };
@@ -40,7 +40,9 @@ function buildLine(state: CompanyState, header: DocumentHeader, data: LineData, 
 
 export function buildOrder(state: CompanyState, kind: 'receive' | 'ship', data: OrderData): DocumentRecord {
   const header = buildHeader(state, kind, data, data.partnerName ?? (kind === 'receive' ? 'Vendor' : 'Customer'));
-  const lines = data.lines.map((line, index) => buildLine(state, header, line, index));
+  const { requiresWarehouseDocuments } = getRecord(state.locations, header.locationCode, 'location');
+  const unsupported = requiresWarehouseDocuments && !data.isWarehouseDocument ? 'needsWarehouseDocument' : undefined;
+  const lines = data.lines.map((line, index) => buildLine(state, header, { unsupported, ...line }, index));
   return { ...header, shipComplete: data.shipComplete ?? false, lines };
 }
 

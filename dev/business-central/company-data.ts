@@ -27,6 +27,8 @@ export interface LocationData {
   unsupportedKinds?: DocumentKind[];
   /** Caps the consumption of a component that has a `pickBinCode` at the picked quantity. */
   pickMandatory?: boolean;
+  /** Require Receive and Require Shipment: only an order with `isWarehouseDocument` can be posted. */
+  requiresWarehouseDocuments?: boolean;
 }
 
 export interface UnitData {
@@ -85,6 +87,8 @@ export interface LineData {
   /** With `partnerName`, the order behind a line of a warehouse receipt or shipment. */
   sourceNo?: string;
   partnerName?: string;
+  /** On a warehouse shipment that requires a pick, the picked quantity. No more can be shipped. */
+  pickedQty?: number;
 }
 
 export interface HeaderData {
@@ -97,6 +101,8 @@ export interface OrderData extends HeaderData {
   partnerName?: string;
   /** Shipping Advice is Complete. Sales orders only. */
   shipComplete?: boolean;
+  /** A warehouse receipt or shipment. */
+  isWarehouseDocument?: boolean;
   lines: LineData[];
 }
 

@@ -8,6 +8,7 @@ export interface LocationRecord {
   bins: Map<string, Required<BinData>>;
   unsupportedKinds: DocumentKind[];
   pickMandatory: boolean;
+  requiresWarehouseDocuments: boolean;
 }
 
 /** `units` includes the base unit. */
@@ -25,7 +26,7 @@ export interface LineRecord {
   /** The ordered quantity. */
   readonly qty: number;
   readonly postedQty: number;
-  /** Set on a consumption line that must be picked first. */
+  /** Set on a consumption or shipment line that must be picked first. */
   readonly pickedQty: number | null;
   /** The part of each assigned lot that is not posted yet. */
   readonly assignedLots: { lotNo: string; qty: number }[];

@@ -19,6 +19,7 @@ const getOutstandingQty = (line: LineRecord) => roundDecimal(line.qty - line.pos
 export const isLineOpen = (line: LineRecord) => getOutstandingQty(line) > 0;
 
 function getMaxQty(document: DocumentRecord, line: LineRecord, item: ItemRecord): number {
+  if (line.pickedQty !== null) return roundDecimal(line.pickedQty - line.postedQty);
   switch (document.kind) {
     case 'receive':
       // The tolerance applies to the ordered quantity, not to the outstanding one.
@@ -27,7 +28,6 @@ function getMaxQty(document: DocumentRecord, line: LineRecord, item: ItemRecord)
     case 'ship':
       return getOutstandingQty(line);
     case 'consumption':
-      return line.pickedQty === null ? NO_LIMIT : roundDecimal(line.pickedQty - line.postedQty);
     case 'output':
       return NO_LIMIT;
   }
@@ -38,6 +38,7 @@ function getUnsupportedReason(state: CompanyState, document: DocumentRecord, lin
   if (location.unsupportedKinds.includes(document.kind)) return 'locationSetup';
   if (item.blocked) return 'itemBlocked';
   if (item.tracking.includes('serial')) return 'serialTracked';
+  if (document.kind === 'ship' && getMaxQty(document, line, item) <= 0) return 'needsWarehousePick';
   return line.unsupported;
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { generateCompany } from './generate-company';
+import { generateCompany, GENERATED_LOCATION_CODE } from './generate-company';
 import { createCompletePosting } from './test/complete-document';
 import { startFixture, TODAY } from './test/fixture';
 
@@ -19,8 +19,9 @@ test('another seed gives other orders', () => {
 });
 
 test('each production order gives three documents', async () => {
-  const { company } = await startFixture(generateCompany(OPTIONS));
-  expect(company.listDocuments()).toHaveLength(4 + 3 + 2 * 3);
+  const { erp } = await startFixture(generateCompany(OPTIONS));
+  const { documents } = await erp.readLocation(GENERATED_LOCATION_CODE);
+  expect(documents).toHaveLength(4 + 3 + 2 * 3);
 });
 
 test('a document of 5,000 lines lists no item twice', () => {

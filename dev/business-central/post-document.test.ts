@@ -149,6 +149,36 @@ describe('limits', () => {
   });
 });
 
+describe('at a location that requires warehouse documents', () => {
+  function startWithShipment({ isWarehouseDocument = true, pickedQty = 10 } = {}) {
+    const locations = [{ ...TEST_COMPANY.locations[0], requiresWarehouseDocuments: true }];
+    const lines = [{ itemNo: 'PLAIN', qty: 10, binCode: 'A-01', pickedQty }];
+    return startFixture({ ...TEST_COMPANY, locations, salesOrders: [{ number: 'WS-1', isWarehouseDocument, lines }] });
+  }
+
+  test('an order cannot be posted directly', async () => {
+    const { postEntries } = await startWithShipment({ isWarehouseDocument: false });
+    await expect(postEntries('ship', 'WS-1', [{ qty: '10' }])).rejects.toThrow('needsWarehouseDocument');
+  });
+
+  test('a shipment is capped at the picked quantity', async () => {
+    const { postEntries } = await startWithShipment({ pickedQty: 4 });
+    await expect(postEntries('ship', 'WS-1', [{ qty: '5' }])).rejects.toThrow('You cannot ship more than 4 units.');
+  });
+
+  test('the unpicked remainder of a shipment is listed as needing a pick', async () => {
+    const { postEntries } = await startWithShipment({ pickedQty: 4 });
+    const { document } = await postEntries('ship', 'WS-1', [{ qty: '4' }], { partialApproved: true });
+    expect(document.lines).toMatchObject([{ expectedQty: '6', maxQty: '0', unsupported: 'needsWarehousePick' }]);
+  });
+
+  test('a posting policy that hides errors rejects the posting', async () => {
+    const { standIn, postEntries } = await startWithShipment();
+    standIn.configure({ setupFault: 'postingPolicy' });
+    await expect(postEntries('ship', 'WS-1', [{ qty: '10' }])).rejects.toThrow('Posting Policy');
+  });
+});
+
 describe('a partial shipment', () => {
   async function startWithTwoLines(order = {}) {
     const line = { itemNo: 'PLAIN', qty: 5, binCode: 'A-01' };

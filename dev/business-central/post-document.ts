@@ -22,6 +22,10 @@ import { DialogError } from './odata-error';
 import { postEntry } from './post-entry';
 import { StockTransaction } from './stock-transaction';
 
+interface PostingOptions extends StaleCheckOptions {
+  postingPolicyOk: boolean;
+}
+
 /** Consumption and output have no posted document: their entries carry the production order's number. */
 const NUMBER_PREFIXES: Partial<Record<DocumentKind, string>> = { receive: 'RCPT', ship: 'SHPT', prodPick: 'RPICK' };
 
@@ -67,7 +71,7 @@ export function postDocument(
   state: CompanyState,
   request: PostingRequest,
   payload: PayloadJson,
-  options: StaleCheckOptions,
+  options: PostingOptions,
 ): PostingRecord {
   const document = state.documents.get(payload.documentId);
   const openDocument = document && toDocumentJson(state, document);
@@ -83,6 +87,12 @@ export function postDocument(
   const { id: postingId, operator, payloadHash } = request;
   const postingFields = { kind, postingId, postingDate, operator, documentId, documentNumber, locationCode };
   const location = getRecord(state.locations, locationCode, 'location');
+  if (location.requiresWarehouseDocuments && (kind === 'receive' || kind === 'ship') && !options.postingPolicyOk) {
+    throw new DialogError(
+      "Posting Policy must be equal to 'Stop and show the first posting error' in Warehouse Setup.",
+    );
+  }
+
   const transaction = new StockTransaction(state);
   const ledgerEntries: LedgerEntry[] = [];
   for (const { line, entries } of checkedLines) {

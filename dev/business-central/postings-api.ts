@@ -54,7 +54,7 @@ function voidPosting(company: StandInCompany, { id, operator }: PostingRequest, 
 }
 
 function postOnce(company: StandInCompany, request: PostingRequest, settings: StandInSettings): PostingRecord {
-  const { checkPostingId, voidClaimsId, postingRejection } = settings;
+  const { checkPostingId, voidClaimsId, postingRejection, setupFault } = settings;
   const existing = checkPostingId ? company.state.postings.get(request.id) : undefined;
   if (existing?.state === 'posted' && existing.payloadHash !== request.payloadHash) {
     throw new DialogError('This posting id was already used for other entries.', 'idReused');
@@ -63,7 +63,10 @@ function postOnce(company: StandInCompany, request: PostingRequest, settings: St
   if (postingRejection !== null) throw new DialogError(postingRejection);
 
   const payload = parseJson(payloadJson, request.payload);
-  const posting = postDocument(company.state, request, payload, { compareExpectedQty: checkPostingId && voidClaimsId });
+  const posting = postDocument(company.state, request, payload, {
+    compareExpectedQty: checkPostingId && voidClaimsId,
+    postingPolicyOk: setupFault !== 'postingPolicy',
+  });
   if (checkPostingId) storePosting(company, posting);
   return posting;
 }

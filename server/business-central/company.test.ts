@@ -1,8 +1,9 @@
 import { workDocumentSchema } from '@dockbeam/core/model/document';
 import { itemSchema, itemStockSchema, locationLayoutSchema } from '@dockbeam/core/model/inventory';
 import { describe, expect, test } from 'vitest';
+import { SECOND_COMPANY_CONNECTION } from '../../dev/business-central/tenant';
 import { createDeferred, OPERATOR_EMAIL, startFixture, TODAY } from '../../dev/business-central/test/fixture';
-import { EXPIRY_DATE, PALLET_ID } from '../../dev/business-central/test/test-company';
+import { EXPIRY_DATE, PALLET_ID, TEST_COMPANY } from '../../dev/business-central/test/test-company';
 import { createSampleCompany } from '../../dev/sample/company';
 
 describe('reading', () => {
@@ -71,6 +72,13 @@ describe('posting', () => {
       document: { lines: [{ expectedQty: '6' }] },
       stock: [{ itemNo: 'PLAIN', lots: [{ qty: '204' }] }],
     });
+  });
+
+  test("reaches only the connection's company, although a copy of it has the same document ids", async () => {
+    const { standIn, gateway, createReceipt } = await startFixture(TEST_COMPANY, { secondData: TEST_COMPANY });
+    await gateway.connect(SECOND_COMPANY_CONNECTION).post(createReceipt());
+    expect(standIn.secondCompany.getLedger()).toHaveLength(1);
+    expect(standIn.company.getLedger()).toEqual([]);
   });
 
   test('returns no document when nothing is left open', async () => {
