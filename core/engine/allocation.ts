@@ -12,7 +12,6 @@ import {
   type Quantity,
 } from '../quantity';
 import { getLineLimit, getLotCapacity } from '../rules/line-limit';
-import { checkBinChoice } from './checks/bin';
 import { checkAvailability } from './checks/lot';
 import type { EngineContext } from './context';
 import type { Entry } from './draft';
@@ -53,15 +52,17 @@ export function getCapacity(
  * split; any other typed quantity belongs to the line in focus.
  */
 export function listTargetLines(context: EngineContext, line: DocLine, entry: Entry): DocLine[] {
-  const { worksheet } = context;
+  const { flow, worksheet } = context;
   if (!entry.count && !entry.weight && !entry.palletId && !entry.isUnitPending) return [line];
   const binCode = getEntryBin(context, line, entry);
+  const acceptsBin = (other: DocLine) =>
+    flow.acceptsAnyBin || [null, binCode, line.binCode].includes(other.binCode) || binCode === null;
   const acceptsEntry = (other: DocLine) =>
     other !== line &&
     other.variantCode === line.variantCode &&
     !other.unsupported &&
     !worksheet.getShort(other) &&
-    (binCode === null || !checkBinChoice(context, other, binCode));
+    acceptsBin(other);
   return [line, ...worksheet.findLinesByItem(line.itemNo).filter(acceptsEntry)];
 }
 

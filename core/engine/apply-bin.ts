@@ -2,7 +2,7 @@ import type { DocLine } from '../model/document';
 import { advanceEntry, enterQuantity } from './advance';
 import { checkBin } from './checks/bin';
 import type { EngineContext } from './context';
-import { isPartialEntry, type Draft, type Entry } from './draft';
+import { EMPTY_ENTRY, isPartialEntry, type Draft, type Entry } from './draft';
 import { focusLine, getFocusedLine } from './focus';
 import { acceptChange, refuseInput, type Outcome } from './outcome';
 import { describeExpectedInput, getEntryBin, markStepsFilled } from './steps';
@@ -63,7 +63,10 @@ export function applyBin(context: EngineContext, draft: Draft, line: DocLine, in
 
   if (binCode === draft.entry.binCode) return refuseInput(describeExpectedInput(context, line, draft.entry));
   const previousBinCode = getEntryBin(context, line, draft.entry) ?? binCode;
-  const outcome = advanceEntry(context, draft, line, setBin(draft.entry, input));
+  // The lot of the units counted so far was the previous bin's.
+  const entry =
+    context.isOutbound && draft.entry.isCarriedOver && previousBinCode !== binCode ? EMPTY_ENTRY : draft.entry;
+  const outcome = advanceEntry(context, draft, line, setBin(entry, input));
   if (!outcome.change || outcome.feedback || previousBinCode === binCode) return outcome;
   return acceptChange(outcome.change, { code: 'binChanged', binCode });
 }

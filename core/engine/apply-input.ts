@@ -3,7 +3,7 @@ import { enterQuantity } from './advance';
 import { applyLot, applyScan } from './apply-scan';
 import { applyText } from './apply-text';
 import type { EngineContext } from './context';
-import { deleteCapture, reopenSteps, undoLastEntry } from './corrections';
+import { changeLot, deleteCapture, reopenSteps, undoLastEntry } from './corrections';
 import { resetEntry, setEntry, type Draft } from './draft';
 import { getFocusedLine } from './focus';
 import type { EngineInput } from './input';
@@ -59,7 +59,7 @@ export function applyInput(context: EngineContext, draft: Draft, input: EngineIn
       // Outbound, the expiry date came with the lot.
       return reopenSteps(draft, input.step === 'lot' && context.isOutbound ? ['lot', 'expiry'] : [input.step]);
     case 'changeLot':
-      return reopenSteps(draft, ['lot', 'expiry']);
+      return changeLot(context, draft);
     case 'clearEntry':
       return acceptChange({ draft: setEntry(draft, resetEntry(draft.entry)) });
     case 'reportShort':

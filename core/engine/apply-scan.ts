@@ -18,7 +18,8 @@ export interface ScanInput {
 }
 
 const SSCC_DIGITS = /^(00)?\d{18}$/;
-const NOT_LOT_TEXT = /\p{Cc}|:\/\//u;
+/** A control character, or a web address from a QR code. */
+const NOT_LOT_TEXT = /[\0-\x1f\x7f]|:\/\//;
 
 /** One plain number in ten passes a check digit by chance, so only these readings are certain to be GS1 data. */
 export const isMarkedGs1 = (barcode: Barcode): barcode is ReadBarcode =>

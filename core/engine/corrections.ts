@@ -1,12 +1,13 @@
 import type { DocLine } from '../model/document';
 import type { Capture } from '../model/posting';
 import { isPositive, minus } from '../quantity';
+import { checkBinChoice } from './checks/bin';
 import type { EngineContext } from './context';
 import { isPartialEntry, setEntry, type Draft, type Entry } from './draft';
 import { focusLine, getFocusedLine } from './focus';
 import type { Step } from './input';
+import { isStockPallet } from './label';
 import { acceptChange, refuseInput, type Outcome } from './outcome';
-import { checkBinChoice } from './checks/bin';
 import type { RecordedEntry } from './worksheet';
 
 const CLEARED_FIELDS: Record<Step, Partial<Entry>> = {
@@ -29,6 +30,10 @@ export function reopenSteps(draft: Draft, steps: [Step, ...Step[]]): Outcome {
   const reopenedStep = steps[0] === 'quantity' ? cleared.reopenedStep : steps[0];
   return acceptChange({ draft: setEntry(draft, { ...cleared, typedSteps, reopenedStep }) });
 }
+
+/** A pallet that is being packed stays; one that the lot was taken from goes with the lot. */
+export const changeLot = (context: EngineContext, draft: Draft) =>
+  reopenSteps(draft, isStockPallet(context, draft.entry.palletId) ? ['lot', 'expiry', 'pallet'] : ['lot', 'expiry']);
 
 /** Goes back to a removed entry's line and bin, unless that would discard the entry in progress. */
 function returnToEntry(context: EngineContext, draft: Draft, { line, capture }: RecordedEntry): Draft {

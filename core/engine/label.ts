@@ -58,25 +58,33 @@ export function findContradiction(values: Partial<Pick<Entry, LabelField>>, labe
   return isOtherWeight || isDifferent(values.count, label.count) ? 'quantity' : null;
 }
 
+/** Outbound, whether goods are taken from the pallet rather than packed on it. Its lot then belongs to it. */
+export const isStockPallet = (context: EngineContext, palletId: string | null | undefined) =>
+  context.isOutbound && !!palletId && context.getPalletContents(palletId) !== null;
+
+function fillsReopenedStep({ reopenedStep }: Entry, { item, lotNo, expiryDate, palletId }: Label): boolean {
+  const values: Partial<Record<Step, unknown>> = { item, lot: lotNo, expiry: expiryDate, pallet: palletId };
+  return reopenedStep !== null && Boolean(values[reopenedStep]);
+}
+
+/** Per-unit mode: another lot or pallet starts a new entry, unless a scanned unit is still waiting to be counted. */
+function startNextCount(context: EngineContext, entry: Entry, label: Label): Entry | null {
+  const palletId = isStockPallet(context, entry.palletId) ? null : entry.palletId;
+  const withoutLot = { ...entry, lotNo: null, expiryDate: null, palletId };
+  if (isDifferent(entry.lotNo, label.lotNo)) return entry.isUnitPending ? null : withoutLot;
+  if (isDifferent(entry.expiryDate, label.expiryDate)) return entry.isUnitPending || entry.lotNo ? null : withoutLot;
+  return isStockPallet(context, label.palletId) ? withoutLot : entry;
+}
+
 /** The part of the entry that survives a contradicting label, or null where the label must be refused instead. */
 function resolveContradiction(context: EngineContext, entry: Entry, label: Label): Entry | null {
-  const isOtherLot = isDifferent(entry.lotNo, label.lotNo);
-  const isOtherPallet = isDifferent(entry.palletId, label.palletId);
-  const withoutLot = { ...entry, lotNo: null, expiryDate: null };
-  if (entry.reopenedStep) return entry;
-
-  // A rejected date is corrected by a new one, and rejected goods give way to the next label.
+  if (fillsReopenedStep(entry, label)) return entry;
   if (isPastDate(context, entry.expiryDate)) {
-    return isOtherLot || isOtherPallet
-      ? { ...resetEntry(entry), unit: entry.unit, isUnitPending: entry.isUnitPending }
-      : entry;
+    // A new date corrects the rejected one; a label of other goods replaces the rejected label.
+    const isOtherLabel = isDifferent(entry.lotNo, label.lotNo) || isDifferent(entry.palletId, label.palletId);
+    return isOtherLabel ? { ...resetEntry(entry), unit: entry.unit } : entry;
   }
-
-  if (!context.settings.perUnitScan) return null;
-  const isOtherDate = isDifferent(entry.expiryDate, label.expiryDate);
-  if (isOtherLot || isOtherDate) return entry.isUnitPending || (entry.lotNo && !isOtherLot) ? null : withoutLot;
-  const isStockPallet = context.isOutbound && label.palletId && context.getPalletContents(label.palletId);
-  return isStockPallet ? withoutLot : entry;
+  return context.settings.perUnitScan ? startNextCount(context, entry, label) : null;
 }
 
 /** Outbound, a known pallet gives the item and, if it holds only one, the lot. */
@@ -91,7 +99,7 @@ function fillFromPallet(context: EngineContext, line: DocLine, entry: Entry): En
 }
 
 /** Outbound, a known lot's own date replaces the label's, unless the label's has passed. */
-export function fillKnownExpiry(context: EngineContext, line: DocLine, entry: Entry): Entry {
+function fillKnownExpiry(context: EngineContext, line: DocLine, entry: Entry): Entry {
   if (!context.isOutbound || !entry.lotNo || isPastDate(context, entry.expiryDate)) return entry;
   return { ...entry, expiryDate: findKnownLot(context, line, entry.lotNo)?.expiryDate ?? entry.expiryDate };
 }

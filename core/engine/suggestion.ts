@@ -1,5 +1,15 @@
 import type { DocLine } from '../model/document';
-import { floorToMultiple, isMultipleOf, isPositive, least, roundToMultiple, sum, type Quantity } from '../quantity';
+import {
+  exceeds,
+  floorToMultiple,
+  isMultipleOf,
+  isPositive,
+  least,
+  plus,
+  roundToMultiple,
+  sum,
+  type Quantity,
+} from '../quantity';
 import { getCapacity, listTargetLines } from './allocation';
 import { isRowOfLine } from './checks/pallet';
 import type { EngineContext } from './context';
@@ -29,7 +39,21 @@ function getRecordedPalletQty(context: EngineContext, line: DocLine, { palletId,
 const getLotRemainder = (context: EngineContext, line: DocLine, { lotNo }: Entry) =>
   least(context.worksheet.getRemainingQty(line), getCapacity(context, line, lotNo));
 
-/** The least of remainder, label and stock. A label's remainder includes the other lines that it would be split over. */
+/** How much of `maxQty` the open lines that the entry may be split over still expect. */
+function getJointRemainder(context: EngineContext, line: DocLine, entry: Entry, maxQty: Quantity): Quantity {
+  let remainingQty = '0';
+  for (const target of listTargetLines(context, line, entry)) {
+    if (target !== line && !context.worksheet.isOpen(target)) continue;
+    remainingQty = plus(remainingQty, convertQuantity(getLotRemainder(context, target, entry), target, line));
+    if (!exceeds(maxQty, remainingQty)) return maxQty;
+  }
+  return remainingQty;
+}
+
+/**
+ * The least of remainder, label and stock. Other lines of the item count towards the remainder if the label then goes
+ * whole, or if it is a pallet's, which cannot be recorded a second time.
+ */
 function suggestAvailableQty(context: EngineContext, line: DocLine, entry: Entry): Quantity {
   const labelQuantities = [
     getLabelQuantity(context, line, entry)?.qty,
@@ -38,10 +62,16 @@ function suggestAvailableQty(context: EngineContext, line: DocLine, entry: Entry
   const maxQty = least(getEntryAvailability(context, line, entry), ...labelQuantities);
   const lineQty = least(maxQty, getLotRemainder(context, line, entry));
   if (labelQuantities.length === 0 || lineQty === maxQty) return lineQty;
-  const remainders = listTargetLines(context, line, entry)
-    .filter((target) => target === line || context.worksheet.isOpen(target))
-    .map((target) => convertQuantity(getLotRemainder(context, target, entry), target, line));
-  return least(maxQty, sum(remainders));
+  const jointQty = getJointRemainder(context, line, entry, maxQty);
+  return jointQty === maxQty || entry.palletId ? jointQty : lineQty;
+}
+
+/** Pallets are often posted one by one, so the previous one may no longer be among the captures. */
+function getPreviousPalletQty({ worksheet, catalog }: EngineContext, line: DocLine): Quantity {
+  const previous =
+    worksheet.getLineCaptures(line).at(-1) ??
+    catalog.findLastPalletUse(worksheet.document.id, (use) => isRowOfLine(use, line) && use.uom === line.uom);
+  return previous?.qty ?? '0';
 }
 
 function suggestByFlow(context: EngineContext, line: DocLine, entry: Entry): Quantity {
@@ -49,7 +79,7 @@ function suggestByFlow(context: EngineContext, line: DocLine, entry: Entry): Qua
     case 'remainder':
       return getLotRemainder(context, line, entry);
     case 'previousPallet':
-      return least(context.worksheet.getLineCaptures(line).at(-1)?.qty ?? '0', getCapacity(context, line, entry.lotNo));
+      return least(getPreviousPalletQty(context, line), getCapacity(context, line, entry.lotNo));
     case 'available':
       return suggestAvailableQty(context, line, entry);
   }

@@ -1,5 +1,5 @@
 import type { DocLine } from '../model/document';
-import { isPositive, plus, sum } from '../quantity';
+import { isPositive, sum } from '../quantity';
 import type { StockRow } from '../warehouse/stock-rows';
 import { warnOfEarlierLot } from './advance';
 import { allocateQuantity, getCapacity, type Allocation } from './allocation';
@@ -14,7 +14,7 @@ import type { Label } from './label';
 import { refuseInput, type Outcome } from './outcome';
 import { recordAllocations } from './record';
 import { getCurrentStep, getEntryBin, isPastDate } from './steps';
-import { convertBaseQuantity, convertQuantity, getMatchUnit } from './units';
+import { convertBaseQuantity, getMatchUnit } from './units';
 
 /** Whether the label's pallet is recorded whole. Scanning the item first takes a part of a pallet instead. */
 export const isWholePalletScan = (context: EngineContext, line: DocLine, entry: Entry, { palletId }: Label) =>
@@ -51,20 +51,12 @@ function checkRow(context: EngineContext, line: DocLine, entry: Entry, rows: Sto
   return leavesWithEarlierLot ? null : refusal;
 }
 
-/** Restates a line's excess for the pallet as a whole, whose other lots of the item may have been allocated already. */
-function describePalletExcess(line: DocLine, rows: StockRow[], earlier: Allocation[], refusal: Refusal): Refusal {
+/** Restates an exceeded limit for the pallet as a whole, which may hold several lots of the item. */
+function describePalletExcess(line: DocLine, rows: StockRow[], refusal: Refusal): Refusal {
   if (refusal.code !== 'overLimit') return refusal;
-  const palletQty = sum(rows.filter((row) => isRowOfLine(row, line)).map(({ qty }) => qty));
-  const allocatedQuantities = earlier
-    .filter((allocation) => isRowOfLine(allocation.line, line))
-    .map((allocation) => convertQuantity(allocation.qty, allocation.line, line));
-  return {
-    code: 'palletTooLarge',
-    itemNo: line.itemNo,
-    qty: convertBaseQuantity(palletQty, line),
-    remainingQty: plus(refusal.remainingQty, sum(allocatedQuantities)),
-    uom: line.uom,
-  };
+  const { remainingQty, uom } = refusal;
+  const baseQty = sum(rows.filter((row) => isRowOfLine(row, line)).map(({ qty }) => qty));
+  return { code: 'palletTooLarge', itemNo: line.itemNo, qty: convertBaseQuantity(baseQty, line), remainingQty, uom };
 }
 
 /**
@@ -99,7 +91,7 @@ export function recordWholePallet(
     const refusal = checkRow(context, line, entry, rows);
     const result =
       refusal ?? allocateQuantity(context, { line, entry, qty: convertBaseQuantity(row.qty, line) }, allocations);
-    if (!Array.isArray(result)) return refuseInput(describePalletExcess(line, rows, allocations, result), line);
+    if (!Array.isArray(result)) return refuseInput(describePalletExcess(line, rows, result), line);
     allocations.push(...result);
   }
 

@@ -1,7 +1,17 @@
 import type { CompanySettings } from '../model/account';
 import type { DocLine, DocumentKind, WorkDocument } from '../model/document';
 import type { Capture } from '../model/posting';
-import { addPercentage, exceeds, greatest, least, plus, subtractToZero, sum, type Quantity } from '../quantity';
+import {
+  addPercentage,
+  exceeds,
+  isPositive,
+  least,
+  minus,
+  plus,
+  subtractToZero,
+  sum,
+  type Quantity,
+} from '../quantity';
 import { FLOWS } from './flows';
 import { calculateLineTotals, type LineQuantity, type LineTotal } from './line-totals';
 
@@ -33,11 +43,15 @@ function sumByLot(rows: readonly LotQuantity[]): Map<string | null, Quantity> {
   return totals;
 }
 
-/** How much more of `lotNo` fits under `limit`, given that the line's other assigned lots keep their quantities. */
+/** How much more of `lotNo` fits under `limit`, while the line's other assigned lots keep their share of it. */
 export function getLotCapacity(line: DocLine, limit: Quantity, captures: readonly LotQuantity[], lotNo: string) {
-  const occupied = sumByLot(captures);
-  for (const [assignedLotNo, assignedQty] of sumByLot(line.assignedLots)) {
-    if (assignedLotNo !== lotNo) occupied.set(assignedLotNo, greatest(assignedQty, occupied.get(assignedLotNo) ?? '0'));
-  }
-  return subtractToZero(limit, sum([...occupied.values()]));
+  const capturedByLot = sumByLot(captures);
+  const reservedQty = sum(
+    [...sumByLot(line.assignedLots)]
+      .filter(([assignedLotNo]) => assignedLotNo !== lotNo)
+      .map(([assignedLotNo, qty]) => subtractToZero(qty, capturedByLot.get(assignedLotNo) ?? '0')),
+  );
+  // The ERP keeps a reservation within the expected quantity, so no tolerance applies while one is open.
+  const lotLimit = isPositive(reservedQty) ? least(limit, minus(line.expectedQty, reservedQty)) : limit;
+  return subtractToZero(lotLimit, sum([...capturedByLot.values()]));
 }

@@ -5,6 +5,7 @@ import type { WorkDocument } from '../model/document';
 import { normaliseCode } from '../model/fields';
 import type { Item, ItemStock, LocationLayout, PalletRecord } from '../model/inventory';
 import { MultiMap } from '../multi-map';
+import type { PalletUse } from '../rules/pallet-reuse';
 
 interface RecordValues {
   layouts: LocationLayout;
@@ -41,6 +42,10 @@ class RecordTable<Value> {
     return this.records.get(key)?.value ?? null;
   }
 
+  getVersion(key: string): number {
+    return this.records.get(key)?.version ?? 0;
+  }
+
   putRecords(records: readonly Versioned<Value>[] = []): void {
     for (const record of records) {
       const stored = this.records.get(record.key);
@@ -72,6 +77,7 @@ export class Catalog {
   private layout: LocationLayout | null = null;
   private bins = new Map<string, Bin>();
   private readonly itemsByCode = new MultiMap<Item>();
+  private readonly palletsByDocument = new MultiMap<PalletRecord>();
   private readonly documentIdsByNumber = new MultiMap<string>();
   private readonly itemNosByDimension: Record<StockDimension, MultiMap<string>> = {
     binCode: new MultiMap(),
@@ -95,7 +101,9 @@ export class Catalog {
         if (palletId) indexes.palletId[operation](palletId, itemNo);
       }
     }),
-    pallets: new RecordTable(),
+    pallets: new RecordTable((operation, pallet) => {
+      for (const { documentId } of pallet.uses) this.palletsByDocument[operation](documentId, pallet);
+    }),
     documents: new RecordTable((operation, { number }, id) =>
       this.documentIdsByNumber[operation](normaliseCode(number), id),
     ),
@@ -136,6 +144,14 @@ export class Catalog {
 
   getPallet(palletId: string): PalletRecord | null {
     return this.tables.pallets.getValue(palletId);
+  }
+
+  /** The matching use on the document's most recently changed pallet. */
+  findLastPalletUse(documentId: string, predicate: (use: PalletUse) => boolean): PalletUse | null {
+    const getVersion = ({ palletId }: PalletRecord) => this.tables.pallets.getVersion(palletId);
+    const pallets = this.palletsByDocument.get(documentId).sort((a, b) => getVersion(a) - getVersion(b));
+    const uses = pallets.flatMap((pallet) => pallet.uses);
+    return uses.filter((use) => use.documentId === documentId && predicate(use)).at(-1) ?? null;
   }
 
   hasDocumentNumber(code: string): boolean {

@@ -5,9 +5,16 @@ import { getAvailableQty } from '../../warehouse/availability';
 import type { EngineContext } from '../context';
 import type { Refusal } from '../feedback';
 
-export function checkBinBlock({ catalog, isOutbound }: EngineContext, binCode: string | null): Refusal | null {
+/** Checks `binCode` in the flow's direction, and the bin where a pick puts the goods down. */
+export function checkBinBlock(
+  { catalog, isOutbound }: EngineContext,
+  line: DocLine,
+  binCode: string | null,
+): Refusal | null {
   const bin = binCode === null ? null : catalog.getBin(binCode);
-  return bin?.[isOutbound ? 'outboundBlocked' : 'inboundBlocked'] ? { code: 'binBlocked', binCode: bin.code } : null;
+  if (bin?.[isOutbound ? 'outboundBlocked' : 'inboundBlocked']) return { code: 'binBlocked', binCode: bin.code };
+  const destination = line.toBinCode === null ? null : catalog.getBin(line.toBinCode);
+  return destination?.inboundBlocked ? { code: 'binBlocked', binCode: destination.code } : null;
 }
 
 /** Whether the line accepts the bin, whatever the bin holds. */
@@ -27,4 +34,6 @@ function checkBinStock(context: EngineContext, line: DocLine, binCode: string): 
 }
 
 export const checkBin = (context: EngineContext, line: DocLine, binCode: string): Refusal | null =>
-  checkBinChoice(context, line, binCode) ?? checkBinBlock(context, binCode) ?? checkBinStock(context, line, binCode);
+  checkBinChoice(context, line, binCode) ??
+  checkBinBlock(context, line, binCode) ??
+  checkBinStock(context, line, binCode);

@@ -9,7 +9,7 @@ import { checkPalletContents, checkPalletReuse } from './pallet';
 
 /** Checks the values that the entry has so far, except its quantity. */
 export const checkEntry = (context: EngineContext, line: DocLine, entry: Entry): Refusal | null =>
-  checkBinBlock(context, getEntryBin(context, line, entry)) ??
+  checkBinBlock(context, line, getEntryBin(context, line, entry)) ??
   checkPalletReuse(context, line, entry) ??
   checkPalletContents(context, line, entry) ??
   checkLot(context, line, entry);

@@ -16,7 +16,7 @@ export function checkAvailability(context: EngineContext, line: DocLine, entry: 
 
 function checkOutboundLot(context: EngineContext, line: DocLine, entry: Entry): Refusal | null {
   const { unit, lotNo, expiryDate } = entry;
-  if (lotNo && findKnownLot(context, line, lotNo)?.blocked) return { code: 'lotBlocked', lotNo };
+
   if (expiryDate && isPastDate(context, expiryDate)) return { code: 'lotExpired', expiryDate };
 
   const shortage = unit || lotNo ? checkAvailability(context, line, entry) : null;
@@ -32,5 +32,9 @@ function checkInboundLot(context: EngineContext, line: DocLine, { lotNo, expiryD
   return knownDate && knownDate !== expiryDate ? { code: 'expiryMismatch', lotNo, expiryDate: knownDate } : null;
 }
 
-export const checkLot = (context: EngineContext, line: DocLine, entry: Entry) =>
-  context.isOutbound ? checkOutboundLot(context, line, entry) : checkInboundLot(context, line, entry);
+export function checkLot(context: EngineContext, line: DocLine, entry: Entry): Refusal | null {
+  const { lotNo } = entry;
+  // The ERP posts a blocked lot in neither direction.
+  if (lotNo && findKnownLot(context, line, lotNo)?.blocked) return { code: 'lotBlocked', lotNo };
+  return context.isOutbound ? checkOutboundLot(context, line, entry) : checkInboundLot(context, line, entry);
+}

@@ -1,0 +1,63 @@
+import { describe, expect, test } from 'vitest';
+import { DEFAULT_SETTINGS } from '../model/account';
+import { createCapture, createLine, createUuid, PALLET_1 } from '../test/fixtures';
+import { findPayloadViolation } from './admission';
+
+const findViolation = ({ kind = 'receive', lines = [{}], entries = [{}], shorts = [], settings = {} }) =>
+  findPayloadViolation(
+    { kind, postingDate: '2030-01-01', lines: lines.map(createLine), entries: entries.map(createCapture), shorts },
+    { ...DEFAULT_SETTINGS, ...settings },
+  );
+
+const ID = createUuid(1);
+const ON_PALLET = { palletId: PALLET_1 };
+const OTHER_BIN = { lines: [{ binCode: 'B1' }], entries: [{ binCode: 'B2' }] };
+
+describe('admits', () => {
+  test.each([
+    ['a receipt within the tolerance', { entries: [{ qty: '11' }], settings: { overReceiptPct: 10 } }],
+    ['a date that has passed since the scan', { entries: [{ expiryDate: '2027-01-07', scanDate: '2027-01-07' }] }],
+    ['a receipt in another bin', OTHER_BIN],
+    ['a pick from another bin, where allowed', { ...OTHER_BIN, kind: 'prodPick', settings: { allowOtherBin: true } }],
+    ['a parcel, where allowed', { kind: 'ship', settings: { palletOptional: true } }],
+    [
+      "an ERP's package number that is no SSCC",
+      { kind: 'ship', lines: [{ palletTracked: true }], entries: [{ palletId: 'PKG-7' }] },
+    ],
+    [
+      'a label split over two lines',
+      {
+        lines: [{}, {}],
+        entries: [
+          { ...ON_PALLET, id: ID },
+          { ...ON_PALLET, lineId: 'line-2', splitFrom: ID },
+        ],
+      },
+    ],
+    ['unit scans on one pallet', { entries: Array(2).fill({ ...ON_PALLET, perUnit: true }) }],
+  ])('%s', (_, posting) => {
+    expect(findViolation(posting)).toBeNull();
+  });
+});
+
+describe('refuses', () => {
+  test.each([
+    ['12 PCS is over the limit of 11', { entries: [{ qty: '6' }, { qty: '6' }], settings: { overReceiptPct: 10 } }],
+    ['not a multiple of 1 PCS', { lines: [{ qtyPrecision: '1' }], entries: [{ qty: '1.5' }] }],
+    ['lot number is required', { lines: [{ lotTracked: true }] }],
+    ['expiry date is required', { settings: { requireExpiry: true } }],
+    ['had passed when it was scanned', { entries: [{ expiryDate: '2027-01-06', scanDate: '2027-01-07' }] }],
+    ['two expiry dates', { entries: ['2028-01-01', '2028-01-02'].map((expiryDate) => ({ lotNo: 'L1', expiryDate })) }],
+    ['pallet is required', { kind: 'output' }],
+    ['not a valid SSCC', { kind: 'output', entries: [{ palletId: '1'.repeat(18) }] }],
+    ['is recorded twice', { entries: [ON_PALLET, ON_PALLET] }],
+    ["bin B2 is not the line's B1", { ...OTHER_BIN, kind: 'prodPick' }],
+    ['cannot be posted from a handheld', { lines: [{ unsupported: 'serialTracked' }] }],
+    ['belongs to no line', { entries: [{ lineId: 'line-9' }] }],
+    ['lists a line twice', { lines: [{}, { id: 'line-1' }] }],
+    ['lists an entry twice', { entries: [{ id: ID }, { id: ID }] }],
+    ['short twice', { shorts: Array(2).fill({ lineId: 'line-1' }) }],
+  ])('with "%s"', (expectedText, posting) => {
+    expect(findViolation(posting)).toContain(expectedText);
+  });
+});
