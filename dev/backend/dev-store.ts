@@ -7,6 +7,11 @@ import type { DevState } from './dev-api';
 import { createMemoryStore } from './memory/memory-store';
 import { createThrowawayDatabase } from './throwaway-database';
 
+const TABLE_NAMES = Object.values(schema).map(getTableName);
+
+/** One statement, so foreign keys are checked after all the deletes. Much faster than TRUNCATE on small tables. */
+const DELETE_ALL_STATEMENT = `with ${TABLE_NAMES.map((name) => `delete_${name} as (delete from ${name})`).join()} select`;
+
 export type StoreKind = DevState['store'];
 
 export interface DevStore extends Store {
@@ -19,13 +24,12 @@ export interface DevStore extends Store {
 
 export async function openPostgresStore(databaseUrl: string): Promise<DevStore> {
   await migrateDatabase(databaseUrl);
-  const tableNames = Object.values(schema).map(getTableName);
   return {
     ...createPostgresStore(databaseUrl),
     kind: 'postgres',
     databaseUrl,
     async deleteAllData() {
-      await runWithConnection(databaseUrl, (client) => client.query(`truncate ${tableNames.join(', ')}`));
+      await runWithConnection(databaseUrl, (client) => client.query(DELETE_ALL_STATEMENT));
     },
   };
 }
