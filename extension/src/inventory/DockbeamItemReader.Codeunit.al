@@ -9,6 +9,9 @@ codeunit 73407 "Dockbeam Item Reader"
 {
     Access = Internal;
 
+    var
+        WireFormat: Codeunit "Dockbeam Wire Format";
+
     /// <summary>Matches the item number, the GTIN and barcode references. SetRange keeps ScannedCode a literal.</summary>
     procedure FindItemNos(ScannedCode: Code[50]): List of [Code[20]]
     var
@@ -96,6 +99,8 @@ codeunit 73407 "Dockbeam Item Reader"
         ItemUnitOfMeasure: Record "Item Unit of Measure";
     begin
         ItemUnitOfMeasure.SetRange("Item No.", ItemNo);
+        // The contract cannot represent a smaller factor.
+        ItemUnitOfMeasure.SetFilter("Qty. per Unit of Measure", '>=%1', WireFormat.GetQtyPrecision());
         if ItemUnitOfMeasure.FindSet() then
             repeat
                 Units.Add(GetUnitJson(ItemUnitOfMeasure));
@@ -103,8 +108,6 @@ codeunit 73407 "Dockbeam Item Reader"
     end;
 
     local procedure GetUnitJson(ItemUnitOfMeasure: Record "Item Unit of Measure") UnitJson: JsonObject
-    var
-        WireFormat: Codeunit "Dockbeam Wire Format";
     begin
         UnitJson.Add('uom', ItemUnitOfMeasure.Code);
         UnitJson.Add('qtyPerUom', WireFormat.FormatFactor(ItemUnitOfMeasure."Qty. per Unit of Measure"));

@@ -1,5 +1,7 @@
 namespace Dockbeam.Warehouse;
 
+using System.Utilities;
+
 /// <summary>Enforces the limits that the read APIs publish, including those that Business Central does not check.</summary>
 codeunit 73412 "Dockbeam Entry Validator"
 {
@@ -93,26 +95,26 @@ codeunit 73412 "Dockbeam Entry Validator"
             Error(QtyLimitErr, WireFormat.RoundQty(MaxQty), TempLine."Unit of Measure Code", TempLine."Item No.");
     end;
 
-    /// <summary>What the entries leave of the assigned lots must fit in what they leave of the line.</summary>
+    /// <summary>Until the assigned lots are used up, other lots fit only in the quantity that they leave of the line.</summary>
     local procedure CheckAssignedLots(Document: Codeunit "Dockbeam Document"; TempLine: Record "Dockbeam Line" temporary; var TempEntry: Record "Dockbeam Entry" temporary)
     var
         TempAssignedLot: Record "Dockbeam Lot Quantity" temporary;
-        RemainingLineQty: Decimal;
-        RemainingLotQty: Decimal;
-        RemainingAssignedQty: Decimal;
+        Math: Codeunit Math;
+        TotalQty: Decimal;
+        AssignedQty: Decimal;
+        MatchedQty: Decimal;
     begin
         if not Document.FindAssignedLots(TempLine.Id, TempAssignedLot) then
             exit;
 
-        RemainingLineQty := TempLine."Expected Qty." - TempEntry.SumLineQuantity(TempLine.Id);
+        TotalQty := TempEntry.SumLineQuantity(TempLine.Id);
         repeat
             TempEntry.SetRange("Lot No.", TempAssignedLot."Lot No.");
-            RemainingLotQty := Round(TempAssignedLot.Quantity - TempEntry.SumQuantity(), WireFormat.GetQtyPrecision(), '<');
-            if RemainingLotQty > 0 then
-                RemainingAssignedQty += RemainingLotQty;
+            AssignedQty += WireFormat.RoundQty(TempAssignedLot.Quantity);
+            MatchedQty += Math.Min(WireFormat.RoundQty(TempAssignedLot.Quantity), TempEntry.SumQuantity());
         until TempAssignedLot.Next() = 0;
 
-        if (RemainingAssignedQty > 0) and (RemainingAssignedQty > RemainingLineQty) then
+        if (MatchedQty < AssignedQty) and (TotalQty - MatchedQty > Math.Max(0, TempLine."Expected Qty." - AssignedQty)) then
             Error(AssignedLotsErr, TempLine."Item No.");
     end;
 }

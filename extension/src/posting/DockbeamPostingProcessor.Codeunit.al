@@ -4,7 +4,6 @@ namespace Dockbeam.Warehouse;
 codeunit 73410 "Dockbeam Posting Processor"
 {
     Access = Internal;
-    Permissions = tabledata "Dockbeam Posting" = im;
 
     var
         IdReusedErr: Label '[dockbeam:idReused] Posting %1 has already been posted with other entries.', Locked = true;

@@ -10,7 +10,6 @@ codeunit 73413 "Dockbeam Posting Recorder"
 {
     Access = Internal;
     EventSubscriberInstance = Manual;
-    Permissions = tabledata "Dockbeam Posted Item" = i;
 
     var
         PostingId: Guid;

@@ -1,6 +1,5 @@
 namespace Dockbeam.Warehouse;
 
-using Microsoft.Inventory.Tracking;
 using Microsoft.Manufacturing.Document;
 using Microsoft.Warehouse.Activity;
 using Microsoft.Warehouse.Journal;
@@ -89,7 +88,6 @@ codeunit 73424 "Dockbeam Pick Route" implements "Dockbeam Route"
     /// <summary>Splitting renumbers a pick's lines, so Take lines are merged and identified by component, bin and unit.</summary>
     local procedure MergeTakeLine(Document: Codeunit "Dockbeam Document"; TakeLine: Record "Warehouse Activity Line"; var TempLine: Record "Dockbeam Line" temporary)
     var
-        ItemTrackingManagement: Codeunit "Item Tracking Management";
         LineId: Text[100];
     begin
         LineId := StrSubstNo(
@@ -114,8 +112,7 @@ codeunit 73424 "Dockbeam Pick Route" implements "Dockbeam Route"
         TempLine.Modify();
 
         if TakeLine."Lot No." <> '' then
-            if ItemTrackingManagement.GetWhseItemTrkgSetup(TakeLine."Item No.") then
-                Document.AddAssignedLot(LineId, TakeLine."Lot No.", TakeLine."Qty. Outstanding");
+            Document.AddAssignedLot(LineId, TakeLine."Lot No.", TakeLine."Qty. Outstanding");
     end;
 
     local procedure AddLine(Document: Codeunit "Dockbeam Document"; TempLine: Record "Dockbeam Line" temporary)

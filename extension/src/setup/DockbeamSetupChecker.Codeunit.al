@@ -7,6 +7,7 @@ using Microsoft.Inventory.Ledger;
 using Microsoft.Inventory.Location;
 using Microsoft.Inventory.Tracking;
 using Microsoft.Manufacturing.Document;
+using Microsoft.Manufacturing.WorkCenter;
 using Microsoft.Purchases.Document;
 using Microsoft.Sales.Document;
 using Microsoft.Warehouse.Activity;
@@ -14,6 +15,7 @@ using Microsoft.Warehouse.Document;
 using Microsoft.Warehouse.Ledger;
 using Microsoft.Warehouse.Setup;
 using Microsoft.Warehouse.Structure;
+using Microsoft.Warehouse.Tracking;
 
 /// <summary>Checks the permissions and company settings that postings depend on.</summary>
 codeunit 73409 "Dockbeam Setup Checker"
@@ -77,6 +79,7 @@ codeunit 73409 "Dockbeam Setup Checker"
         CheckReadPermission(Database::"Production Order", TableNames);
         CheckReadPermission(Database::"Prod. Order Line", TableNames);
         CheckReadPermission(Database::"Prod. Order Component", TableNames);
+        CheckReadPermission(Database::"Work Center", TableNames);
         CheckWritePermission(Database::"Purchase Header", TableNames);
         CheckWritePermission(Database::"Purchase Line", TableNames);
         CheckWritePermission(Database::"Sales Header", TableNames);
@@ -84,6 +87,7 @@ codeunit 73409 "Dockbeam Setup Checker"
         CheckWritePermission(Database::"Warehouse Receipt Line", TableNames);
         CheckWritePermission(Database::"Warehouse Shipment Line", TableNames);
         CheckWritePermission(Database::"Warehouse Activity Line", TableNames);
+        CheckWritePermission(Database::"Whse. Item Tracking Line", TableNames);
         CheckWritePermission(Database::"Item Journal Template", TableNames);
         CheckWritePermission(Database::"Item Journal Line", TableNames);
         CheckWritePermission(Database::"Reservation Entry", TableNames);
