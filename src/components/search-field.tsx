@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useScanSafeField } from '../lib/scan-input/use-scan-safe-field';
-import { colors } from '../theme/tokens';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 
@@ -24,13 +23,12 @@ export function SearchField({ label, value, onChangeText, onSubmit }: SearchFiel
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.outline}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
         {...scanSafeProps}
-        className="min-h-12 min-w-0 flex-1 px-2 font-regular text-body text-on-surface outline-none"
+        className="min-h-12 min-w-0 flex-1 px-2 font-regular text-body text-on-surface outline-none placeholder:text-outline"
       />
       {value !== '' && (
         <IconButton look="bare" icon="close-circle" label={t('common.clearSearch')} onPress={() => onChangeText('')} />

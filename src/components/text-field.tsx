@@ -2,7 +2,6 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useScanSafeField } from '../lib/scan-input/use-scan-safe-field';
-import { colors } from '../theme/tokens';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -37,7 +36,6 @@ export function TextField({ label, hint, error, password, plainCodes, ...inputPr
           aria-label={label}
           autoCapitalize="none"
           autoCorrect={false}
-          placeholderTextColor={colors.outline}
           secureTextEntry={password && !isRevealed}
           {...inputProps}
           {...scanSafeProps}
@@ -49,7 +47,7 @@ export function TextField({ label, hint, error, password, plainCodes, ...inputPr
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          className="min-h-14 min-w-0 flex-1 px-4 font-regular text-body text-on-surface outline-none"
+          className="min-h-14 min-w-0 flex-1 px-4 font-regular text-body text-on-surface outline-none placeholder:text-outline"
         />
         {password && (
           <IconButton

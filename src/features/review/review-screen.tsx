@@ -33,7 +33,8 @@ export function ReviewScreen() {
 
   async function submitInput(input: WorkInput) {
     const tone = await session.submitInput(input);
-    if (session.getView().hasPartialEntry || input.type === 'goToLine') returnToSteps();
+    const hasMoreToScan = tone === 'good' && !session.getView().isComplete;
+    if (hasMoreToScan || session.getView().hasPartialEntry || input.type === 'goToLine') returnToSteps();
     return tone;
   }
 

@@ -10,6 +10,7 @@ import { useWorkView } from './steps-slice';
 import { useWorkSession } from './work-session-context';
 
 const SSCC_SUFFIX_LENGTH = 5;
+const MAX_DENSE_STEP_COUNT = 4;
 
 function formatStepValue(step: Step, value: string) {
   if (step === 'expiry') return formatDate(value);
@@ -21,11 +22,14 @@ export const CompletedSteps = memo(function CompletedSteps({ isCompact }: { isCo
   const steps = useWorkView((view) => view.steps);
   const perUnit = useWorkView((view) => view.perUnit);
   const hasKeypad = useWorkView((view) => selectKeypadStep(view) !== null);
-  const completedSteps = steps.filter(({ state }) => state === 'done');
+  let completedSteps = steps.filter(({ state }) => state === 'done');
   if (completedSteps.length === 0) return null;
 
-  // Above the keypad, a compact screen has room for a single row.
+  // Above the keypad, a compact screen has room for a single row. The line card already shows the item.
   const isDense = isCompact && hasKeypad;
+  if (isDense && completedSteps.length > MAX_DENSE_STEP_COUNT) {
+    completedSteps = completedSteps.filter(({ step }) => step !== 'item');
+  }
   const regularSize = perUnit ? 'large' : 'regular';
   return (
     <View className={`flex-row gap-1 ${isDense ? '' : 'flex-wrap'}`}>

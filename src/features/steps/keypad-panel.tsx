@@ -1,11 +1,13 @@
 import { parseTypedDate } from '@dockbeam/core/dates';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Keypad } from '../../components/keypad';
 import { Text, type TextTone } from '../../components/text';
 import { decimalMark, formatDate, formatQuantity } from '../../lib/format';
+import { useScanner } from '../../lib/scan-input/scan-provider';
+import { useTypedText } from '../../lib/scan-input/use-typed-text';
 import { useToday } from '../../lib/use-today';
 import type { WorkInput } from '../../lib/work/types';
 import { appendKey, type KeypadStep } from './keypad-step';
@@ -28,11 +30,17 @@ export function KeypadPanel(props: KeypadPanelProps) {
 
 function KeypadForm({ step, isCompact, onInput }: KeypadPanelProps) {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
+  const { clearTypedText: clearHardwareText } = useScanner();
+  const hardwareText = useTypedText();
+  const [keypadText, setKeypadText] = useState('');
+  const typedText = hardwareText || keypadText;
   const hasSuggestion = useWorkView((view) => view.suggestedQty !== null);
   const display = useKeypadDisplay(step, typedText);
-  const handleKey = useCallback((key: string) => setTypedText((text) => appendKey(step, text, key)), [step]);
-  const handleErase = useCallback(() => setTypedText((text) => text.slice(0, -1)), []);
+
+  function setTypedText(text: string) {
+    clearHardwareText();
+    setKeypadText(text);
+  }
 
   function submitValue() {
     onInput(typedText === '' ? { type: 'acceptSuggestion' } : { type: 'enterText', text: typedText });
@@ -42,25 +50,31 @@ function KeypadForm({ step, isCompact, onInput }: KeypadPanelProps) {
   return (
     <>
       <StepPanel isCompact={isCompact}>
-        <View className={`flex-row items-center gap-2 ${isCompact ? 'pl-2' : 'pl-1'}`}>
-          <View className="flex-1">
-            <Text role="heading" aria-live="polite" variant={isCompact ? 'label' : 'headline'}>
-              {t(`steps.instructions.${step}`)}
-            </Text>
-            <Text variant={isCompact ? 'headlineLarge' : 'display'} tone={display.tone}>
-              {display.text}
-            </Text>
-          </View>
-          <Button
-            label={t('steps.confirm')}
-            disabled={typedText === '' && !hasSuggestion}
-            onPress={submitValue}
-            className="min-w-20"
-          />
+        <View className={`items-center ${isCompact ? 'flex-row justify-between gap-2 px-2' : 'gap-1'}`}>
+          <Text role="heading" aria-live="polite" variant={isCompact ? 'label' : 'headlineLarge'} className="shrink">
+            {t(`steps.instructions.${step}`)}
+          </Text>
+          <Text variant={isCompact ? 'headlineLarge' : 'displayLarge'} tone={display.tone}>
+            {display.text}
+          </Text>
         </View>
         <StepFeedback isCompact={isCompact} onInput={onInput} />
       </StepPanel>
-      <Keypad onKey={handleKey} onErase={handleErase} mark={step === 'quantity' ? decimalMark() : undefined} />
+      <View className="flex-row gap-1">
+        <View className="flex-1">
+          <Keypad
+            onKey={(key) => setTypedText(appendKey(step, typedText, key))}
+            onErase={() => setTypedText(typedText.slice(0, -1))}
+            mark={step === 'quantity' ? decimalMark() : undefined}
+          />
+        </View>
+        <Button
+          label={t('steps.confirm')}
+          disabled={typedText === '' && !hasSuggestion}
+          onPress={submitValue}
+          className="w-1/5"
+        />
+      </View>
     </>
   );
 }

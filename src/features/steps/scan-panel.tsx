@@ -1,14 +1,17 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { IconSquare } from '../../components/icon';
 import { Notice } from '../../components/notice';
 import { Text } from '../../components/text';
-import type { WorkInput } from '../../lib/work/types';
+import { joinFacts } from '../../lib/format';
+import { i18n } from '../../lib/i18n';
+import type { WorkInput, WorkView } from '../../lib/work/types';
 import { selectInstruction } from './describe-feedback';
 import { StepFeedback } from './step-feedback';
 import { STEP_ICONS } from './step-icons';
-import { StepPanel } from './step-panel';
+import { selectHasError, StepPanel } from './step-panel';
 import { useWorkView } from './steps-slice';
 import { ToolbarButton } from './toolbar-button';
 
@@ -23,38 +26,65 @@ export function ScanPanel({ isCompact, onInput, onManualEntry }: ScanPanelProps)
   const { t } = useTranslation();
   const step = useWorkView((view) => view.currentStep);
   const instruction = useWorkView(selectInstruction);
+  const hasError = useWorkView(selectHasError);
   const unsupportedReason = useWorkView((view) => view.focus?.line.unsupported);
-  const canIssueSscc = useWorkView((view) => view.canIssueSscc && view.currentStep === 'pallet');
-  const canChangeLot = useWorkView(
-    (view) => view.perUnit && view.steps.some((stepView) => stepView.step === 'lot' && stepView.state === 'done'),
-  );
 
   return (
     <StepPanel isCompact={isCompact}>
-      {unsupportedReason && <Notice signal="warning" text={t(`feedback.lineUnsupported.${unsupportedReason}`)} />}
-      {step && (
-        <View className={`flex-row items-center gap-3 ${isCompact ? 'pl-2' : ''}`}>
-          <IconSquare name={STEP_ICONS[step]} size={isCompact ? 40 : 56} />
-          <Text role="heading" aria-live="polite" variant={isCompact ? 'headlineLarge' : 'display'} className="flex-1">
-            {instruction}
-          </Text>
-          {step !== 'quantity' && (
-            <ToolbarButton icon="keyboard-outline" label={t('steps.type')} onPress={onManualEntry} />
-          )}
-        </View>
-      )}
-      <StepFeedback isCompact={isCompact} onInput={onInput} />
-      {canIssueSscc && (
-        <Button look="tinted" icon="plus" label={t('steps.issueSscc')} onPress={() => onInput({ type: 'issueSscc' })} />
-      )}
-      {canChangeLot && (
-        <Button
-          look="tinted"
-          icon="tag-edit"
-          label={t('steps.changeLot')}
-          onPress={() => onInput({ type: 'changeLot' })}
-        />
-      )}
+      <View className={`grow justify-center ${isCompact ? 'gap-1' : 'gap-2'}`}>
+        {unsupportedReason && <Notice signal="warning" text={t(`feedback.lineUnsupported.${unsupportedReason}`)} />}
+        {step && (
+          <View className="items-center gap-2">
+            {!isCompact && !hasError && <IconSquare name={STEP_ICONS[step]} size={72} />}
+            <Text
+              role="heading"
+              aria-live="polite"
+              variant={isCompact ? 'headlineLarge' : 'display'}
+              className="text-center"
+            >
+              {instruction}
+            </Text>
+          </View>
+        )}
+        <StepFeedback isCompact={isCompact} onInput={onInput} />
+      </View>
+      {step && <StepActions onInput={onInput} onManualEntry={onManualEntry} />}
     </StepPanel>
   );
 }
+
+const selectCanChangeLot = ({ perUnit, steps }: WorkView) =>
+  perUnit && steps.some(({ step, state }) => step === 'lot' && state === 'done');
+
+function selectPendingStepNames({ steps }: WorkView) {
+  return joinFacts(...steps.map(({ step, state }) => state === 'pending' && i18n.t(`steps.names.${step}`)));
+}
+
+const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<ScanPanelProps, 'isCompact'>) {
+  const { t } = useTranslation();
+  const step = useWorkView((view) => view.currentStep);
+  const canIssueSscc = useWorkView((view) => view.canIssueSscc);
+  const canChangeLot = useWorkView(selectCanChangeLot);
+  const pendingStepNames = useWorkView(selectPendingStepNames);
+
+  function renderMainAction() {
+    if (step === 'pallet' && canIssueSscc) {
+      return <Button look="tinted" label={t('steps.issueSscc')} onPress={() => onInput({ type: 'issueSscc' })} />;
+    }
+    if (canChangeLot) {
+      return <Button look="tinted" label={t('steps.changeLot')} onPress={() => onInput({ type: 'changeLot' })} />;
+    }
+    return (
+      <Text variant="caption" tone="quiet" className="pl-2">
+        {pendingStepNames && t('steps.nextSteps', { stepNames: pendingStepNames })}
+      </Text>
+    );
+  }
+
+  return (
+    <View className="flex-row items-center gap-1">
+      <View className="flex-1">{renderMainAction()}</View>
+      {step !== 'quantity' && <ToolbarButton icon="keyboard-outline" label={t('steps.type')} onPress={onManualEntry} />}
+    </View>
+  );
+});

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { WorkView } from '../../lib/work/types';
 import { useWorkView } from './steps-slice';
 
-const selectHasError = (view: WorkView) => view.feedback?.severity === 'error';
+export const selectHasError = (view: WorkView) => view.feedback?.severity === 'error';
 
 /** The container of the current step. It is red from a refused input until the next input. */
 export function StepPanel({ isCompact, children }: { isCompact: boolean; children: ReactNode }) {
@@ -12,7 +12,7 @@ export function StepPanel({ isCompact, children }: { isCompact: boolean; childre
     <View
       testID="current-step"
       className={`grow justify-center border-2 ${hasError ? 'border-error bg-error-container' : 'border-primary bg-surface'} ${
-        isCompact ? 'gap-1 rounded-card p-1' : 'gap-2 rounded-panel p-3'
+        isCompact ? 'rounded-card p-0.5' : 'gap-2 rounded-panel p-3'
       }`}
     >
       {children}

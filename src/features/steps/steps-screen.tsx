@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { ConnectionStrip } from '../../components/connection-strip';
 import { Page } from '../../components/page';
@@ -21,7 +22,7 @@ import { UnavailableDocument } from './unavailable-document';
 import { WorkScanHandler } from './work-scan-handler';
 import { useWorkSession } from './work-session-context';
 
-/** Below this window height, in units of the font scale, the screen uses its dense layout. */
+/** Below this usable height, in units of the font scale, the screen uses its dense layout. */
 const COMPACT_HEIGHT = 720;
 
 const ENTRY_DISCARDING_INPUTS: WorkInput['type'][] = ['goToLine', 'skipLine', 'reportShort', 'cancelShort'];
@@ -45,7 +46,8 @@ function EditableSteps() {
   const session = useWorkSession();
   const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const insets = useSafeAreaInsets();
+  const isCompact = (height - insets.top - insets.bottom) / fontScale < COMPACT_HEIGHT;
   const documentId = useWorkView((view) => view.document.id);
   const [activeSheet, setActiveSheet] = useState<'lines' | 'problem' | 'manualEntry' | null>(null);
   const [blockedAction, setBlockedAction] = useState<{ runAction: () => void } | null>(null);

@@ -9,6 +9,7 @@ export const steps = {
     quantity: 'Enter quantity',
   },
   scanEachUnit: 'Scan each unit',
+  nextSteps: 'Then: {{stepNames}}',
   document: 'Document',
   offline: 'Offline',
   linePosition: 'Line {{position}} of {{lineCount}}',
