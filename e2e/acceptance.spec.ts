@@ -1,8 +1,9 @@
 import { addDays, toYymmdd } from '@dockbeam/core/dates';
+import { ERP_REJECTION_TEXT } from '../dev/backend/controls';
 import { SUPERVISOR } from '../dev/sample/accounts';
 import { expect, test } from './support/fixtures';
 import { buildLabel } from './support/labels';
-import { postRejectedReceipt, captureReceipt, capturePartialShipment, REJECTION_TEXT } from './support/scenarios';
+import { postRejectedReceipt, captureReceipt, capturePartialShipment } from './support/scenarios';
 import { EXPIRY_DATE, getSscc, GTINS, TODAY } from './support/warehouse';
 
 const LABEL_A = buildLabel({ gtin: GTINS.A, lotNo: 'L1', expiryDate: '2026-12-31' });
@@ -143,7 +144,7 @@ test("acceptance 11: a rejected posting shows the ERP's text, and Discard reopen
   await postRejectedReceipt(app, stack);
 
   const queueRow = app.getQueueRow('PO-1');
-  await expect(queueRow).toContainText(REJECTION_TEXT);
+  await expect(queueRow).toContainText(ERP_REJECTION_TEXT);
   await expect(queueRow.getByRole('button', { name: /Retry|Edit|Discard/ })).toHaveCount(3);
 
   await app.pressButton('Discard');

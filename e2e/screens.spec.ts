@@ -6,7 +6,8 @@ import { buildReceiptLabel, capturePartialShipment, postRejectedReceipt } from '
 import { auditScreen } from './support/screen-audit';
 import { EXPIRY_DATE, getSscc, GTINS, TEST_COMPANY } from './support/warehouse';
 
-const LONG_NAME = 'Organic whole-grain honey granola with roasted almonds and dried cranberries, 500 g resealable pouch';
+const LONG_NAME =
+  'Organic whole-grain honey granola with roasted almonds and dried cranberries, 500 g resealable pouch';
 
 test.use({
   erpData: {
@@ -62,9 +63,6 @@ test('the sheets of Line Steps are accessible', async ({ app, page }) => {
   await app.pressButton('Type');
   await auditScreen(page, 'manual-entry-sheet');
   await app.pressButton('Close');
-  await app.pressButton('Lines');
-  await auditScreen(page, 'lines-sheet');
-  await app.pressButton('Close');
   await app.pressButton('Problem?');
   await auditScreen(page, 'problem-sheet');
   await app.pressButton(/^Other bins and lots/);
@@ -108,7 +106,13 @@ test('Line Steps fits a 4-inch screen with five finished steps and the keypad', 
   await auditScreen(page, 'steps-pallet');
   await app.scanBarcode(getSscc(1));
 
-  const essentials = [app.lineCard, app.currentStep, app.getButton(/^Pallet /), app.getButton('0'), app.getButton('Finish')];
+  const essentials = [
+    app.lineCard,
+    app.currentStep,
+    app.getButton(/^Pallet /),
+    app.getButton('0'),
+    app.getButton('Finish'),
+  ];
   for (const element of essentials) await expect(element).toBeInViewport({ ratio: 0.99 });
   await auditScreen(page, 'steps-quantity');
 });

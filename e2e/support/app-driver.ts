@@ -5,6 +5,19 @@ import { OPERATOR, type SampleAccount } from '../../dev/sample/accounts';
 
 type PasswordCredentials = Pick<SampleAccount, 'email' | 'password'>;
 
+declare global {
+  interface Window {
+    playedTones: ('good' | 'bad')[];
+  }
+}
+
+function recordTones() {
+  window.playedTones = [];
+  HTMLAudioElement.prototype.play = async function () {
+    window.playedTones.push(this.src.includes('/good.') ? 'good' : 'bad');
+  };
+}
+
 /** Operates the app as a user with a hardware scanner does. */
 export class AppDriver {
   private constructor(
@@ -22,6 +35,7 @@ export class AppDriver {
       },
       { key: SWITCHES_KEY, value: switches },
     );
+    await page.addInitScript(recordTones);
     await page.goto(url);
     return new AppDriver(page, await page.context().newCDPSession(page));
   }
@@ -76,8 +90,18 @@ export class AppDriver {
     await this.devTools.send('Input.dispatchKeyEvent', { type: 'keyUp', key: 'Enter', windowsVirtualKeyCode: 13 });
   }
 
+  /** Waits for each scan's tone before the next, as an operator does. */
   async scanBarcodes(...texts: string[]) {
-    for (const text of texts) await this.scanBarcode(text);
+    for (const text of texts) {
+      const toneCount = (await this.getTones()).length;
+      await this.scanBarcode(text);
+      await this.page.waitForFunction((count) => window.playedTones.length > count, toneCount);
+    }
+  }
+
+  /** Returns the tones played since the page loaded. */
+  getTones() {
+    return this.page.evaluate(() => window.playedTones);
   }
 
   async pressButton(name: string | RegExp) {
@@ -140,6 +164,17 @@ export class AppDriver {
   async openQueue() {
     await this.pressButton('Back');
     await this.openTab('Queue');
+  }
+
+  async restartDaysLater(dayCount: number) {
+    await this.page.evaluate(
+      ({ key, offsetMs }) => {
+        const switches = JSON.parse(localStorage.getItem(key) ?? '{}');
+        localStorage.setItem(key, JSON.stringify({ ...switches, clockOffsetMs: switches.clockOffsetMs + offsetMs }));
+      },
+      { key: SWITCHES_KEY, offsetMs: dayCount * 86_400_000 },
+    );
+    await this.page.reload();
   }
 
   async setOffline(isOffline: boolean) {

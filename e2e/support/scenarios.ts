@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
+import { ERP_REJECTION_TEXT } from '../../dev/backend/controls';
 import type { BusinessCentralStandIn } from '../../dev/business-central/stand-in';
 import type { AppDriver } from './app-driver';
 import { buildLabel } from './labels';
 import { EXPIRY_DATE, getSscc, GTINS } from './warehouse';
-
-export const REJECTION_TEXT = 'Posting Date is not within your range of allowed posting dates.';
 
 /** A label that records an entry of item A with one scan. */
 export function buildReceiptLabel(count: number, lotNo = 'L1', sscc?: string) {
@@ -29,7 +28,7 @@ export async function capturePartialShipment(app: AppDriver) {
 
 /** From Tasks to Queue, with a posting of PO-1 that the ERP has rejected once. */
 export async function postRejectedReceipt(app: AppDriver, { erp }: { erp: BusinessCentralStandIn }) {
-  void erp.injectFault('post', { type: 'reject', message: REJECTION_TEXT });
+  void erp.injectFault('post', { type: 'reject', message: ERP_REJECTION_TEXT });
   await captureReceipt(app);
   await app.postDocument();
   await app.openQueue();

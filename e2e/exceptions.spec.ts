@@ -1,0 +1,46 @@
+import { expect, test } from './support/fixtures';
+import { GTINS } from './support/warehouse';
+
+test.beforeEach(({ app }) => app.signIn());
+
+test('skipping a line moves to the next and marks it as skipped', async ({ app }) => {
+  await app.openDocument('Ship', 'SO-1');
+  await app.pressButton('Problem?');
+  await app.pressButton(/^Skip this line/);
+
+  await expect(app.lineCard).toContainText('Oat bars');
+  await app.pressButton('Lines');
+  await expect(app.getButton(/^Honey granola/)).toContainText('Skipped');
+});
+
+test('a short pick closes the line with its reason and posts what was picked', async ({ app, stack }) => {
+  await app.openDocument('Production Pick', 'PICK-1');
+  await app.scanBarcodes('A-01', GTINS.B, 'B-EARLY');
+  await app.pressButton('OK');
+  await expect(app.getText('2/10')).toBeVisible();
+  await app.pressButton('Problem?');
+  await app.pressButton(/^Report a shortage/);
+  await app.sheet.getByRole('radio', { name: 'Damaged' }).click();
+
+  await expect(app.getByTestId('review-line')).toContainText('Short · Damaged');
+  await app.postDocument();
+  await expect.poll(() => stack.erp.company.getLedger()).toMatchObject([{ qty: 2 }, { qty: 2 }]);
+});
+
+test('the Problem sheet lists every bin and lot of the item', async ({ app }) => {
+  await app.openDocument('Production Pick', 'PICK-1');
+  await app.pressButton('Problem?');
+  await app.pressButton(/^Other bins and lots/);
+
+  await expect(app.getByTestId('stock-option')).toHaveText([/A-01.*B-EARLY/, /A-01.*B-LATE/, /A-02.*B-OTHER/]);
+});
+
+test('an outbound lot can be chosen from those in the bin', async ({ app }) => {
+  await app.openDocument('Production Pick', 'PICK-1');
+  await app.scanBarcodes('A-01', GTINS.B);
+  await app.pressButton('Type');
+  await expect(app.getByTestId('stock-option')).toHaveText([/B-EARLY/, /B-LATE/]);
+  await app.pressButton(/B-LATE/);
+
+  await expect(app.getButton('Lot B-LATE, change')).toBeVisible();
+});

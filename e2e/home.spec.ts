@@ -1,0 +1,89 @@
+import { expect, test } from './support/fixtures';
+import { buildLabel } from './support/labels';
+import { buildReceiptLabel } from './support/scenarios';
+import { auditScreen } from './support/screen-audit';
+import { getSscc, GTINS } from './support/warehouse';
+
+test.beforeEach(({ app }) => app.signIn());
+
+test('a document number scanned on Tasks opens that document', async ({ app }) => {
+  await app.scanBarcodes('so-1');
+
+  await expect(app.lineCard).toContainText('Honey granola');
+});
+
+test('a production order scanned on Tasks asks for the flow', async ({ app }) => {
+  await app.scanBarcodes('MO-1');
+  await app.sheet.getByRole('radio', { name: 'Consumption' }).click();
+
+  await expect(app.lineCard).toContainText('Almond flakes');
+});
+
+test('an item scanned on Tasks lists its stock by expiry date, and its documents', async ({ app }) => {
+  await app.scanBarcodes(GTINS.B);
+
+  await expect(app.getByTestId('stock-row')).toContainText(['B-EARLY', 'B-LATE', 'B-OTHER']);
+  await expect(app.getButton(/^PICK-1/)).toBeVisible();
+  await expect(app.getText(/^Stock as of 1 Dec/)).toBeVisible();
+});
+
+test('the look-up finds a bin, a lot and a pallet offline', async ({ app }) => {
+  await app.setOffline(true);
+
+  await app.scanBarcodes('A-02');
+  await expect(app.getByTestId('stock-row')).toHaveText([/B-OTHER.*50 PCS/]);
+  await app.scanBarcodes('b-early');
+  await expect(app.getByTestId('stock-row')).toHaveText([/A-01.*2 PCS/]);
+  await app.scanBarcodes(buildLabel({ sscc: getSscc(900) }));
+  await expect(app.getByTestId('stock-row')).toHaveText([/Oat bars.*40 PCS/]);
+});
+
+test('a lot with URL syntax reaches the look-up unchanged', async ({ app, stack }) => {
+  const lotNo = 'L%41/2&X=1+';
+  stack.erp.company.addRecords({
+    stock: [{ itemNo: 'B', binCode: 'A-02', lotNo, expiryDate: '2027-01-31', qty: 3 }],
+    purchaseOrders: [{ number: 'PO-2', lines: [{ itemNo: 'B', qty: 1 }] }],
+  });
+  await app.openFlow('Receive');
+  await app.pressButton('Refresh');
+  await expect(app.getButton(/^PO-2/)).toBeVisible();
+  await app.pressButton('Back');
+  await app.scanBarcodes(lotNo);
+
+  await expect(app.getHeading(`Lot ${lotNo}`)).toBeVisible();
+});
+
+test('the search field filters by partner', async ({ app, page, stack }) => {
+  stack.erp.company.addRecords({
+    purchaseOrders: [{ number: 'PO-2', partnerName: 'Müller Mühle', lines: [{ itemNo: 'B', qty: 1 }] }],
+  });
+  await app.openFlow('Receive');
+  await app.pressButton('Refresh');
+  await page.getByRole('searchbox').fill(' muller');
+
+  await expect(app.getButton(/^PO-/)).toHaveText([/PO-2/]);
+});
+
+test('a scan into the search field opens the document', async ({ app, page }) => {
+  await app.openFlow('Receive');
+  await page.getByRole('searchbox').click();
+  await app.scanBarcodes('PO-1');
+
+  await expect(app.getText('0/10')).toBeVisible();
+});
+
+test('Tasks offers to resume the document in progress', async ({ app, page }) => {
+  await app.scanBarcodes('PO-1', 'DOCK', buildReceiptLabel(4));
+  await app.pressButton('Back');
+
+  await expect(app.getButton(/^Resume PO-1/)).toContainText('40%');
+  await auditScreen(page, 'tasks-resume');
+});
+
+test("choosing another location shows that location's documents", async ({ app }) => {
+  await app.pressButton('Location MAIN');
+  await app.sheet.getByRole('radio', { name: 'DEPOT' }).click();
+
+  await expect(app.getButton('Location DEPOT')).toBeVisible();
+  await expect(app.getButton('Receive, 0 open')).toBeVisible();
+});
