@@ -3,8 +3,8 @@ import pg from 'pg';
 
 export class DatabaseConnectionError extends Error {}
 
-/** SQLSTATE prefixes: connection lost, read-only after a failover, rollback, resources exhausted, and shutdown. */
-const TRANSIENT_SQL_STATE = /^(08|25|40|53|57)/;
+/** SQLSTATE classes: a lost or refused connection, read-only after a failover, rollback, no resources, shutdown. */
+const TRANSIENT_SQL_STATE = /^(08|25|28|3D|40|53|55|57)/;
 
 /** True if the same request can succeed once PostgreSQL is available again. */
 export function isDatabaseOutage(error: unknown): boolean {
