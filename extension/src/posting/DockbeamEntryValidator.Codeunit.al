@@ -17,7 +17,7 @@ codeunit 73412 "Dockbeam Entry Validator"
         LotRequiredErr: Label 'You must assign a lot number for item %1.', Comment = '%1 = item number';
         PackageRequiredErr: Label 'You must assign a package number for item %1.', Comment = '%1 = item number';
         TrackingNotUsedErr: Label 'The line for item %1 does not take the given lot or package number.', Comment = '%1 = item number';
-        ExpirationConflictErr: Label 'Lot %1 of item %2 cannot have more than one expiration date.', Comment = '%1 = lot number, %2 = item number';
+        ExpirationConflictErr: Label 'Lot or package %1 of item %2 cannot have more than one expiration date.', Comment = '%1 = lot or package number, %2 = item number';
         AssignedLotsErr: Label 'Other lots are assigned to the line for item %1. Use those lots, or change the item tracking lines in Business Central.', Comment = '%1 = item number';
 
     procedure CheckEntries(Document: Codeunit "Dockbeam Document"; var TempEntry: Record "Dockbeam Entry" temporary; ProductionTolerancePct: Decimal)
@@ -52,16 +52,21 @@ codeunit 73412 "Dockbeam Entry Validator"
 
     local procedure CheckEntryValues(TempLine: Record "Dockbeam Line" temporary; var TempEntry: Record "Dockbeam Entry" temporary)
     var
-        ExpirationDateByLot: Dictionary of [Code[50], Date];
+        ExpirationDates: Dictionary of [Code[50], Date];
+        TrackingNo: Code[50];
     begin
         repeat
             if TempEntry.Quantity <= 0 then
                 Error(QtyNotPositiveErr, TempLine."Item No.");
             CheckTracking(TempLine, TempEntry);
-            if TempEntry."Lot No." <> '' then
-                if not ExpirationDateByLot.Add(TempEntry."Lot No.", TempEntry."Expiration Date") then
-                    if ExpirationDateByLot.Get(TempEntry."Lot No.") <> TempEntry."Expiration Date" then
-                        Error(ExpirationConflictErr, TempEntry."Lot No.", TempLine."Item No.");
+
+            // An expiration date belongs to the lot or, for an item without lots, to the package.
+            TrackingNo := TempEntry."Lot No.";
+            if TrackingNo = '' then
+                TrackingNo := TempEntry."Package No.";
+            if not ExpirationDates.Add(TrackingNo, TempEntry."Expiration Date") then
+                if ExpirationDates.Get(TrackingNo) <> TempEntry."Expiration Date" then
+                    Error(ExpirationConflictErr, TrackingNo, TempLine."Item No.");
         until TempEntry.Next() = 0;
     end;
 
