@@ -11,7 +11,7 @@ table 73405 "Dockbeam Entry"
     {
         field(1; "Entry No."; Integer) { }
         field(2; "Line Id"; Text[100]) { }
-        /// <summary>A receipt or shipment has one bin per line, so a line's nth bin is posted in the nth pass.</summary>
+        /// <summary>A receipt or shipment has one bin per line, so a line's nth bin is posted in pass n.</summary>
         field(3; "Pass No."; Integer) { }
         field(4; "Bin Code"; Code[20]) { }
         field(5; "Zone Code"; Code[10]) { }

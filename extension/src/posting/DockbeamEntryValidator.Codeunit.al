@@ -13,6 +13,7 @@ codeunit 73412 "Dockbeam Entry Validator"
         PartialNotApprovedErr: Label '[dockbeam:partialNotApproved] A supervisor must confirm a partial shipment.', Locked = true;
         UnsupportedLineErr: Label 'The line for item %1 cannot be posted from Dockbeam (%2).', Comment = '%1 = item number, %2 = reason code';
         QtyNotPositiveErr: Label 'The quantity for item %1 must be greater than 0.', Comment = '%1 = item number';
+        QtyPrecisionErr: Label 'The quantity for item %1 must be a multiple of %2.', Comment = '%1 = item number, %2 = rounding precision';
         QtyLimitErr: Label 'You cannot post more than %1 %2 of item %3.', Comment = '%1 = quantity, %2 = unit of measure, %3 = item number';
         LotRequiredErr: Label 'You must assign a lot number for item %1.', Comment = '%1 = item number';
         PackageRequiredErr: Label 'You must assign a package number for item %1.', Comment = '%1 = item number';
@@ -54,10 +55,14 @@ codeunit 73412 "Dockbeam Entry Validator"
     var
         ExpirationDates: Dictionary of [Code[50], Date];
         TrackingNo: Code[50];
+        QtyPrecision: Decimal;
     begin
+        QtyPrecision := WireFormat.RoundFactor(TempLine."Qty. Rounding Precision");
         repeat
             if TempEntry.Quantity <= 0 then
                 Error(QtyNotPositiveErr, TempLine."Item No.");
+            if TempEntry.Quantity mod QtyPrecision <> 0 then
+                Error(QtyPrecisionErr, TempLine."Item No.", QtyPrecision);
             CheckTracking(TempLine, TempEntry);
 
             // An expiration date belongs to the lot or, for an item without lots, to the package.

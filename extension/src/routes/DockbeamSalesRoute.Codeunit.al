@@ -58,14 +58,14 @@ codeunit 73421 "Dockbeam Sales Route" implements "Dockbeam Route"
         PassNo: Integer;
     begin
         SetPostingDate(Document.GetNo(), PostingDate);
-        for PassNo := 1 to TempEntry.CountPasses() do begin
+        for PassNo := TempEntry.CountPasses() downto 1 do begin
             ClearQtyToShip(Document.GetNo());
             Document.FindLines(TempLine);
             repeat
                 if TempEntry.FindPassEntries(TempLine.Id, PassNo) then
                     PrepareLine(Document.GetNo(), TempLine."Line No.", TempEntry);
             until TempLine.Next() = 0;
-            PostShipment(Document.GetNo());
+            PostShipment(Document.GetNo(), PassNo = 1);
         end;
         RestoreBins(Document);
     end;
@@ -159,11 +159,16 @@ codeunit 73421 "Dockbeam Sales Route" implements "Dockbeam Route"
         OrderTracking.TrackSalesLine(SalesLine, SalesLine."Qty. to Ship (Base)", TempEntry);
     end;
 
-    local procedure PostShipment(OrderNo: Code[20])
+    local procedure PostShipment(OrderNo: Code[20]; IsLastPass: Boolean)
     var
         SalesHeader: Record "Sales Header";
         SalesPost: Codeunit "Sales-Post";
+        ShipAdviceDeferral: Codeunit "Dockbeam Ship. Advice Deferral";
     begin
+        // The subscription ends when the local variable goes out of scope.
+        if not IsLastPass then
+            BindSubscription(ShipAdviceDeferral);
+
         SalesHeader.Get(SalesHeader."Document Type"::Order, OrderNo);
         SalesHeader.Ship := true;
         SalesHeader.Invoice := false;

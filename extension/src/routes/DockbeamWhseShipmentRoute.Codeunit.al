@@ -55,14 +55,14 @@ codeunit 73423 "Dockbeam Whse. Shipment Route" implements "Dockbeam Route"
     begin
         CheckPostingPolicy();
         SetPostingDate(Document.GetNo(), PostingDate);
-        for PassNo := 1 to TempEntry.CountPasses() do begin
+        for PassNo := TempEntry.CountPasses() downto 1 do begin
             ClearQtyToShip(Document.GetNo());
             Document.FindLines(TempLine);
             repeat
                 if TempEntry.FindPassEntries(TempLine.Id, PassNo) then
                     PrepareLine(Document.GetNo(), TempLine."Line No.", TempEntry);
             until TempLine.Next() = 0;
-            PostShipment(Document.GetNo());
+            PostShipment(Document.GetNo(), PassNo = 1);
         end;
         RestoreBins(Document);
     end;
@@ -175,11 +175,16 @@ codeunit 73423 "Dockbeam Whse. Shipment Route" implements "Dockbeam Route"
         ShipmentLine.Modify();
     end;
 
-    local procedure PostShipment(ShipmentNo: Code[20])
+    local procedure PostShipment(ShipmentNo: Code[20]; IsLastPass: Boolean)
     var
         ShipmentLine: Record "Warehouse Shipment Line";
         WhsePostShipment: Codeunit "Whse.-Post Shipment";
+        ShipAdviceDeferral: Codeunit "Dockbeam Ship. Advice Deferral";
     begin
+        // The subscription ends when the local variable goes out of scope.
+        if not IsLastPass then
+            BindSubscription(ShipAdviceDeferral);
+
         ShipmentLine.SetRange("No.", ShipmentNo);
         ShipmentLine.FindFirst();
         WhsePostShipment.SetPostingSettings(false);

@@ -88,6 +88,7 @@ permissionset 73400 "Dockbeam API"
         codeunit "Dockbeam Result Writer" = X,
         codeunit "Dockbeam Sales Route" = X,
         codeunit "Dockbeam Setup Checker" = X,
+        codeunit "Dockbeam Ship. Advice Deferral" = X,
         codeunit "Dockbeam Stock Reader" = X,
         codeunit "Dockbeam Whse. Receipt Route" = X,
         codeunit "Dockbeam Whse. Shipment Route" = X,
