@@ -11,7 +11,6 @@ export const toQuantity = (value: Big.BigSource): Quantity => new Big(value).rou
 export const plus = (a: Quantity, b: Quantity) => toQuantity(new Big(a).plus(b));
 export const minus = (a: Quantity, b: Quantity) => toQuantity(new Big(a).minus(b));
 export const times = (a: Quantity, b: Big.BigSource) => toQuantity(new Big(a).times(b));
-export const dividedBy = (a: Quantity, b: Big.BigSource) => toQuantity(new Big(a).div(b));
 export const exceeds = (a: Quantity, b: Quantity) => new Big(a).gt(b);
 export const isPositive = (quantity: Quantity) => exceeds(quantity, '0');
 export const sum = (quantities: readonly Quantity[]) => quantities.reduce(plus, '0');

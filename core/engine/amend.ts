@@ -1,6 +1,6 @@
 import type { DocLine } from '../model/document';
 import type { Capture } from '../model/posting';
-import { exceeds, least, minus, plus, type Quantity } from '../quantity';
+import { exceeds, minus, type Quantity } from '../quantity';
 import { describeExcess, getCapacity } from './allocation';
 import { checkLot } from './checks/lot';
 import { checkPalletContents, checkPalletReuse } from './checks/pallet';
@@ -16,10 +16,16 @@ import { findKnownLot } from './stock';
 import { convertWeight, getMatchUnit } from './units';
 import type { RecordedEntry } from './worksheet';
 
-/** The captures of the last entry, while a barcode can still belong to its label. */
-export function listAmendableEntries({ worksheet }: EngineContext, { entry, lastEntry }: Draft): RecordedEntry[] {
+/** The captures of the last entry, while a barcode can still belong to its label: same user, day and mode. */
+export function listAmendableEntries(context: EngineContext, { entry, lastEntry }: Draft): RecordedEntry[] {
+  const { worksheet, user, today, settings } = context;
   if (!lastEntry?.isAmendable || isPartialEntry(entry)) return [];
-  return lastEntry.parts.flatMap(({ captureId }) => worksheet.getEntry(captureId) ?? []);
+  return lastEntry.parts
+    .flatMap(({ captureId }) => worksheet.getEntry(captureId) ?? [])
+    .filter(
+      ({ capture }) =>
+        capture.userId === user.id && capture.scanDate === today && capture.perUnit === settings.perUnitScan,
+    );
 }
 
 function findMissingStep(capture: Capture, label: Label): Step | null {
@@ -54,15 +60,13 @@ function checkAmendment(context: EngineContext, { line, capture }: RecordedEntry
 
 /** Replaces a quantity that was derived from the label's count with the label's net weight. */
 function amendQuantity(context: EngineContext, draft: Draft, { line, capture }: RecordedEntry, qty: Quantity): Outcome {
-  const { worksheet } = context;
   const addedQty = minus(qty, capture.qty);
   if (exceeds(addedQty, getCapacity(context, line, capture.lotNo))) {
     return refuseInput(describeExcess(context, line, [line], addedQty));
   }
-  const targetQty = least(line.expectedQty, line.maxQty ?? line.expectedQty);
-  const isOpen = exceeds(targetQty, plus(worksheet.getDoneQty(line), addedQty));
+  const nextLine = context.worksheet.isCompleteAfter(line, addedQty) ? findNextOpenLine(context, line) : null;
   const nextDraft: Draft = {
-    ...focusLine(context, draft, isOpen ? line : (findNextOpenLine(context, line) ?? line)),
+    ...focusLine(context, draft, nextLine ?? line),
     lastEntry: { parts: [{ captureId: capture.id, qty }], quantitySource: 'weight', isAmendable: true },
   };
   return acceptChange({ draft: nextDraft, putCaptures: [{ ...capture, qty }] }, { code: 'amended', step: 'quantity' });
@@ -77,9 +81,8 @@ export function amendLastEntry(
 ): Outcome | null {
   const entries = label.item ? [] : listAmendableEntries(context, draft);
   const [first] = entries;
-  if (!first || first.capture.userId !== context.user.id || findContradiction(first.capture, label)) return null;
+  if (!first || findContradiction(first.capture, label)) return null;
   const { line, capture } = first;
-  if (capture.perUnit !== context.settings.perUnitScan) return null;
 
   const takesWeight = entries.length === 1 && draft.lastEntry?.quantitySource === 'count';
   const weightQty = takesWeight ? convertWeight(context, line, label.weight ?? null) : null;

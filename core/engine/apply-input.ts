@@ -3,7 +3,7 @@ import { enterQuantity } from './advance';
 import { applyLot, applyScan } from './apply-scan';
 import { applyText } from './apply-text';
 import type { EngineContext } from './context';
-import { changeLot, deleteCapture, reopenSteps, undoLastEntry } from './corrections';
+import { changeLastQuantity, changeLot, deleteCapture, reopenSteps, undoLastEntry } from './corrections';
 import { resetEntry, setEntry, type Draft } from './draft';
 import { getFocusedLine } from './focus';
 import type { EngineInput } from './input';
@@ -36,6 +36,8 @@ export function applyInput(context: EngineContext, draft: Draft, input: EngineIn
       return applyScan(context, draft, line, { barcode: input.barcode, typed: input.typed ?? false });
     case 'undo':
       return undoLastEntry(context, draft);
+    case 'changeLastQuantity':
+      return changeLastQuantity(context, draft);
     case 'deleteCapture':
       return deleteCapture(context, draft, input.captureId);
     case 'goToLine':

@@ -21,16 +21,12 @@ function findMatch(line: DocLine, matches: readonly ItemMatch[]): ItemMatch | un
   return fitting.find(({ uom }) => uom === line.uom) ?? fitting[0];
 }
 
-/** A line that can still take the item: an open one in the selected bin, else an open one, else one with tolerance. */
-function findLineWithCapacity(
-  context: EngineContext,
-  entry: Entry,
-  matches: readonly ItemMatch[],
-): DocLine | undefined {
+const listMatchingLines = ({ worksheet }: EngineContext, matches: readonly ItemMatch[]) =>
+  matches.flatMap((match) => worksheet.findLinesByItem(match.itemNo).filter((line) => findMatch(line, [match])));
+
+/** An open line in the selected bin, else an open line, else one with tolerance left. */
+function findLineWithCapacity(context: EngineContext, entry: Entry, lines: DocLine[]): DocLine | undefined {
   const { worksheet } = context;
-  const lines = matches.flatMap((match) =>
-    worksheet.findLinesByItem(match.itemNo).filter((line) => findMatch(line, [match])),
-  );
   const openLines = lines.filter((line) => worksheet.isOpen(line));
   return (
     openLines.find(({ binCode }) => binCode === entry.binCode) ??
@@ -96,11 +92,14 @@ export function applyLabel(context: EngineContext, draft: Draft, line: DocLine, 
   if (!matches || (fitsLine && isPositive(getCapacity(context, line))))
     return applyLabelToLine(context, draft, line, label);
 
-  const otherLine = findLineWithCapacity(context, draft.entry, matches);
+  const matchingLines = listMatchingLines(context, matches);
+  const otherLine = findLineWithCapacity(context, draft.entry, matchingLines);
   const isOrderFree = fitsLine || settings.anyLineOrder || worksheet.openLineCount === 0;
   const hasItem = draft.entry.unit !== null && isPartialEntry(draft.entry);
-  if (otherLine && isOrderFree && !hasItem) {
-    return applyLabelToLine(context, moveEntryToLine(context, draft, otherLine), otherLine, label);
+  // Where no line takes the item, one of its lines gives the reason.
+  const targetLine = otherLine ?? (fitsLine ? undefined : matchingLines[0]);
+  if (targetLine && isOrderFree && !hasItem) {
+    return applyLabelToLine(context, moveEntryToLine(context, draft, targetLine), targetLine, label);
   }
   // A pallet that no line takes is refused by the pallet check, which names what it holds.
   const isWrongItem = !fitsLine && (label.item !== undefined || otherLine !== undefined);

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { GTIN, OTHER_USER_ID, TRACKED, USER_ID } from '../test/fixtures';
+import { GTIN, OTHER_USER_ID, PALLET_1, TRACKED, USER_ID } from '../test/fixtures';
 import { startEngine } from './test/driver';
 
 const UNDO = { type: 'undo' };
@@ -84,6 +84,22 @@ describe('Undo', () => {
     const engine = startEngine().scanCodes('A').enterText('4');
     engine.user = { id: OTHER_USER_ID, role: 'operator' };
     expect(engine.submitInput(UNDO).feedback.code).toBe('notOwnEntry');
+  });
+});
+
+describe('changing the last quantity', () => {
+  const CHANGE = { type: 'changeLastQuantity' };
+
+  test("keeps the label's other values, on the entry's own line", () => {
+    const engine = startEngine({ hasBins: true, lines: [TRACKED, { itemNo: 'B' }] });
+    engine.scanCodes('B2', `(00)${PALLET_1}(02)${GTIN.A}(17)281231(37)10(10)L1`).submitInput(CHANGE).enterText('9');
+    expect(engine.captures).toMatchObject([
+      { lineId: 'line-1', binCode: 'B2', lotNo: 'L1', expiryDate: '2028-12-31', palletId: PALLET_1, qty: '9' },
+    ]);
+  });
+
+  test('never discards an entry in progress', () => {
+    expect(startEngine().scanCodes(`(02)${GTIN.A}(37)4`, 'A').submitInput(CHANGE).outcome.change).toBeNull();
   });
 });
 

@@ -8,6 +8,7 @@ import { focusLine, getFocusedLine } from './focus';
 import type { Step } from './input';
 import { isStockPallet } from './label';
 import { acceptChange, refuseInput, type Outcome } from './outcome';
+import { getMatchUnit } from './units';
 import type { RecordedEntry } from './worksheet';
 
 const CLEARED_FIELDS: Record<Step, Partial<Entry>> = {
@@ -62,6 +63,23 @@ export function undoLastEntry(context: EngineContext, draft: Draft): Outcome {
     lastEntry: deleteCaptureIds.length === 0 ? { ...lastEntry, isAmendable: false } : null,
   };
   return acceptChange({ draft: nextDraft, putCaptures, deleteCaptureIds }, { code: 'undone' });
+}
+
+/** For a label whose count is wrong, such as a pallet with a damaged case: its other values need not be typed. */
+export function changeLastQuantity(context: EngineContext, draft: Draft): Outcome {
+  const [part, ...otherParts] = draft.lastEntry?.parts ?? [];
+  const recorded = part && context.worksheet.getEntry(part.captureId);
+  if (!recorded || otherParts.length > 0 || context.settings.perUnitScan || isPartialEntry(draft.entry)) {
+    return refuseInput({ code: 'notApplicable' });
+  }
+  const { line, capture } = recorded;
+  if (!canDeleteCapture(context, capture)) return refuseInput({ code: 'notOwnEntry' });
+
+  const { lotNo, expiryDate, palletId, typed } = capture;
+  const returned = returnToEntry(context, { ...draft, focus: null }, recorded);
+  const unit = getMatchUnit(context, line);
+  const entry: Entry = { ...returned.entry, unit, lotNo, expiryDate, palletId, typedSteps: typed ? ['item'] : [] };
+  return acceptChange({ draft: { ...returned, entry, lastEntry: null }, deleteCaptureIds: [capture.id] });
 }
 
 /** Gives the focus to a line that has become open, if the line in focus needs no more work. */

@@ -16,6 +16,8 @@ export type EngineInput =
   | { type: 'clearEntry' }
   /** Removes the last entry, or in per-unit mode the last unit. */
   | { type: 'undo' }
+  /** Removes the last entry, if it is a single capture outside per-unit mode, and asks for its quantity again. */
+  | { type: 'changeLastQuantity' }
   | { type: 'changeLot' }
   | { type: 'goToLine'; lineId: string }
   | { type: 'skipLine' }

@@ -97,6 +97,11 @@ describe('anyLineOrder', () => {
     expect(engine.captures).toMatchObject([{ lineId: 'line-2', lotNo: 'L1' }]);
   });
 
+  test("a full line's item is refused with that line's limit", () => {
+    const engine = startInAnyOrder(TWO_ITEMS).scanCodes(`(02)${GTIN.B}(37)10`, 'B');
+    expect([engine.feedback.code, engine.line.id]).toEqual(['overLimit', 'line-1']);
+  });
+
   test('an entry that has its item is not abandoned', () => {
     expect(startInAnyOrder(TWO_ITEMS).scanCodes('A', 'B').feedback.code).toBe('wrongItem');
   });

@@ -143,6 +143,12 @@ describe('a trailing barcode', () => {
     expect([engine.captures[0].palletId, engine.entry.palletId]).toEqual([null, PALLET_1]);
   });
 
+  test('starts a new entry on the next day', () => {
+    const engine = startEngine().scanCodes(CONTENT);
+    engine.now = new Date(2027, 0, 8, 6);
+    expect(engine.scanCodes(SSCC).captures[0].palletId).toBeNull();
+  });
+
   test('starts a new entry after a change of user', () => {
     const engine = startEngine().scanCodes(CONTENT);
     engine.user = { id: OTHER_USER_ID, role: 'supervisor' };

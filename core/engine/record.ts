@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import type { DocLine } from '../model/document';
 import type { Capture } from '../model/posting';
-import { exceeds, plus } from '../quantity';
+import { plus } from '../quantity';
 import { allocateQuantity, sumAllocated, type Allocation } from './allocation';
 import type { EngineContext } from './context';
 import type { Draft, Entry, QuantitySource } from './draft';
@@ -51,8 +51,7 @@ function toCapture(context: EngineContext, { line, entry, qty }: Allocation, spl
 
 /** Moves on if the allocations complete `line`. In per-unit mode the entry's values stay while the focus does. */
 function advanceFocus(context: EngineContext, draft: Draft, line: DocLine, allocations: Allocation[]): Draft {
-  const isComplete = (target: DocLine) =>
-    !exceeds(context.worksheet.getRemainingQty(target), sumAllocated(allocations, target));
+  const isComplete = (target: DocLine) => context.worksheet.isCompleteAfter(target, sumAllocated(allocations, target));
   const completeLines = allocations.map((allocation) => allocation.line).filter(isComplete);
   const nextLine = isComplete(line) ? findNextOpenLine(context, line, completeLines) : null;
   if (nextLine || !context.settings.perUnitScan) return focusLine(context, draft, nextLine ?? line);

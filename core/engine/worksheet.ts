@@ -1,7 +1,7 @@
 import type { DocLine, WorkDocument } from '../model/document';
 import type { Capture, Short } from '../model/posting';
 import { MultiMap, toCompositeKey } from '../multi-map';
-import { isPositive, least, plus, subtractToZero, times, type Quantity } from '../quantity';
+import { exceeds, least, minus, plus, subtractToZero, type Quantity } from '../quantity';
 import { isOutbound } from '../rules/flows';
 import { toMovements, type Movement } from '../warehouse/movements';
 
@@ -21,6 +21,8 @@ export interface RecordedEntry {
 interface LineState {
   line: DocLine;
   index: number;
+  /** The expected quantity, or the ERP's maximum where that is lower. */
+  targetQty: Quantity;
   doneQty: Quantity;
   /** Oldest first. */
   captures: Capture[];
@@ -58,7 +60,8 @@ export class Worksheet {
   ) {
     this.lines = isOutbound(document.kind) ? sortByBin(document.lines) : document.lines;
     this.lines.forEach((line, index) => {
-      this.states.set(line.id, { line, index, doneQty: '0', captures: [], short: null });
+      const targetQty = line.maxQty === null ? line.expectedQty : least(line.expectedQty, line.maxQty);
+      this.states.set(line.id, { line, index, targetQty, doneQty: '0', captures: [], short: null });
       this.linesByItem.add(line.itemNo, line);
       if (line.binCode) this.linesByBin.add(line.binCode, line);
       this.updateOpenLines(line);
@@ -88,7 +91,14 @@ export class Worksheet {
 
   /** What is still expected and the ERP takes now, without any tolerance. */
   getRemainingQty(line: DocLine): Quantity {
-    return subtractToZero(least(line.expectedQty, line.maxQty ?? line.expectedQty), this.getDoneQty(line));
+    const { targetQty, doneQty } = this.getState(line);
+    return subtractToZero(targetQty, doneQty);
+  }
+
+  /** Whether the line would have no remainder after `addedQty`, which may be negative. */
+  isCompleteAfter(line: DocLine, addedQty: Quantity): boolean {
+    const { targetQty, doneQty } = this.getState(line);
+    return !exceeds(targetQty, plus(doneQty, addedQty));
   }
 
   getShort(line: DocLine): Short | null {
@@ -185,14 +195,14 @@ export class Worksheet {
 
   private updateIndexes(operation: 'add' | 'delete', entry: RecordedEntry): void {
     const { line, capture } = entry;
-    const signedQty = times(capture.qty, operation === 'add' ? 1 : -1);
+    const signedCapture = operation === 'add' ? capture : { ...capture, qty: minus('0', capture.qty) };
     const state = this.getState(line);
-    state.doneQty = plus(state.doneQty, signedQty);
+    state.doneQty = plus(state.doneQty, signedCapture.qty);
     this.updateOpenLines(line);
     if (capture.palletId) this.entriesByPallet[operation](capture.palletId, entry);
     if (capture.lotNo)
       this.entriesByLot[operation](toCompositeKey(line.itemNo, line.variantCode, capture.lotNo), entry);
-    for (const movement of toMovements(this.document.kind, line, { ...capture, qty: signedQty }, false)) {
+    for (const movement of toMovements(this.document.kind, line, signedCapture, false)) {
       this.addMovement(line.itemNo, movement);
     }
   }
@@ -200,13 +210,14 @@ export class Worksheet {
   private addMovement(itemNo: string, movement: Movement): void {
     const totals = this.movements.get(itemNo) ?? new Map<string, Movement>();
     const key = toCompositeKey(movement.variantCode, movement.binCode, movement.lotNo, movement.palletId);
-    totals.set(key, { ...movement, qty: plus(totals.get(key)?.qty ?? '0', movement.qty) });
+    const total = totals.get(key);
+    totals.set(key, total ? { ...total, qty: plus(total.qty, movement.qty) } : movement);
     this.movements.set(itemNo, totals);
   }
 
   private updateOpenLines(line: DocLine): void {
-    const isOpen = !line.unsupported && !this.getShort(line) && isPositive(this.getRemainingQty(line));
-    if (isOpen) this.openLineIds.add(line.id);
+    const { short, targetQty, doneQty } = this.getState(line);
+    if (!line.unsupported && !short && exceeds(targetQty, doneQty)) this.openLineIds.add(line.id);
     else this.openLineIds.delete(line.id);
   }
 }

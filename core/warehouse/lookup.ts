@@ -38,7 +38,7 @@ interface LookupSource {
   getStock(itemNo: string): ItemStock;
 }
 
-export function toLookupRow(catalog: Catalog, row: StockRow): LookupRow {
+function toLookupRow(catalog: Catalog, row: StockRow): LookupRow {
   const item = catalog.getItem(row.itemNo);
   const isBinBlocked = row.binCode !== null && catalog.getBin(row.binCode)?.outboundBlocked === true;
   return { ...row, blocked: row.blocked || isBinBlocked, itemName: item?.name ?? '', uom: item?.baseUom ?? '' };

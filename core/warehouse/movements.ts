@@ -44,6 +44,7 @@ export function findPendingEntries(
  * the ERP have them before a later posting needs them.
  */
 export function toMovements(kind: DocumentKind, line: DocLine, capture: Capture, inPosting: boolean): Movement[] {
+  if (!isOutbound(kind) && !inPosting) return [];
   const brought: Movement = {
     variantCode: line.variantCode,
     binCode: capture.binCode,
@@ -52,7 +53,7 @@ export function toMovements(kind: DocumentKind, line: DocLine, capture: Capture,
     palletId: line.palletTracked ? capture.palletId : null,
     qty: times(capture.qty, line.qtyPerUom),
   };
-  if (!isOutbound(kind)) return inPosting ? [brought] : [];
+  if (!isOutbound(kind)) return [brought];
   const taken = { ...brought, qty: minus('0', brought.qty) };
   return inPosting && line.toBinCode ? [taken, { ...brought, binCode: line.toBinCode }] : [taken];
 }
@@ -70,10 +71,11 @@ export function applyMovements(stock: ItemStock, movements: readonly Movement[])
   const bins = [...stock.bins];
   const lots = [...stock.lots];
   for (const { binCode, expiryDate, variantCode, lotNo, palletId, qty } of movements) {
-    const row = { variantCode, qty, blocked: false };
-    lots.push({ ...row, lotNo, palletId, expiryDate });
+    lots.push({ variantCode, lotNo, palletId, expiryDate, qty, blocked: false });
     if (!binCode) continue;
-    bins.push({ ...row, binCode, lotNo: binsTrackLots ? lotNo : null, palletId: binsTrackPallets ? palletId : null });
+    const binLotNo = binsTrackLots ? lotNo : null;
+    const binPalletId = binsTrackPallets ? palletId : null;
+    bins.push({ variantCode, binCode, lotNo: binLotNo, palletId: binPalletId, qty, blocked: false });
   }
   return { itemNo: stock.itemNo, bins, lots };
 }

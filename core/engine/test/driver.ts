@@ -32,24 +32,26 @@ export interface Scenario extends CatalogValues, Pick<DocumentValues, 'kind' | '
 }
 
 /** Feeds inputs to the engine and applies their changes, as a work session does. */
-export class EngineDriver {
+class EngineDriver {
   readonly catalog;
   readonly worksheet;
   user = { id: USER_ID, role: 'operator' as Role };
+  now;
   draft;
   outcome: Outcome = { change: null, feedback: null };
   private readonly generateId = createIdGenerator();
 
   constructor(private readonly scenario: Scenario = {}) {
-    const { kind = 'receive', lines, captures = [] } = scenario;
+    const { kind = 'receive', lines, captures = [], now = NOON } = scenario;
+    this.now = now;
     this.catalog = createCatalog(scenario);
     this.worksheet = new Worksheet(createDocument({ kind, lines }), captures.map(createCapture));
     this.draft = reconcileDraft(this.context, parseDraft(null)).draft;
   }
 
   get context() {
-    const { settings, pendingDocuments = [], now = NOON } = this.scenario;
-    const { worksheet, catalog, user, generateId } = this;
+    const { settings, pendingDocuments = [] } = this.scenario;
+    const { worksheet, catalog, user, now, generateId } = this;
     const sources = { worksheet, catalog, user, generateId, pendingDocuments, now, deviceId: DEVICE_ID };
     return createEngineContext({ ...sources, settings: { ...DEFAULT_SETTINGS, ...settings } });
   }
