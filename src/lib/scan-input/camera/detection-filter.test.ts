@@ -63,6 +63,16 @@ test('emits a skipped barcode once the next step expects it', () => {
   expect(scans).toEqual([EAN, SSCC]);
 });
 
+test.each([
+  ['a carrier’s tracking number', '1Z999AA10123456784'],
+  ['the barcode of the surrounding case', '19521234543210'],
+])('does not emit %s beside the target, even if the step would accept it', (_, neighbourText) => {
+  const { scans, isExpected, showBarcodes } = createCamera();
+  isExpected.mockReturnValue(true);
+  showBarcodes([neighbourText, EAN], 5_000);
+  expect(scans).toEqual([EAN]);
+});
+
 test('emits a skipped barcode once the camera has moved to it', () => {
   const { scans, showBarcodes } = createCamera();
   showBarcodes(['A-01', 'A-02'], 1_000);

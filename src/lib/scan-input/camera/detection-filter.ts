@@ -22,6 +22,11 @@ export interface DetectionFilterOptions {
 
 const countFields = (code: VisibleCode) => Object.keys(code.barcode.fields).length;
 
+/** Whether `code` has GS1 fields and none of `labelCodes` has any of the same ones. */
+const complementsLabel = (code: VisibleCode, labelCodes: VisibleCode[]) =>
+  countFields(code) > 0 &&
+  Object.keys(code.barcode.fields).every((name) => labelCodes.every(({ barcode }) => !(name in barcode.fields)));
+
 /** Reduces the camera's stream of detections to scans: the targeted barcode, once each time that it enters the view. */
 export class DetectionFilter {
   private readonly visibleCodes = new Map<string, VisibleCode>();
@@ -66,12 +71,13 @@ export class DetectionFilter {
     this.options.onScan(best.barcode.raw);
   }
 
-  /** A skipped barcode becomes the target only when the step expects it, or when no emitted barcode is in view. */
+  /** While an emitted barcode is in view, a skipped one is a target only as an expected part of the same label. */
   private findTarget(candidates: VisibleCode[]) {
-    const isEmittedCodeVisible = [...this.visibleCodes.values()].some((code) => code.state === 'emitted');
-    return (
-      candidates.find((code) => this.options.isExpected(code.barcode)) ??
-      candidates.find((code) => code.state === 'new' || !isEmittedCodeVisible)
+    const emittedCodes = [...this.visibleCodes.values()].filter((code) => code.state === 'emitted');
+    const isAimedAt = (code: VisibleCode) => code.state === 'new' || emittedCodes.length === 0;
+    const expectedCode = candidates.find(
+      (code) => (isAimedAt(code) || complementsLabel(code, emittedCodes)) && this.options.isExpected(code.barcode),
     );
+    return expectedCode ?? candidates.find(isAimedAt);
   }
 }

@@ -18,6 +18,16 @@ test.each([
   expect(parseFields(result)).toEqual({ gtin: '09521234543213', lot: 'L1', expiry: '2028-12-31' });
 });
 
+test('reads the unmarked date and lot barcode of a pallet label on iOS', () => {
+  expect(parseFields({ type: 'code128', data: '1728123110L1' })).toEqual({ expiry: '2028-12-31', lot: 'L1' });
+});
+
+test.each([
+  ['a lot that starts with 10', { data: '10D9T' }],
+  ['a lot that starts with 17 and a date', { data: '17311205X' }],
+  ['a Code 128 that Android did not mark as GS1', { raw: '1728123110L1' }],
+])('leaves %s as plain text', (_, values) => expect(parseFields({ type: 'code128', ...values })).toEqual({}));
+
 test('ignores a result with no value', () => {
   expect(toDetection({ type: 'qr', raw: 'null', data: 'null' }, VIEW_SIZE)).toBeNull();
 });

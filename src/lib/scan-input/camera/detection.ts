@@ -21,6 +21,17 @@ export interface Detection {
   distance: number;
 }
 
+/** A GS1 date followed by a lot, count or weight: the barcode of a pallet label that has no key of its own. */
+const DATE_THEN_ATTRIBUTE = /^(1[1357]\d\d(0[1-9]|1[0-2])([0-2]\d|3[01]))+(10|37|3[12]0\d)./;
+
+/** The prefix that a hardware scanner would send, for the two cases that the parser would misread without one. */
+function inferAimPrefix(text: string, type: string, isAndroidRawValue: boolean): string {
+  // Only `type` distinguishes UPC-E from EAN-8.
+  if (type === 'upc_e' && expandUpcE(text)) return ']E0';
+  // Android marks GS1-128 itself. iOS does not, and the lot step would take the whole text as a lot.
+  return type === 'code128' && !isAndroidRawValue && DATE_THEN_ATTRIBUTE.test(text) ? ']C1' : '';
+}
+
 export function toDetection(
   { raw, data, type, bounds }: BarcodeScanningResult,
   viewSize: { width: number; height: number },
@@ -34,6 +45,5 @@ export function toDetection(
         bounds.origin.y + (bounds.size.height - viewSize.height) / 2,
       )
     : Number.MAX_VALUE;
-  // Only `type` distinguishes UPC-E from EAN-8, so UPC-E gets the AIM prefix that a hardware scanner would send.
-  return { text: type === 'upc_e' && expandUpcE(text) ? `]E0${text}` : text, distance };
+  return { text: inferAimPrefix(text, type, text === raw) + text, distance };
 }
