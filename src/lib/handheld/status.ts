@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import type { HandheldContext } from './context';
-import { listQueueItems, requiresAction } from './queue/queue-items';
+import { listLocalItems, requiresAction } from './queue/queue-items';
 import type { HandheldStatus } from './types/status';
 import type { Workers } from './workers';
 
@@ -11,7 +11,8 @@ function computeStatus(context: HandheldContext, { reconciler }: Workers): Handh
   const { deviceId, language, locationCode, separator, sessionExpired } = settings.getSettings();
   const account = sessions.getSession()?.account ?? null;
   const cache = location.getCache();
-  const rows = listQueueItems(context, reconciler.listCompanyPostings()).map(({ row }) => row);
+  const rows = listLocalItems(context).map(({ row }) => row);
+  const otherDevicesFailures = reconciler.listCompanyPostings().filter(({ state }) => state === 'failed');
   return {
     deviceId,
     serverUrl: sessions.getServerUrl(),
@@ -23,7 +24,7 @@ function computeStatus(context: HandheldContext, { reconciler }: Workers): Handh
     online: connectivity.isOnline(),
     sync: cache ? { ...cache.syncActivity, dataAsOf: records.getSyncState(cache.scope).dataAsOf } : IDLE_SYNC,
     queuedCount: rows.filter(({ state }) => state === 'queued' || state === 'sending').length,
-    actionRequiredCount: rows.filter(requiresAction).length,
+    actionRequiredCount: rows.filter(requiresAction).length + otherDevicesFailures.length,
     colleagues: cache?.colleagues ?? {},
   };
 }

@@ -10,11 +10,11 @@ const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 
 /** Starts the jobs that run whatever the screens do, and decides when each of them runs. */
 export function startWorkers(context: HandheldContext) {
-  const { background, connectivity, crashes, events, history, location, sessions, work } = context;
+  const { background, connectivity, crashes, events, history, location, records, sessions, work } = context;
   const outbox = createOutbox(context, () => void reconciler.reconcileLocalPostings());
   const reconciler = createReconciler(context, () => void outbox.drainOutbox());
   const syncDocuments = createDocumentSync(context);
-  const exchangePresence = createPresence(context);
+  const presence = createPresence(context);
   const ssccPool = createSsccPool(context);
 
   const cleanUpStorage = background.createJob(async () => {
@@ -28,13 +28,21 @@ export function startWorkers(context: HandheldContext) {
     void outbox.drainOutbox();
     void reconciler.reconcileLocalPostings();
     void reconciler.refreshCompanyPostings();
-    void exchangePresence();
+    void presence.exchangePresence();
     void ssccPool.refillPool();
   }
 
   function refreshAll() {
     runHeartbeat();
     if (connectivity.isOnline()) void syncDocuments();
+  }
+
+  /** Not `refreshAll`: if requests time out because the server is overloaded, that would multiply the load. */
+  function resumeAfterFailedRequest() {
+    const scope = location.getScope();
+    if (!scope || !connectivity.isOnline()) return;
+    void outbox.drainOutbox();
+    if (records.getSyncState(scope).dataAsOf === null) void syncDocuments();
   }
 
   const readConditions = () => ({
@@ -55,8 +63,9 @@ export function startWorkers(context: HandheldContext) {
     if (hasChanged('session')) crashes.identify(conditions.account?.user.id ?? null);
     if (hasNewOwner) events.emit('documents', 'catalog');
     if (hasChanged('session') || hasChanged('reconnectCount')) void outbox.flushOutbox();
-    if (hasNewOwner || hasChanged('online')) refreshAll();
+    if (hasNewOwner || hasChanged('reconnectCount')) refreshAll();
     else if (hasChanged('account')) runHeartbeat();
+    else if (hasChanged('online')) resumeAfterFailedRequest();
   }
 
   events.subscribe('status', handleConditionChange);
@@ -74,7 +83,7 @@ export function startWorkers(context: HandheldContext) {
     refreshAll();
   }
 
-  return { exchangePresence, handleForeground, outbox, reconciler, ssccPool, syncDocuments };
+  return { handleForeground, outbox, presence, reconciler, ssccPool, syncDocuments };
 }
 
 export type Workers = ReturnType<typeof startWorkers>;

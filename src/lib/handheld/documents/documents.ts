@@ -27,11 +27,11 @@ export function createDocuments(context: HandheldContext, workers: Workers): Doc
   return {
     ...createDocumentQueries(context),
     async refreshDocuments() {
-      await Promise.all([workers.syncDocuments({ fresh: true }), workers.exchangePresence()]);
+      await Promise.all([workers.syncDocuments({ fresh: true }), workers.presence.exchangePresence()]);
     },
     startPolling() {
       syncIfOnline();
-      void workers.exchangePresence();
+      void workers.presence.exchangePresence();
       return background.setInterval(POLL_INTERVAL_MS, syncIfOnline);
     },
     async postDocument(documentId, approver) {

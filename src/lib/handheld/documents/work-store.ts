@@ -87,10 +87,10 @@ export function createWorkStore(context: HandheldContext, workers: Workers, cach
       database.runExclusive('scan', (connection) => saveWork(connection, document, change)),
     watchDocument(documentId, listener) {
       const stopWatching = work.watchDocument(scope, documentId, listener);
-      void workers.exchangePresence();
+      workers.presence.reportIfChanged();
       return () => {
         stopWatching();
-        void workers.exchangePresence();
+        workers.presence.reportIfChanged();
       };
     },
     getPendingEntries() {

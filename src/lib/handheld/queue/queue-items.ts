@@ -93,23 +93,17 @@ function listWorkItems({ sessions, work: repository }: HandheldContext, user: Us
   });
 }
 
-function createServerItem(summary: PostingSummary, user: User, currentConnectionId: string | undefined): QueueItem {
-  const { connectionId, deviceId: _deviceId, ...fields } = summary;
-  const state = summary.state === 'failed' && summary.error ? getStateForError(summary.error) : summary.state;
-  const actions = listActions(state, user).filter(
-    (action) => connectionId === currentConnectionId || action === 'discard',
-  );
-  return { source: 'server', row: { ...ROW_DEFAULTS, ...fields, state, actions, otherDevice: true }, summary };
+/** From memory: this device's rows for the signed-in user's company, except its posted history. */
+export function listLocalItems(context: HandheldContext): QueueItem[] {
+  const user = context.sessions.getSession()?.account.user;
+  return user ? [...listOutboxItems(context, user), ...listWorkItems(context, user)] : [];
 }
 
-/** From memory: every row of the signed-in user's company except this device's posted history. */
-export function listQueueItems(context: HandheldContext, companyPostings: PostingSummary[]): QueueItem[] {
-  const account = context.sessions.getSession()?.account;
-  if (!account) return [];
-  const { user, company } = account;
-  return [
-    ...listOutboxItems(context, user),
-    ...listWorkItems(context, user),
-    ...companyPostings.map((summary) => createServerItem(summary, user, company.connection?.id)),
-  ];
+export function createServerItem({ sessions }: HandheldContext, summary: PostingSummary): QueueItem {
+  const { user, company } = sessions.requireSession().account;
+  const { connectionId, deviceId: _deviceId, ...fields } = summary;
+  const state = summary.state === 'failed' && summary.error ? getStateForError(summary.error) : summary.state;
+  const isCurrentConnection = connectionId === company.connection?.id;
+  const actions = listActions(state, user).filter((action) => isCurrentConnection || action === 'discard');
+  return { source: 'server', row: { ...ROW_DEFAULTS, ...fields, state, actions, otherDevice: true }, summary };
 }

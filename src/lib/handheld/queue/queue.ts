@@ -10,7 +10,7 @@ import { getCompanyKey } from '../storage/scope';
 import type { Approver } from '../types/documents';
 import type { Queue, QueueAction, QueueRow } from '../types/queue';
 import type { Workers } from '../workers';
-import { listQueueItems, requiresAction, ROW_DEFAULTS, type QueueItem } from './queue-items';
+import { createServerItem, listLocalItems, requiresAction, ROW_DEFAULTS, type QueueItem } from './queue-items';
 import { copyServerPosting, reopenDocument, replacePosting, toLostVoidResult, voidPosting } from './voiding';
 
 const createNotAllowedError = (action: QueueAction) =>
@@ -18,7 +18,10 @@ const createNotAllowedError = (action: QueueAction) =>
 
 export function createQueue(context: HandheldContext, { outbox, reconciler }: Workers): Queue {
   const { api, database, history, postings, sessions, work } = context;
-  const listItems = () => listQueueItems(context, reconciler.listCompanyPostings());
+  const listItems = () => [
+    ...listLocalItems(context),
+    ...reconciler.listCompanyPostings().map((summary) => createServerItem(context, summary)),
+  ];
   const findItem = (rowId: string) => listItems().find(({ row }) => row.id === rowId);
 
   function getCurrentCompanyKey() {

@@ -1,4 +1,5 @@
 import type { Colleague } from '@dockbeam/core/api/documents';
+import { dequal } from 'dequal';
 import type { HandheldContext } from '../context';
 import type { Scope } from '../storage/scope';
 
@@ -12,27 +13,36 @@ function groupNamesByDocument(colleagues: Colleague[]): Record<string, string[]>
   return Object.fromEntries(names);
 }
 
-/** Returns the trigger that reports this user's documents to the server and receives the other devices'. */
+/** Reports which documents this user is working on, and receives the same of the other devices. */
 export function createPresence(context: HandheldContext) {
   const { api, background, connectivity, events, location, sessions, settings, work } = context;
+  let reportedIds: string[] = [];
 
-  function listActiveDocumentIds(scope: Scope, userId: string) {
+  function listActiveDocumentIds(scope: Scope) {
+    const userId = sessions.requireSession().account.user.id;
     const startedIds = work
       .listWorkInScope(scope)
       .filter((documentWork) => documentWork.state.userId === userId && documentWork.hasOpenEntries())
       .map(({ documentId }) => documentId);
-    return [...new Set([...work.listWatchedDocumentIds(scope), ...startedIds])].slice(0, MAX_DOCUMENT_IDS);
+    return [...new Set([...work.listWatchedDocumentIds(scope), ...startedIds])].slice(0, MAX_DOCUMENT_IDS).sort();
   }
 
-  return background.createJob(async () => {
+  const exchangePresence = background.createJob(async () => {
     const cache = location.getCache();
     if (!cache || !connectivity.isOnline()) return;
     const { scope } = cache;
-    const documentIds = listActiveDocumentIds(scope, sessions.requireSession().account.user.id);
+    reportedIds = listActiveDocumentIds(scope);
     const { colleagues } = await api.callForScope(scope, 'presence', {
-      body: { deviceId: settings.getSettings().deviceId, location: scope.locationCode, documentIds },
+      body: { deviceId: settings.getSettings().deviceId, location: scope.locationCode, documentIds: reportedIds },
     });
     cache.colleagues = groupNamesByDocument(colleagues);
     events.emit('status');
   });
+
+  function reportIfChanged() {
+    const scope = location.getScope();
+    if (scope && !dequal(listActiveDocumentIds(scope), reportedIds)) void exchangePresence();
+  }
+
+  return { exchangePresence, reportIfChanged };
 }
