@@ -1,10 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type { Clock } from '@dockbeam/core/clock';
 import type { WorkDocument } from '@dockbeam/core/model/document';
 import type { Capture } from '@dockbeam/core/model/posting';
 import { onTestFinished } from 'vitest';
 import { createBusinessCentralGateway } from '../../../server/business-central/gateway';
 import type { ErpPosting } from '../../../server/erp/erp';
+import { ManualClock } from '../../manual-clock';
 import type { CompanyData } from '../company-data';
 import { createGatewayOptions } from '../gateway-options';
 import { startBusinessCentral, type StandInOptions } from '../stand-in';
@@ -16,23 +16,8 @@ export const OPERATOR_EMAIL = 'operator@example.com';
 
 /** A clock whose time and timers move only through `advanceTime`. */
 export function createManualClock() {
-  let nowMs = Date.parse(`${TODAY}T08:00:00Z`);
-  const timers = new Set<{ dueMs: number; task: () => void }>();
-  const clock: Clock = {
-    now: () => new Date(nowMs),
-    after(delayMs, task) {
-      const timer = { dueMs: nowMs + delayMs, task };
-      timers.add(timer);
-      return () => timers.delete(timer);
-    },
-  };
-  function advanceTime(durationMs: number) {
-    nowMs += durationMs;
-    for (const timer of [...timers].filter(({ dueMs }) => dueMs <= nowMs)) {
-      timers.delete(timer);
-      timer.task();
-    }
-  }
+  const clock = new ManualClock(Date.parse(`${TODAY}T08:00:00Z`));
+  const advanceTime = (durationMs: number) => clock.advanceTime(durationMs);
   return { clock, advanceTime };
 }
 

@@ -1,0 +1,27 @@
+import type { BusinessCentralStandIn } from '../business-central/stand-in';
+import type { Faults } from './faults';
+import type { HeldPostings } from './held-postings';
+import type { Office } from './office';
+import type { Random } from './random';
+import type { ScanLog } from './scan-log';
+import type { ServerCluster } from './server-cluster';
+import type { SimulatedClock } from './simulated-clock';
+import type { SimulatedDevice } from './simulated-device';
+
+/** What all simulated handhelds of one run share. */
+export interface Simulation {
+  clock: SimulatedClock;
+  random: Random;
+  faults: Faults;
+  erp: BusinessCentralStandIn;
+  office: Office;
+  cluster: ServerCluster;
+  heldPostings: HeldPostings;
+  scanLog: ScanLog;
+  /** The document that each handheld opened last. */
+  recentDocumentIds: Map<SimulatedDevice, string>;
+  /** How often each queue action was used. */
+  actionCounts: Map<string, number>;
+  /** Exceptions that no injected fault explains. Any of them fails the run. */
+  unexpectedErrors: unknown[];
+}

@@ -1,0 +1,88 @@
+import { DOCUMENT_KINDS } from '@dockbeam/core/model/document';
+import { ApiError } from '../../src/lib/handheld/api/api-error';
+import type { DocumentSummary } from '../../src/lib/handheld/types/documents';
+import type { Handheld } from '../../src/lib/handheld/types/handheld';
+import { OPERATOR, SUPERVISOR } from '../sample/accounts';
+import { postDocument, workOnDocument } from './document-actions';
+import { runRandomAction } from './queue-actions';
+import { DiskFullError, type SimulatedDevice } from './simulated-device';
+import type { Simulation } from './simulation';
+import { isSupervisor, signIn, type User } from './user';
+
+const MAX_QUEUED_COUNT = 3;
+const MAX_PAUSE_MS = 10_000;
+const SUPERVISOR_SHARE = 0.3;
+
+const listDocuments = async ({ documents }: Handheld) =>
+  (await Promise.all(DOCUMENT_KINDS.map(documents.listByKind))).flat();
+
+/** Everything on a handheld that has not reached the ERP and has not been deleted. */
+export async function listOutstandingWork(handheld: Handheld) {
+  // Rows are read first, because a void moves entries from a row to a document.
+  const rows = (await handheld.queue.listRows()).filter(({ state }) => state !== 'posted');
+  const startedDocuments = (await listDocuments(handheld)).filter(({ status }) => status === 'inProgress');
+  return { rows, startedDocuments };
+}
+
+function pickDocument({ faults, random, recentDocumentIds }: Simulation, documents: DocumentSummary[]) {
+  const openDocuments = documents.filter(({ status }) => status === 'open');
+  const sharedDocuments = openDocuments.filter(({ id }) => [...recentDocumentIds.values()].includes(id));
+  const shares = sharedDocuments.length > 0 && faults.shouldInject('sameDocument');
+  return random.pickOne(shares ? sharedDocuments : openDocuments);
+}
+
+async function startDocument(user: User) {
+  const { device, handheld, simulation } = user;
+  device.injectFaults();
+  if (simulation.faults.shouldInject('sessionExpired')) await device.network.expireSession();
+
+  const stopPolling = handheld.documents.startPolling();
+  const document = pickDocument(simulation, await listDocuments(handheld));
+  if (!document || simulation.random.getBoolean(0.02)) await handheld.documents.refreshDocuments();
+  stopPolling();
+  if (!document) return;
+  simulation.recentDocumentIds.set(device, document.id);
+  await workOnDocument(user, document.id);
+}
+
+async function work(user: User) {
+  const { handheld, simulation } = user;
+  const { random } = simulation;
+  const { account, queuedCount } = handheld.getStatus();
+  const isShiftChange = random.getBoolean(0.01);
+  if (!account || isShiftChange) return signIn(user, random.getBoolean(SUPERVISOR_SHARE) ? SUPERVISOR : OPERATOR);
+
+  const { rows, startedDocuments } = await listOutstandingWork(handheld);
+  const row = random.pickOne(rows.filter(({ actions }) => actions.length > 0));
+  if (row && random.getBoolean(row.state === 'queued' ? 0.03 : 0.7)) return runRandomAction(user, row);
+  if (queuedCount >= MAX_QUEUED_COUNT) return;
+  const startedDocument = random.pickOne(startedDocuments);
+  return startedDocument ? postDocument(user, startedDocument.id) : startDocument(user);
+}
+
+/** A supervisor resolves what is left. Returns true if there was nothing. */
+async function finishWork(user: User): Promise<boolean> {
+  const { handheld, simulation } = user;
+  if (!isSupervisor(user)) await signIn(user, SUPERVISOR);
+  await handheld.queue.refreshQueue();
+  const { rows, startedDocuments } = await listOutstandingWork(handheld);
+  const row = simulation.random.pickOne(rows.filter(({ actions, state }) => actions.length > 0 && state !== 'queued'));
+  if (row) await runRandomAction(user, row);
+  for (const { id } of startedDocuments) await postDocument(user, id);
+  return isSupervisor(user) && rows.length + startedDocuments.length === 0;
+}
+
+/** Resolves to null after a crash, or after an error that a screen would show. */
+async function runStep<Result>(simulation: Simulation, device: SimulatedDevice, step: (user: User) => Promise<Result>) {
+  await simulation.clock.sleep(simulation.random.getInteger(MAX_PAUSE_MS));
+  try {
+    return await device.runInApp((handheld) => step({ simulation, device, handheld }));
+  } catch (error) {
+    if (!(error instanceof ApiError || error instanceof DiskFullError)) simulation.unexpectedErrors.push(error);
+    return null;
+  }
+}
+
+export const runWorkStep = (simulation: Simulation, device: SimulatedDevice) => runStep(simulation, device, work);
+export const runFinishStep = (simulation: Simulation, device: SimulatedDevice) =>
+  runStep(simulation, device, finishWork);
