@@ -2,14 +2,14 @@ import type { DocLine } from '../model/document';
 import type { Capture } from '../model/posting';
 import { exceeds, minus, type Quantity } from '../quantity';
 import { describeExcess, getCapacity } from './allocation';
-import { checkLot } from './checks/lot';
+import { checkLot, checkLotBlock } from './checks/lot';
 import { checkPalletContents, checkPalletReuse } from './checks/pallet';
 import type { EngineContext } from './context';
 import { EMPTY_ENTRY, isPartialEntry, type Draft, type Entry } from './draft';
 import type { Refusal } from './feedback';
 import { findNextOpenLine, focusLine } from './focus';
 import type { Step } from './input';
-import { findContradiction, type Label } from './label';
+import { fillKnownExpiry, findContradiction, type Label } from './label';
 import { acceptChange, refuseInput, type Outcome } from './outcome';
 import { isPastDate } from './steps';
 import { findKnownLot } from './stock';
@@ -54,8 +54,8 @@ function checkAmendment(context: EngineContext, { line, capture }: RecordedEntry
   }
   const reuse = capture.palletId ? null : checkPalletReuse(context, line, amended);
   if (reuse && palletId && reuse.code !== 'palletInOtherOutput') return { code: 'lastEntryRepeatsPallet', palletId };
-  // Outbound, a lot that could be left out is not tracked, so there is no stock to check it against.
-  return reuse ?? (context.isOutbound ? null : checkLot(context, line, amended));
+  // Outbound, a lot that could be left out is not tracked, so its availability is not checked.
+  return reuse ?? (context.isOutbound ? checkLotBlock : checkLot)(context, line, amended);
 }
 
 /** Replaces a quantity that was derived from the label's count with the label's net weight. */
@@ -95,7 +95,7 @@ export function amendLastEntry(
   const amended = { ...EMPTY_ENTRY, ...values, binCode: capture.binCode, unit: getMatchUnit(context, line) };
   if (!step || identifiesOtherGoods(context, focusedLine, line, amended, label)) return null;
 
-  const refusal = checkAmendment(context, first, amended);
+  const refusal = checkAmendment(context, first, fillKnownExpiry(context, line, amended));
   if (refusal) return refuseInput(refusal, line);
   const amendCapture = (part: Capture) => ({ ...part, ...values, typed: part.typed || label.typed });
   if (weightQty) return amendQuantity(context, draft, { line, capture: amendCapture(capture) }, weightQty);

@@ -133,6 +133,14 @@ describe('a trailing barcode', () => {
     });
   });
 
+  test.each([
+    ['lotBlocked', { blocked: true }],
+    ['lotExpired', { expiryDate: '2027-01-06' }],
+  ])('of a picked lot is refused with %s even where the pick does not track lots', (code, lot) => {
+    const engine = startEngine({ kind: 'prodPick', stock: [{ lotNo: 'L0' }, { lotNo: 'L1', ...lot }] });
+    expect(engine.scanCodes('A').acceptSuggestion().scanCodes('(10)L1').feedback.code).toBe(code);
+  });
+
   test('with a weight above the limit is refused', () => {
     const engine = startEngine({ lines: [{ ...FLOUR_LINE, expectedQty: '250' }] });
     expect(engine.scanCodes(`(02)${GTIN.FLOUR_BAG}(37)10`, '(3100)000251').feedback.code).toBe('overLimit');

@@ -99,7 +99,7 @@ function fillFromPallet(context: EngineContext, line: DocLine, entry: Entry): En
 }
 
 /** Outbound, a known lot's own date replaces the label's, unless the label's has passed. */
-function fillKnownExpiry(context: EngineContext, line: DocLine, entry: Entry): Entry {
+export function fillKnownExpiry(context: EngineContext, line: DocLine, entry: Entry): Entry {
   if (!context.isOutbound || !entry.lotNo || isPastDate(context, entry.expiryDate)) return entry;
   return { ...entry, expiryDate: findKnownLot(context, line, entry.lotNo)?.expiryDate ?? entry.expiryDate };
 }

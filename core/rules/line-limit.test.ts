@@ -46,3 +46,12 @@ describe('getLotCapacity on a line of 10 with 4 of lot L1 assigned', () => {
     expect(getLotCapacity(line, '12', [{ lotNo: 'L1', qty: '4' }], 'L2')).toBe('8');
   });
 });
+
+test.each([
+  ['L1', '5'],
+  ['L2', '5'],
+  ['L3', '0'],
+])('where more is assigned than the line expects, lot %s has a capacity of %s', (lotNo, expectedQty) => {
+  const assignedLots = ['L1', 'L2'].map((assignedLotNo) => ({ lotNo: assignedLotNo, qty: '5' }));
+  expect(getLotCapacity(createLine({ expectedQty: '5', assignedLots }), '5', [], lotNo)).toBe(expectedQty);
+});

@@ -4,6 +4,7 @@ import type { Capture } from '../model/posting';
 import {
   addPercentage,
   exceeds,
+  greatest,
   isPositive,
   least,
   minus,
@@ -46,12 +47,16 @@ function sumByLot(rows: readonly LotQuantity[]): Map<string | null, Quantity> {
 /** How much more of `lotNo` fits under `limit`, while the line's other assigned lots keep their share of it. */
 export function getLotCapacity(line: DocLine, limit: Quantity, captures: readonly LotQuantity[], lotNo: string) {
   const capturedByLot = sumByLot(captures);
-  const reservedQty = sum(
-    [...sumByLot(line.assignedLots)]
-      .filter(([assignedLotNo]) => assignedLotNo !== lotNo)
-      .map(([assignedLotNo, qty]) => subtractToZero(qty, capturedByLot.get(assignedLotNo) ?? '0')),
-  );
-  // The ERP keeps a reservation within the expected quantity, so no tolerance applies while one is open.
-  const lotLimit = isPositive(reservedQty) ? least(limit, minus(line.expectedQty, reservedQty)) : limit;
-  return subtractToZero(lotLimit, sum([...capturedByLot.values()]));
+  const assignedByLot = sumByLot(line.assignedLots);
+  const getOpenQty = (lot: string | null) =>
+    subtractToZero(assignedByLot.get(lot) ?? '0', capturedByLot.get(lot) ?? '0');
+  const reservedQty = sum([...assignedByLot.keys()].filter((lot) => lot !== lotNo).map(getOpenQty));
+  const capturedQty = sum([...capturedByLot.values()]);
+  const lineCapacity = subtractToZero(limit, capturedQty);
+  if (!isPositive(reservedQty)) return lineCapacity;
+
+  // The ERP keeps reservations within the expected quantity, so no tolerance applies while one is open. They can also
+  // exceed it, where a warehouse document covers part of an order line, and then each assigned lot still fits.
+  const unreservedQty = minus(line.expectedQty, plus(capturedQty, reservedQty));
+  return least(lineCapacity, greatest(unreservedQty, getOpenQty(lotNo)));
 }

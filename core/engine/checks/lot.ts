@@ -32,9 +32,10 @@ function checkInboundLot(context: EngineContext, line: DocLine, { lotNo, expiryD
   return knownDate && knownDate !== expiryDate ? { code: 'expiryMismatch', lotNo, expiryDate: knownDate } : null;
 }
 
-export function checkLot(context: EngineContext, line: DocLine, entry: Entry): Refusal | null {
-  const { lotNo } = entry;
-  // The ERP posts a blocked lot in neither direction.
-  if (lotNo && findKnownLot(context, line, lotNo)?.blocked) return { code: 'lotBlocked', lotNo };
-  return context.isOutbound ? checkOutboundLot(context, line, entry) : checkInboundLot(context, line, entry);
-}
+/** The ERP posts a blocked lot in neither direction. */
+export const checkLotBlock = (context: EngineContext, line: DocLine, { lotNo }: Entry): Refusal | null =>
+  lotNo && findKnownLot(context, line, lotNo)?.blocked ? { code: 'lotBlocked', lotNo } : null;
+
+export const checkLot = (context: EngineContext, line: DocLine, entry: Entry) =>
+  checkLotBlock(context, line, entry) ??
+  (context.isOutbound ? checkOutboundLot : checkInboundLot)(context, line, entry);
