@@ -38,7 +38,7 @@ export function startWorkers(context: HandheldContext) {
   }
 
   /** Not `refreshAll`: if requests time out because the server is overloaded, that would multiply the load. */
-  function resumeAfterFailedRequest() {
+  function resumeInterruptedWork() {
     const scope = location.getScope();
     if (!scope || !connectivity.isOnline()) return;
     void outbox.drainOutbox();
@@ -49,7 +49,7 @@ export function startWorkers(context: HandheldContext) {
     session: sessions.getSession(),
     scopeKey: location.getScope()?.key,
     account: sessions.getSession()?.account,
-    online: connectivity.isOnline(),
+    online: connectivity.isConfirmedOnline(),
     reconnectCount: connectivity.reconnectCount,
   });
 
@@ -65,7 +65,7 @@ export function startWorkers(context: HandheldContext) {
     if (hasChanged('session') || hasChanged('reconnectCount')) void outbox.flushOutbox();
     if (hasNewOwner || hasChanged('reconnectCount')) refreshAll();
     else if (hasChanged('account')) runHeartbeat();
-    else if (hasChanged('online')) resumeAfterFailedRequest();
+    else if (hasChanged('online')) resumeInterruptedWork();
   }
 
   events.subscribe('status', handleConditionChange);

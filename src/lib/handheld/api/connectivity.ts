@@ -7,7 +7,7 @@ const PROBE_INTERVAL_MS = 2_000;
 export class Connectivity {
   /** Rises when an outage ends. A single dropped request is no outage, so it does not cancel a posting's backoff. */
   reconnectCount = 0;
-  private state: 'online' | 'requestFailed' | 'outage' = 'online';
+  private state: 'unknown' | 'online' | 'requestFailed' | 'outage' = 'unknown';
   private cancelProbeTimer = () => {};
 
   constructor(
@@ -16,7 +16,13 @@ export class Connectivity {
     private readonly requestHealth: () => Promise<unknown>,
   ) {}
 
+  /** True until a request shows otherwise. */
   isOnline(): boolean {
+    return this.state === 'unknown' || this.state === 'online';
+  }
+
+  /** False from the start of the app until the server's first response. */
+  isConfirmedOnline(): boolean {
     return this.state === 'online';
   }
 
@@ -29,8 +35,8 @@ export class Connectivity {
   }
 
   markUnreachable(): void {
-    if (this.state !== 'online') return;
-    this.state = 'requestFailed';
+    if (!this.isOnline()) return;
+    this.state = this.state === 'online' ? 'requestFailed' : 'outage';
     // Probes overlap on purpose: one that hangs until its timeout must not delay the next.
     this.cancelProbeTimer = this.background.setInterval(PROBE_INTERVAL_MS, () => this.probeIfOffline());
     this.events.emit('status');

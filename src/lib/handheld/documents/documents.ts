@@ -27,7 +27,8 @@ export function createDocuments(context: HandheldContext, workers: Workers): Doc
   return {
     ...createDocumentQueries(context),
     async refreshDocuments() {
-      await Promise.all([workers.syncDocuments({ fresh: true }), workers.presence.exchangePresence()]);
+      await workers.syncDocuments({ fresh: true });
+      await workers.presence.exchangePresence();
     },
     startPolling() {
       syncIfOnline();

@@ -74,9 +74,9 @@ export function createOutbox(context: HandheldContext, onPostingStopped: () => v
   const drainOutbox = background.createJob(async () => {
     // Signed ahead of their turn, because the supervisor may sign out while earlier postings are in backoff.
     for (const posting of listSendable(context).slice(1)) {
-      if (connectivity.isOnline()) await signConfirmation(posting).catch(ignoreApiError);
+      if (connectivity.isConfirmedOnline()) await signConfirmation(posting).catch(ignoreApiError);
     }
-    while (connectivity.isOnline()) {
+    while (connectivity.isConfirmedOnline()) {
       const [posting] = listSendable(context);
       if (!posting || backoffCancellers.has(posting)) return;
       try {
