@@ -79,6 +79,22 @@ describe('Post', () => {
     expect(store.getPendingEntries()).toEqual([]);
   });
 
+  test('of a consumption counts the queued pick that it depends on', async () => {
+    const components = [{ itemNo: 'A', qty: 10, pickBinCode: 'RACK', binCode: 'LINE' }];
+    const erpData = {
+      locations: [{ code: 'MAIN', bins: ['RACK', 'LINE'], pickMandatory: true }],
+      items: [{ itemNo: 'A' }],
+      stock: [{ itemNo: 'A', binCode: 'RACK', qty: 10 }],
+      productionOrders: [{ number: 'MO-1', output: { itemNo: 'A', qty: 1 }, components }],
+    };
+    const { device, getId } = await startWarehouse({ erpData });
+    await device.setAirplaneMode(true);
+    await captureAndPost(device, getId('PK-MO-1', 'prodPick'), { binCode: 'RACK' });
+    await captureAndPost(device, getId('MO-1', 'consumption'), { binCode: 'LINE' });
+    await device.setAirplaneMode(false);
+    expect(await listRowStates(device)).toEqual(['posted', 'posted']);
+  });
+
   test('sends the shorts of lines that are still incomplete', async () => {
     const { device, documentId, capture } = await startWithEntry({ user: SUPERVISOR });
     const store = await device.handheld.getWorkStore();

@@ -8,6 +8,7 @@ import { findOverLimitLines } from '@dockbeam/core/rules/line-limit';
 import { calculateLineTotals } from '@dockbeam/core/rules/line-totals';
 import { findPalletConflicts } from '@dockbeam/core/rules/pallet-reuse';
 import { findPartialShipment } from '@dockbeam/core/rules/partial-shipment';
+import { includeQueuedPicks } from '@dockbeam/core/warehouse/queued-picks';
 import { ApiError } from '../api/api-error';
 import { createSessionError } from '../api/error-kinds';
 import type { HandheldContext } from '../context';
@@ -16,6 +17,7 @@ import type { Posting } from '../postings/posting-repository';
 import type { LocationCache } from '../sync/location-cache';
 import type { Approver, PostResult } from '../types/documents';
 import type { DocumentWork } from './document-work';
+import { listPendingEntries } from './pending-entries';
 import { findLineChanges, tryRefetchDocument } from './stale-check';
 
 function buildPayload(context: HandheldContext, work: DocumentWork, document: WorkDocument): PostingPayload {
@@ -36,7 +38,10 @@ function buildPayload(context: HandheldContext, work: DocumentWork, document: Wo
     deviceId: context.settings.getSettings().deviceId,
     createdAt: now.toISOString(),
     postingDate: localDate(now),
-    lines: totals.map(({ line, capturedQty }) => (capturedQty === '0' ? line : (seenLines.get(line.id) ?? line))),
+    // With the current `maxQty`, so that the server applies the limit that Post has applied.
+    lines: totals.map(({ line, capturedQty }) =>
+      capturedQty === '0' ? line : { ...line, ...seenLines.get(line.id), maxQty: line.maxQty },
+    ),
     entries,
     shorts: totals
       .filter(({ line, capturedQty }) => exceeds(line.expectedQty, capturedQty))
@@ -100,12 +105,13 @@ export async function postDocument(
 
   const [refetched] = await Promise.all([tryRefetchDocument(context, scope, documentId), cache.loadCatalog()]);
   if (!sessions.isCurrentCompany(scope)) throw createSessionError();
-  const document = work.getDocument();
+  const storedDocument = work.getDocument();
   const changes = findLineChanges(work, refetched?.postedEntries ?? [], settings.getSettings().deviceId);
-  if (changes.length > 0) return { outcome: 'stale', documentClosed: !document, changes };
-  if (!document || !work.hasOpenEntries()) return { outcome: 'nothingToPost' };
+  if (changes.length > 0) return { outcome: 'stale', documentClosed: !storedDocument, changes };
+  if (!storedDocument || !work.hasOpenEntries()) return { outcome: 'nothingToPost' };
 
   const { revision, nextPostingId } = work.state;
+  const document = includeQueuedPicks(storedDocument, listPendingEntries(context, scope));
   const payload = buildPayload(context, work, document);
   const violation = findRuleViolation(context, cache, document, payload);
   if (violation) return violation;

@@ -4,29 +4,14 @@ import { isLineStale } from '@dockbeam/core/rules/stale-lines';
 import { ApiError } from '../api/api-error';
 import { createSessionError } from '../api/error-kinds';
 import type { HandheldContext } from '../context';
-import { getPayloadHeader } from '../postings/payload';
-import type { Posting } from '../postings/posting-repository';
 import type { Connection } from '../storage/database';
 import { createCatalogLookups } from '../sync/catalog-lookups';
 import type { LocationCache } from '../sync/location-cache';
-import type { PendingEntries, StoredWork, WorkChange, WorkStore } from '../types/work-store';
+import type { StoredWork, WorkChange, WorkStore } from '../types/work-store';
 import type { Workers } from '../workers';
 import type { WorkEntry } from './document-work';
 import { findLine, indexLines } from './lines';
-
-const postingEntries = new WeakMap<Posting, PendingEntries>();
-
-function getPostingEntries(posting: Posting): PendingEntries {
-  const { payload } = posting;
-  const entries = postingEntries.get(posting) ?? {
-    header: getPayloadHeader(payload),
-    inPosting: true,
-    lines: indexLines(payload.lines),
-    captures: new Map(payload.entries.map((capture) => [capture.id, capture])),
-  };
-  postingEntries.set(posting, entries);
-  return entries;
-}
+import { listPendingEntries } from './pending-entries';
 
 function createEntry(document: WorkDocument, capture: Capture, previous: WorkEntry | undefined): WorkEntry {
   const line = findLine(document, capture.lineId);
@@ -93,13 +78,6 @@ export function createWorkStore(context: HandheldContext, workers: Workers, cach
         workers.presence.reportIfChanged();
       };
     },
-    getPendingEntries() {
-      const unposted = work.listWorkInScope(scope).map((documentWork) => {
-        const { lines, captures } = documentWork.getOpenEntries();
-        return { header: documentWork.state.header, inPosting: false, lines, captures };
-      });
-      const inPostings = postings.listOwnPostingsInScope(scope).map(getPostingEntries);
-      return [...inPostings, ...unposted.filter(({ captures }) => captures.size > 0)];
-    },
+    getPendingEntries: () => listPendingEntries(context, scope),
   };
 }
