@@ -99,7 +99,7 @@ export async function runSoak(options: SoakOptions): Promise<SoakResult> {
     cluster: new ServerCluster(erp.url, random, (error) => unexpectedErrors.push(error)),
     heldPostings: new HeldPostings(clock, random),
     scanLog: new ScanLog(),
-    recentDocumentIds: new Map(),
+    startedDocumentIds: [],
     actionCounts: new Map(),
   };
   const devices = Array.from({ length: DEVICE_COUNT }, () => new SimulatedDevice(simulation));

@@ -6,7 +6,6 @@ import type { Random } from './random';
 import type { ScanLog } from './scan-log';
 import type { ServerCluster } from './server-cluster';
 import type { SimulatedClock } from './simulated-clock';
-import type { SimulatedDevice } from './simulated-device';
 
 /** What all simulated handhelds of one run share. */
 export interface Simulation {
@@ -18,8 +17,8 @@ export interface Simulation {
   cluster: ServerCluster;
   heldPostings: HeldPostings;
   scanLog: ScanLog;
-  /** The document that each handheld opened last. */
-  recentDocumentIds: Map<SimulatedDevice, string>;
+  /** Of all handhelds, oldest first. */
+  startedDocumentIds: string[];
   /** How often each queue action was used. */
   actionCounts: Map<string, number>;
   /** Exceptions that no injected fault explains. Any of them fails the run. */

@@ -2,6 +2,7 @@ import { DOCUMENT_KINDS } from '@dockbeam/core/model/document';
 import { ApiError } from '../../src/lib/handheld/api/api-error';
 import type { DocumentSummary } from '../../src/lib/handheld/types/documents';
 import type { Handheld } from '../../src/lib/handheld/types/handheld';
+import type { QueueRow } from '../../src/lib/handheld/types/queue';
 import { OPERATOR, SUPERVISOR } from '../sample/accounts';
 import { postDocument, workOnDocument } from './document-actions';
 import { runRandomAction } from './queue-actions';
@@ -12,6 +13,7 @@ import { isSupervisor, signIn, type User } from './user';
 const MAX_QUEUED_COUNT = 3;
 const MAX_PAUSE_MS = 10_000;
 const SUPERVISOR_SHARE = 0.3;
+const RECENT_DOCUMENT_COUNT = 50;
 
 const listDocuments = async ({ documents }: Handheld) =>
   (await Promise.all(DOCUMENT_KINDS.map(documents.listByKind))).flat();
@@ -24,28 +26,38 @@ export async function listOutstandingWork(handheld: Handheld) {
   return { rows, startedDocuments };
 }
 
-function pickDocument({ faults, random, recentDocumentIds }: Simulation, documents: DocumentSummary[]) {
-  const openDocuments = documents.filter(({ status }) => status === 'open');
-  const sharedDocuments = openDocuments.filter(({ id }) => [...recentDocumentIds.values()].includes(id));
-  const shares = sharedDocuments.length > 0 && faults.shouldInject('sameDocument');
-  return random.pickOne(shares ? sharedDocuments : openDocuments);
+function pickDocument({ faults, random, startedDocumentIds }: Simulation, documents: DocumentSummary[]) {
+  const recentIds = new Set(startedDocumentIds.slice(-RECENT_DOCUMENT_COUNT));
+  const sharesDocument = faults.shouldInject('sameDocument');
+  return random.pickOne(
+    documents.filter(({ id, status }) => status === 'open' && recentIds.has(id) === sharesDocument),
+  );
 }
 
 async function startDocument(user: User) {
   const { device, handheld, simulation } = user;
+  const { faults, random, startedDocumentIds } = simulation;
   device.injectFaults();
-  if (simulation.faults.shouldInject('sessionExpired')) await device.network.expireSession();
+  if (faults.shouldInject('sessionExpired')) await device.network.expireSession();
+  if (random.getBoolean(0.02)) await handheld.documents.refreshDocuments();
+  if (random.getBoolean(0.4)) {
+    // The refresh that this starts overlaps the scans.
+    const stopPolling = handheld.documents.startPolling();
+    stopPolling();
+  }
 
-  const stopPolling = handheld.documents.startPolling();
   const document = pickDocument(simulation, await listDocuments(handheld));
-  if (!document || simulation.random.getBoolean(0.02)) await handheld.documents.refreshDocuments();
-  stopPolling();
   if (!document) return;
-  simulation.recentDocumentIds.set(device, document.id);
+  startedDocumentIds.push(document.id);
   await workOnDocument(user, document.id);
 }
 
-async function work(user: User) {
+function getActionProbability({ state, otherDevice }: QueueRow) {
+  if (state === 'queued') return 0.03;
+  return otherDevice ? 0.2 : 0.8;
+}
+
+async function doWork(user: User) {
   const { handheld, simulation } = user;
   const { random } = simulation;
   const { account, queuedCount } = handheld.getStatus();
@@ -54,7 +66,7 @@ async function work(user: User) {
 
   const { rows, startedDocuments } = await listOutstandingWork(handheld);
   const row = random.pickOne(rows.filter(({ actions }) => actions.length > 0));
-  if (row && random.getBoolean(row.state === 'queued' ? 0.03 : 0.7)) return runRandomAction(user, row);
+  if (row && random.getBoolean(getActionProbability(row))) return runRandomAction(user, row);
   if (queuedCount >= MAX_QUEUED_COUNT) return;
   const startedDocument = random.pickOne(startedDocuments);
   return startedDocument ? postDocument(user, startedDocument.id) : startDocument(user);
@@ -83,6 +95,6 @@ async function runStep<Result>(simulation: Simulation, device: SimulatedDevice, 
   }
 }
 
-export const runWorkStep = (simulation: Simulation, device: SimulatedDevice) => runStep(simulation, device, work);
+export const runWorkStep = (simulation: Simulation, device: SimulatedDevice) => runStep(simulation, device, doWork);
 export const runFinishStep = (simulation: Simulation, device: SimulatedDevice) =>
   runStep(simulation, device, finishWork);
