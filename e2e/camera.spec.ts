@@ -45,11 +45,12 @@ test('the camera merges the three unmarked barcodes of a pallet label', async ({
   await expect(app.getByTestId('review-entry')).toContainText(getSscc(1));
 });
 
-test('the overlay shows the instruction, the aiming frame and the reason for a bad scan', async ({ app, page }) => {
+test('the overlay shows the step, the line, the aiming frame and the reason for a bad scan', async ({ app, page }) => {
   await writeCameraVideo(page, { symbology: 'gs1-128', text: `01${GTINS.B}` });
   await openCameraAtItemStep(app);
 
   await expect(app.sheet.getByRole('heading')).toHaveText('Scan item');
+  await expect(app.sheet).toContainText('0/10 PCS · Rolled oats');
   await expect(app.getByTestId('aiming-frame')).toBeVisible();
   await expect(app.sheet.getByRole('alert')).toContainText('Wrong item: expected A');
   await auditScreen(page, 'camera');
@@ -67,9 +68,9 @@ test('the torch button switches the torch of the video track', async ({ app, pag
   await openCameraAtItemStep(app);
   await waitForDecodedFrames(page, 1);
 
-  await app.pressButton('Torch on');
+  await page.getByRole('switch', { name: 'Torch' }).click();
   await expect.poll(() => torchValues.at(-1)).toBe(true);
-  await app.pressButton('Torch off');
+  await page.getByRole('switch', { name: 'Torch' }).click();
   await expect.poll(() => torchValues.at(-1)).toBe(false);
 });
 

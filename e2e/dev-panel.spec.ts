@@ -62,6 +62,21 @@ test.describe('on a wide window', () => {
     await expect(app.currentStep).toContainText('Enter quantity');
   });
 
+  test('the pallet label of a line kept by weight carries its net weight', async ({ app }) => {
+    await openSampleDocument(app, 'PO-1002');
+    await clickLabel(app, 'Bin DOCK-IN');
+    await clickLabel(app, 'Pallet of 120 KG');
+    await expect(app.getByTestId('last-entry')).toContainText('120 KG');
+  });
+
+  test('a pick has a label for the lot of 2', async ({ app }) => {
+    await openSampleDocument(app, 'PICK-2002');
+    await clickLabel(app, 'Bin A-01-02');
+    await clickLabel(app, 'Lot AL0931');
+    await app.enterOnKeypad('5');
+    await expect(app.currentStep).toContainText('Lot not available in bin');
+  });
+
   test('airplane mode holds a posting until it is switched off', async ({ app, page, stack }) => {
     await openSampleDocument(app, 'PO-1001');
     await page.getByRole('switch', { name: 'Airplane mode' }).click();

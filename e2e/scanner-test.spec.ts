@@ -13,9 +13,8 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('the barcode on screen passes the test, and its GS is shown', async ({ app, page }) => {
-  const [decodedText = ''] = await decodeBarcodes(
-    await page.getByLabel('Test barcode').locator('svg').last().screenshot(),
-  );
+  const barcodeImage = page.getByLabel('Test barcode').filter({ has: page.locator('path') });
+  const [decodedText = ''] = await decodeBarcodes(await barcodeImage.screenshot());
   await auditScreen(page, 'scanner-test');
   await app.scanBarcode(decodedText);
 

@@ -126,7 +126,7 @@ test('a document number scanned into the search field opens the document', async
 
 test('scans made while a document is still opening are applied to it in order', async ({ app }) => {
   await app.signIn();
-  await sendKeys(app, 'PO-1', ENTER, 'DOCK', ENTER, LABEL_OF_FOUR, ENTER);
+  await app.page.keyboard.insertText(`PO-1\nDOCK\n${LABEL_OF_FOUR}\n`);
   await expect(app.getText('4/10')).toBeVisible();
 });
 

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 import { BrandMark } from '../../src/components/brand-mark';
@@ -43,6 +44,10 @@ export default function DevPanel() {
   if (selection && selection.isConnected !== isConnected) setSelection(undefined);
   const tab = selection?.tab ?? defaultTab;
 
+  // Each screen has its own labels, which start at the top.
+  const pathname = usePathname();
+  const scrollKey = tab === 'labels' ? pathname : tab;
+
   const datasetId = state?.datasetId;
   useEffect(() => {
     if (datasetId) resetIfDatasetChanged(datasetId);
@@ -77,7 +82,7 @@ export default function DevPanel() {
           onSelect={(newTab) => setSelection({ tab: newTab, isConnected })}
         />
       </View>
-      <ScrollView key={tab} tabIndex={0} contentContainerClassName="grow gap-5 p-4">
+      <ScrollView key={scrollKey} tabIndex={0} contentContainerClassName="grow gap-5 p-4">
         {hasFailed && <Notice signal="bad" text="The dev server does not answer. Is npm run dev still running?" />}
         {tab === 'labels' && <LabelsTab />}
         {tab === 'logins' && state && <LoginsTab logins={state.logins} />}

@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/button';
-import { IconSquare } from '../../components/icon';
+import { Icon, IconSquare } from '../../components/icon';
 import { Notice } from '../../components/notice';
 import { useAndroidBack } from '../../components/sheet';
 import { Text } from '../../components/text';
@@ -30,7 +30,7 @@ export function CameraOverlay() {
   );
 }
 
-function CameraDialog({ instruction, feedback }: ScanPrompt) {
+function CameraDialog({ instruction, detail, feedback }: ScanPrompt) {
   const { t } = useTranslation();
   const { openDeviceSettings } = useServices();
   const { closeCamera, forceFocus } = useScanner();
@@ -51,11 +51,18 @@ function CameraDialog({ instruction, feedback }: ScanPrompt) {
       {isRunning && <AimingFrame tone={feedback?.tone} />}
       <View
         className="w-full max-w-[560px] flex-1 gap-3 self-center px-4"
-        style={{ paddingTop: insets.top + 24, paddingBottom: insets.bottom + 16 }}
+        style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}
       >
-        <Text role="heading" aria-live="polite" variant="headlineLarge" tone="inverse" className="text-center">
-          {instruction ?? t('scanner.camera.instruction')}
-        </Text>
+        <View>
+          <Text role="heading" aria-live="polite" variant="headlineLarge" tone="inverse" className="text-center">
+            {instruction ?? t('scanner.camera.instruction')}
+          </Text>
+          {detail ? (
+            <Text variant="title" tone="inverse" numberOfLines={3} className="text-center">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
         <ScrollView
           className="flex-1"
           contentContainerClassName="grow justify-center"
@@ -74,19 +81,26 @@ function CameraDialog({ instruction, feedback }: ScanPrompt) {
         </ScrollView>
         {feedback && <Notice signal={feedback.tone} text={feedback.text} />}
         <View className="flex-row gap-2">
-          {isRunning && (
-            <Button
-              look={isTorchOn ? 'primary' : 'tinted'}
-              icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-              label={t(isTorchOn ? 'scanner.camera.torchOff' : 'scanner.camera.torchOn')}
-              onPress={() => setTorchOn(!isTorchOn)}
-              className="flex-1"
-            />
-          )}
+          {isRunning && <TorchSwitch isOn={isTorchOn} onToggle={setTorchOn} />}
           <Button look="secondary" icon="close" label={t('common.close')} onPress={closeCamera} className="flex-1" />
         </View>
       </View>
     </View>
+  );
+}
+
+function TorchSwitch({ isOn, onToggle }: { isOn: boolean; onToggle(isOn: boolean): void }) {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={t('scanner.camera.torch')}
+      aria-checked={isOn}
+      onPress={() => onToggle(!isOn)}
+      className={`min-h-14 w-20 items-center justify-center rounded-button active:opacity-70 ${isOn ? 'bg-warning' : 'border border-on-primary bg-navy'}`}
+    >
+      <Icon name={isOn ? 'flashlight' : 'flashlight-off'} size={28} color={isOn ? 'navy' : 'on-primary'} />
+    </Pressable>
   );
 }
 

@@ -18,6 +18,8 @@ export type ScanHandler = (scan: Scan) => Tone | void | Promise<Tone | void>;
 /** What the camera overlay shows for the screen that it covers. */
 export interface ScanPrompt {
   instruction?: string;
+  /** What the instruction applies to, such as the item, its bin and its count. */
+  detail?: string;
   feedback?: { tone: Tone; text: string } | null;
 }
 

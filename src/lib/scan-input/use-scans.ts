@@ -9,7 +9,7 @@ export interface ScanOptions extends ScanPrompt, Partial<Pick<ScanConsumer, 'lay
 
 /** Receives every scan while this screen is focused. The latest consumer has priority, and a sheet over a screen. */
 export function useScans(handler: ScanHandler, options: ScanOptions = {}) {
-  const { enabled = true, layer = 'screen', instruction, feedback, isExpected } = options;
+  const { enabled = true, layer = 'screen', instruction, detail, feedback, isExpected } = options;
   const { source, forceFocus, restoreFocus } = useScanner();
   const isFocused = useIsFocused();
 
@@ -28,8 +28,8 @@ export function useScans(handler: ScanHandler, options: ScanOptions = {}) {
   );
 
   useLayoutEffect(
-    () => source.setPrompt(consumer, { instruction, feedback }),
-    [source, consumer, instruction, feedback],
+    () => source.setPrompt(consumer, { instruction, detail, feedback }),
+    [source, consumer, instruction, detail, feedback],
   );
 
   useLayoutEffect(() => {

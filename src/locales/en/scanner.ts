@@ -3,8 +3,7 @@ export const scanner = {
   camera: {
     title: 'Camera scanner',
     instruction: 'Point at a barcode',
-    torchOn: 'Torch on',
-    torchOff: 'Torch off',
+    torch: 'Torch',
     blocked: 'Camera blocked – use hardware scanner or enable in settings',
     openSettings: 'Open settings',
     failed: 'The camera did not start. Close other apps that use it, or use a hardware scanner.',
@@ -24,8 +23,9 @@ export const scanner = {
   },
   problems: {
     lostSeparator:
-      'The separator is lost, so the date runs into the lot. Set the scanner to send GS, or ~ in its place.',
-    wrongSeparator: 'The separator arrives as other characters. Set the scanner to send GS, or ~ in its place.',
+      'The separator is lost, so the date runs into the lot. Set the scanner to send GS, or a tilde (~) in its place.',
+    wrongSeparator:
+      'The separator arrives as other characters. Set the scanner to send GS, or a tilde (~) in its place.',
     standInNotSet: 'The scanner sends {{separator}} as its separator, which is not set here yet.',
     keyboardLayout: 'The keyboard layout changes some characters. Set the scanner and this device to the same layout.',
     capsLock: 'Letters arrive in the wrong case. Turn off Caps Lock and the scanner’s case conversion.',
