@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionGroup, OptionRow } from '../../components/option-row';
+import { OptionGroup } from '../../components/option-row';
 import { PickerSheet } from '../../components/picker-sheet';
+import { SheetRow } from '../../components/sheet-row';
 import { Text } from '../../components/text';
 import { STAND_IN_SEPARATORS } from '../../lib/scan-input/scan-source';
 
@@ -14,35 +14,25 @@ interface SeparatorSettingProps {
 
 export function SeparatorSetting({ separator, onSelect }: SeparatorSettingProps) {
   const { t } = useTranslation();
-  const [isPickerOpen, setPickerOpen] = useState(false);
   const choices = [
     { value: null, label: t('scanner.separator.none') },
     ...STAND_IN_SEPARATORS.map((value) => ({ value, label: t(`scanner.separator.${SEPARATOR_NAMES[value]}`) })),
   ];
   return (
-    <>
-      <OptionGroup>
-        <OptionRow
-          icon="keyboard-settings"
-          hue="violet"
-          title={t('scanner.separator.title')}
-          description={choices.find(({ value }) => value === separator)?.label}
-          onPress={() => setPickerOpen(true)}
-        />
-      </OptionGroup>
-      {isPickerOpen && (
-        <PickerSheet
-          title={t('scanner.separator.title')}
-          choices={choices}
-          selected={separator}
-          onPick={onSelect}
-          onClose={() => setPickerOpen(false)}
-        >
-          <Text variant="bodySmall" tone="quiet">
-            {t('scanner.separator.hint')}
-          </Text>
-        </PickerSheet>
-      )}
-    </>
+    <OptionGroup>
+      <SheetRow
+        icon="keyboard-settings"
+        hue="violet"
+        title={t('scanner.separator.title')}
+        description={choices.find(({ value }) => value === separator)?.label}
+        renderSheet={(sheetProps) => (
+          <PickerSheet {...sheetProps} choices={choices} selected={separator} onPick={onSelect}>
+            <Text variant="bodySmall" tone="quiet">
+              {t('scanner.separator.hint')}
+            </Text>
+          </PickerSheet>
+        )}
+      />
+    </OptionGroup>
   );
 }
