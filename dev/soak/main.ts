@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { runSoak, type SoakResult } from './run-soak';
 
 const USAGE = 'Usage: npm run -s soak -- [--seed N] [--postings M] [--without idempotency|void]';
-const PROGRESS_STEP = 1_000;
+const PROGRESS_STEP = 500;
 const MAX_LISTED_FINDINGS = 10;
 
 const argumentsSchema = z.object({

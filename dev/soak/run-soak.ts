@@ -25,7 +25,7 @@ export interface SoakOptions {
   onProgress(postedCount: number): void;
 }
 
-const countPosted = ({ erp }: Simulation) => erp.company.getPostings().filter(({ state }) => state === 'posted').length;
+const countPosted = ({ erp }: Simulation) => new Set(erp.company.getLedger().map(({ postingId }) => postingId)).size;
 
 async function runWorkPhase(simulation: Simulation, devices: SimulatedDevice[], options: SoakOptions) {
   let postedCount = 0;
