@@ -14,6 +14,7 @@ import { sendError } from './http/error-handler';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { DEFAULT_REQUESTS_PER_MINUTE, registerRateLimit } from './http/rate-limit';
+import { serializeResponse } from './http/raw-json';
 import { registerRoutes } from './http/register-routes';
 import { registerGracefulShutdown } from './http/shutdown';
 import { startMaintenance } from './maintenance';
@@ -51,7 +52,7 @@ export function createServer(options: ServerOptions): FastifyInstance {
 
   app.setValidatorCompiler(validatorCompiler);
   // Handlers are typed by the contract. Validating each snapshot page again would dominate the server's CPU time.
-  app.setSerializerCompiler(() => (body) => JSON.stringify(body));
+  app.setSerializerCompiler(() => serializeResponse);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('notFound', 'No such route.'), request, reply));
   app.addHook('onRequest', async (request, reply) => {

@@ -132,7 +132,9 @@ describe.each(['memory', 'postgres'])('the %s store', (kind) => {
       [0, { maxRecords: 9, maxSize: 101 }, ['A', 'B']],
       [0, { maxRecords: 9, maxSize: 1 }, ['A']],
     ])('page after version %i within %o', async (afterVersion, limits, expectedKeys) => {
-      expect(await listValues(store.snapshots.readPage(SCOPE, afterVersion, limits), 'key')).toEqual(expectedKeys);
+      const [{ json, lastVersion }] = await store.snapshots.readPage(SCOPE, afterVersion, limits);
+      expect(JSON.parse(json).map(({ key }) => key)).toEqual(expectedKeys);
+      expect(lastVersion).toBe(JSON.parse(json).at(-1).version);
     });
 
     test("renumber one location's live records in order", async () => {
@@ -146,12 +148,19 @@ describe.each(['memory', 'postgres'])('the %s store', (kind) => {
     });
   });
 
-  test("presence lists a location's unexpired devices", async () => {
+  test("presence lists a location's unexpired colleagues once each", async () => {
     const device = { ...SCOPE, userName: 'Here', documentIds: ['1'], expiresAt: LATER };
-    for (const change of [{}, { ...OTHER_SCOPE, userName: 'Elsewhere' }, { expiresAt: EARLIER, userName: 'Gone' }]) {
+    for (const change of [
+      {},
+      {},
+      { ...OTHER_SCOPE, userName: 'Elsewhere' },
+      { expiresAt: EARLIER, userName: 'Gone' },
+    ]) {
       await store.presence.put({ ...device, ...change, deviceId: randomUUID() });
     }
-    expect(await listValues(store.presence.listUnexpired(SCOPE, EARLIER), 'userName')).toEqual(['Here']);
+    expect(
+      await listValues(store.presence.listColleagues({ ...SCOPE, deviceId: randomUUID() }, EARLIER), 'userName'),
+    ).toEqual(['Here']);
   });
 
   test('SSCC counters are atomic and separate for each prefix', async () => {

@@ -1,7 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 import type { LogLevel } from 'fastify';
+import { bundleServer } from '../../server/build/bundle';
 import type { DevServerOptions } from './dev-server';
 
 export interface ServerProcessOptions extends Pick<DevServerOptions, 'erpUrl' | 'erpTimeoutMs' | 'requestsPerMinute'> {
@@ -26,11 +28,20 @@ export interface ServerProcess {
   stop(signal?: 'SIGTERM' | 'SIGKILL'): Promise<void>;
 }
 
+let scriptPath: string | undefined;
+
+/** Bundled like the production build, so the child starts as fast and uses as much memory as that does. */
+function buildScript(): string {
+  const outputDirectory = path.join(__dirname, '../.state', `server-process-${process.pid}`);
+  bundleServer([path.join(__dirname, 'server-process-main.ts')], outputDirectory);
+  process.on('exit', () => rmSync(outputDirectory, { recursive: true, force: true }));
+  return path.join(outputDirectory, 'server-process-main.js');
+}
+
 /** Runs the server in a child process, which migrates the database and connects to the stand-in at `erpUrl`. */
 export async function startServerProcess(options: ServerProcessOptions): Promise<ServerProcess> {
-  const child = fork(path.join(__dirname, 'server-process-main.ts'), [JSON.stringify(options)], {
-    execArgv: ['--require', 'tsx/cjs'],
-  });
+  scriptPath ??= buildScript();
+  const child = fork(scriptPath, [JSON.stringify(options)], { execArgv: [] });
   const exited = once(child, 'exit');
 
   async function receiveMessage<Message>(): Promise<Message> {

@@ -1,4 +1,4 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { SessionStore, SignInFailureStore } from '../auth/auth-stores';
 import type { CompanyStore } from '../company/company-store';
 import type { UserStore } from '../users/user-store';
@@ -15,10 +15,13 @@ export const createCompanyStore = (database: Database): CompanyStore => ({
 
 export function createUserStore(database: Database): UserStore {
   const selectUsers = () => database.select().from(users);
+  const selectByIds = selectUsers()
+    .where(and(eq(users.companyId, sql.placeholder('companyId')), equalsAny(users.id, sql.placeholder('ids'))))
+    .prepare('select_users');
+
   return {
     get: (companyId, id) => getFirstRow(selectUsers().where(and(eq(users.companyId, companyId), eq(users.id, id)))),
-    getMany: async (companyId, ids) =>
-      selectUsers().where(and(eq(users.companyId, companyId), equalsAny(users.id, ids))),
+    getMany: (companyId, ids) => selectByIds.execute({ companyId, ids }),
     findByEmail: (email) => getFirstRow(selectUsers().where(eq(users.email, email))),
     findByBadge: (companyId, badgeHash) =>
       getFirstRow(selectUsers().where(and(eq(users.companyId, companyId), eq(users.badgeHash, badgeHash)))),
@@ -33,33 +36,35 @@ export function createUserStore(database: Database): UserStore {
   };
 }
 
-export const createSessionStore = (database: Database): SessionStore => ({
-  get: (id) => getFirstRow(database.select().from(sessions).where(eq(sessions.id, id))),
-  getCaller: (id) =>
-    getFirstRow(
-      database
-        .select({ user: users, company: companies })
-        .from(sessions)
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .innerJoin(companies, eq(companies.id, users.companyId))
-        .where(eq(sessions.id, id)),
-    ),
-  async insert(session) {
-    await database.insert(sessions).values(session);
-  },
-  async update({ id, ...values }) {
-    await database.update(sessions).set(values).where(eq(sessions.id, id));
-  },
-  async delete(id) {
-    await database.delete(sessions).where(eq(sessions.id, id));
-  },
-  async deleteByUser(userId) {
-    await database.delete(sessions).where(eq(sessions.userId, userId));
-  },
-  async deleteExpired(now) {
-    await database.delete(sessions).where(lte(sessions.expiresAt, now));
-  },
-});
+export function createSessionStore(database: Database): SessionStore {
+  const selectCaller = database
+    .select({ user: users, company: companies })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .innerJoin(companies, eq(companies.id, users.companyId))
+    .where(eq(sessions.id, sql.placeholder('id')))
+    .prepare('select_caller');
+
+  return {
+    get: (id) => getFirstRow(database.select().from(sessions).where(eq(sessions.id, id))),
+    getCaller: (id) => getFirstRow(selectCaller.execute({ id })),
+    async insert(session) {
+      await database.insert(sessions).values(session);
+    },
+    async update({ id, ...values }) {
+      await database.update(sessions).set(values).where(eq(sessions.id, id));
+    },
+    async delete(id) {
+      await database.delete(sessions).where(eq(sessions.id, id));
+    },
+    async deleteByUser(userId) {
+      await database.delete(sessions).where(eq(sessions.userId, userId));
+    },
+    async deleteExpired(now) {
+      await database.delete(sessions).where(lte(sessions.expiresAt, now));
+    },
+  };
+}
 
 export const createSignInFailureStore = (database: Database): SignInFailureStore => ({
   async insert(emailHash, expiresAt) {

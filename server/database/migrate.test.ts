@@ -45,7 +45,7 @@ test.each(journal.entries)('data stored at schema version $tag opens whole', asy
   const company = companySchema.parse(await store.companies.get(companyId));
   const scope = { connectionId: company.connection.id, locationCode: 'MAIN' };
   const [failedPosting] = await store.postings.listByState(companyId, 'failed', 10);
-  const records = await store.snapshots.readPage(scope, 0, { maxRecords: 10, maxSize: 10_000 });
+  const records = await store.snapshots.getRecords(scope, await store.snapshots.listDigests(scope, 0));
 
   expect(hashPayload(postingPayloadSchema.parse(await store.postings.getPayload(failedPosting)))).toBe(
     failedPosting.payloadHash,

@@ -1,6 +1,6 @@
 import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { MovementFilter, MovementStore } from '../reports/movement-store';
-import { equalsAny, splitIntoBatches, type Database } from './queries';
+import { equalsAny, insertRows, unnestColumns, type Database } from './queries';
 import { movements } from './schema';
 
 const { sequence, ...recordColumns } = getTableColumns(movements);
@@ -16,17 +16,23 @@ const matchFilter = ({ documentId, kind, sourceNos, itemNos, lotNos, palletIds, 
     typedBetween && and(sql`${movements.typed}`, between(movements.postingDate, typedBetween.from, typedBetween.to)),
   );
 
-export const createMovementStore = (database: Database): MovementStore => ({
-  async insertMany(records) {
-    for (const batch of splitIntoBatches(records)) await database.insert(movements).values(batch);
-  },
+export function createMovementStore(database: Database): MovementStore {
+  // Drizzle lists every column, so `sequence` gets a 0 that PostgreSQL replaces with the next identity value.
+  const insertMovements = database
+    .insert(movements)
+    .select(sql`overriding user value select 0, * from ${unnestColumns(recordColumns)}`)
+    .prepare('insert_movements');
 
-  async find(connectionId, filter, limit) {
-    const query = database
-      .select(recordColumns)
-      .from(movements)
-      .where(and(eq(movements.connectionId, connectionId), matchFilter(filter)))
-      .orderBy(desc(movements.postingDate), desc(sequence));
-    return limit === undefined ? query : query.limit(limit);
-  },
-});
+  return {
+    insertMany: (records) => insertRows(insertMovements, recordColumns, records),
+
+    async find(connectionId, filter, limit) {
+      const query = database
+        .select(recordColumns)
+        .from(movements)
+        .where(and(eq(movements.connectionId, connectionId), matchFilter(filter)))
+        .orderBy(desc(movements.postingDate), desc(sequence));
+      return limit === undefined ? query : query.limit(limit);
+    },
+  };
+}

@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import type { Store, Stores } from '../store';
+import { hashText } from '../hash';
+import type { Store, Stores, Transaction } from '../store';
 import { createCompanyStore, createSessionStore, createSignInFailureStore, createUserStore } from './account-stores';
 import { createPresenceStore, createSsccStore } from './device-stores';
 import { createMovementStore } from './movement-store';
-import { DatabaseConnectionError, isDatabaseOutage } from './outage';
+import { DatabaseConnectionError } from './outage';
 import { createPostingStore } from './posting-store';
 import { wrapClient, type Database } from './queries';
 import { createSnapshotStore } from './snapshot-store';
@@ -12,6 +13,7 @@ import { createSnapshotStore } from './snapshot-store';
 export const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 120_000;
 
 export interface PostgresStore extends Store {
   close(): Promise<void>;
@@ -29,12 +31,33 @@ const createStores = (database: Database): Stores => ({
   movements: createMovementStore(database),
 });
 
+interface Connection extends Transaction {
+  runStatement(statement: string): Promise<void>;
+}
+
+/** The lock's id is an integer literal, so that the statement can share a round trip with BEGIN. */
+const buildLockStatement = (lockKey: string) =>
+  `select pg_advisory_xact_lock(${BigInt(`0x${hashText(lockKey).slice(0, 15)}`)})`;
+
+function createConnection(client: pg.PoolClient): Connection {
+  const database = wrapClient(client);
+  async function runStatement(statement: string) {
+    await database.execute(sql.raw(statement));
+  }
+  return {
+    ...createStores(database),
+    runStatement,
+    acquireLock: (lockKey) => runStatement(buildLockStatement(lockKey)),
+  };
+}
+
 function createPool(databaseUrl: string, poolSize: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'dockbeam',
     max: poolSize,
     keepAlive: true,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     // Releases the locks of an instance that disappeared without closing its connections.
@@ -51,6 +74,7 @@ function createPool(databaseUrl: string, poolSize: number): pg.Pool {
 export function createPostgresStore(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE): PostgresStore {
   const pool = createPool(databaseUrl, poolSize);
   const database = wrapClient(pool);
+  const connections = new WeakMap<pg.PoolClient, Connection>();
 
   return {
     ...createStores(database),
@@ -59,20 +83,18 @@ export function createPostgresStore(databaseUrl: string, poolSize = DEFAULT_POOL
       const client = await pool.connect().catch((cause: unknown) => {
         throw new DatabaseConnectionError('No connection to PostgreSQL is available', { cause });
       });
-      let isConnectionBroken = false;
+      const connection = connections.get(client) ?? createConnection(client);
+      connections.set(client, connection);
       try {
-        return await wrapClient(client).transaction(async (transaction) => {
-          async function acquireLock(key: string) {
-            await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
-          }
-          await acquireLock(lockKey);
-          return work({ ...createStores(transaction), acquireLock });
-        });
+        await connection.runStatement(`begin; ${buildLockStatement(lockKey)}`);
+        const result = await work(connection);
+        await connection.runStatement('commit');
+        client.release();
+        return result;
       } catch (error) {
-        isConnectionBroken = isDatabaseOutage(error);
+        // Releasing a connection with an error removes it from the pool.
+        await connection.runStatement('rollback').then(() => client.release(), client.release);
         throw error;
-      } finally {
-        client.release(isConnectionBroken);
       }
     },
 

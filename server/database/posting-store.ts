@@ -1,5 +1,5 @@
 import { and, arrayOverlaps, between, count, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
-import type { PostingKey, PostingStore } from '../postings/posting-store';
+import type { PostingStore } from '../postings/posting-store';
 import type { DateRange } from '../reports/movement-store';
 import { getFirstRow, type Database } from './queries';
 import { postings, postingVoids } from './schema';
@@ -9,67 +9,82 @@ const { payload: payloadColumn, ...recordColumns } = getTableColumns(postings);
 /** A literal, so that the planner can use the partial index. */
 const IS_OPEN = sql`${postings.openAttemptCount} > 0`;
 
-const matchKey = (table: typeof postings | typeof postingVoids, { companyId, id }: PostingKey) =>
-  and(eq(table.id, id), eq(table.companyId, companyId));
+const matchKey = (table: typeof postings | typeof postingVoids) =>
+  and(eq(table.id, sql.placeholder('id')), eq(table.companyId, sql.placeholder('companyId')));
 
 const matchPosted = (connectionId: string, { from, to }: DateRange) =>
   and(eq(postings.connectionId, connectionId), between(postings.postingDate, from, to), eq(postings.state, 'posted'));
 
-export const createPostingStore = (database: Database): PostingStore => ({
-  get: (key) => getFirstRow(database.select(recordColumns).from(postings).where(matchKey(postings, key))),
+export function createPostingStore(database: Database): PostingStore {
+  const selectPosting = database
+    .select(recordColumns)
+    .from(postings)
+    .where(matchKey(postings))
+    .prepare('select_posting');
+  const selectPayload = database
+    .select({ payload: payloadColumn })
+    .from(postings)
+    .where(matchKey(postings))
+    .prepare('select_payload');
+  const selectVoid = database.select().from(postingVoids).where(matchKey(postingVoids)).prepare('select_void');
 
-  async getPayload(key) {
-    const [row] = await database.select({ payload: payloadColumn }).from(postings).where(matchKey(postings, key));
-    return row?.payload ?? null;
-  },
+  return {
+    get: (key) => getFirstRow(selectPosting.execute({ ...key })),
 
-  async insert(posting, payload) {
-    await database.insert(postings).values({ ...posting, payload });
-  },
+    getPayload: async (key) => (await selectPayload.execute({ ...key }))[0]?.payload ?? null,
 
-  async update(key, change) {
-    await database.update(postings).set(change).where(matchKey(postings, key));
-  },
+    async insert(posting, payload) {
+      await database.insert(postings).values({ ...posting, payload });
+    },
 
-  listByState: async (companyId, state, limit) =>
-    database
-      .select(recordColumns)
-      .from(postings)
-      .where(and(eq(postings.companyId, companyId), eq(postings.state, state)))
-      .orderBy(desc(postings.updatedAt))
-      .limit(limit),
+    async update(key, change) {
+      await database
+        .update(postings)
+        .set(change)
+        .where(matchKey(postings))
+        .execute({ ...key });
+    },
 
-  listOpen: async () =>
-    database.select({ companyId: postings.companyId, id: postings.id }).from(postings).where(IS_OPEN),
+    listByState: async (companyId, state, limit) =>
+      database
+        .select(recordColumns)
+        .from(postings)
+        .where(and(eq(postings.companyId, companyId), eq(postings.state, state)))
+        .orderBy(desc(postings.updatedAt))
+        .limit(limit),
 
-  listOpenWithPallets: async (connectionId, palletIds) =>
-    database
-      .select()
-      .from(postings)
-      .where(and(IS_OPEN, eq(postings.connectionId, connectionId), arrayOverlaps(postings.palletIds, palletIds))),
+    listOpen: async () =>
+      database.select({ companyId: postings.companyId, id: postings.id }).from(postings).where(IS_OPEN),
 
-  listPostedWith: async (field, connectionId, range, limit) =>
-    database
-      .select(recordColumns)
-      .from(postings)
-      .where(and(matchPosted(connectionId, range), isNotNull(postings[field])))
-      .orderBy(desc(postings.postingDate), desc(postings.updatedAt))
-      .limit(limit),
+    listOpenWithPallets: async (connectionId, palletIds) =>
+      database
+        .select()
+        .from(postings)
+        .where(and(IS_OPEN, eq(postings.connectionId, connectionId), arrayOverlaps(postings.palletIds, palletIds))),
 
-  countPostedByDay: async (connectionId, range) =>
-    database
-      .select({ date: postings.postingDate, kind: postings.kind, postings: count() })
-      .from(postings)
-      .where(matchPosted(connectionId, range))
-      .groupBy(postings.postingDate, postings.kind)
-      .orderBy(postings.postingDate, postings.kind),
+    listPostedWith: async (field, connectionId, range, limit) =>
+      database
+        .select(recordColumns)
+        .from(postings)
+        .where(and(matchPosted(connectionId, range), isNotNull(postings[field])))
+        .orderBy(desc(postings.postingDate), desc(postings.updatedAt))
+        .limit(limit),
 
-  getVoid: (key) => getFirstRow(database.select().from(postingVoids).where(matchKey(postingVoids, key))),
+    countPostedByDay: async (connectionId, range) =>
+      database
+        .select({ date: postings.postingDate, kind: postings.kind, postings: count() })
+        .from(postings)
+        .where(matchPosted(connectionId, range))
+        .groupBy(postings.postingDate, postings.kind)
+        .orderBy(postings.postingDate, postings.kind),
 
-  async putVoid(voidRecord) {
-    await database
-      .insert(postingVoids)
-      .values(voidRecord)
-      .onConflictDoUpdate({ target: [postingVoids.id, postingVoids.companyId], set: voidRecord });
-  },
-});
+    getVoid: (key) => getFirstRow(selectVoid.execute({ ...key })),
+
+    async putVoid(voidRecord) {
+      await database
+        .insert(postingVoids)
+        .values(voidRecord)
+        .onConflictDoUpdate({ target: [postingVoids.id, postingVoids.companyId], set: voidRecord });
+    },
+  };
+}

@@ -1,21 +1,51 @@
-import { sql, type Column } from 'drizzle-orm';
-import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { sql, type Column, type Placeholder } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 
-/** A pool, a connection or a transaction. */
-export type Database = PgDatabase<NodePgQueryResultHKT>;
+/**
+ * The pool, or the connection of a transaction. Stores prepare their frequent queries once, because building a query
+ * takes Drizzle several times as long as running it takes PostgreSQL.
+ */
+export type Database = NodePgDatabase;
 
-/** Keeps a multi-row insert below PostgreSQL's 65,535 parameters, and building it below a few milliseconds. */
-const ROWS_PER_INSERT = 200;
+/** Encoding a batch blocks the event loop for a few milliseconds. */
+const ROWS_PER_BATCH = 500;
 
-export const wrapClient = (client: pg.Pool | pg.PoolClient | pg.Client) => drizzle({ client, casing: 'snake_case' });
+export const wrapClient = (client: pg.Pool | pg.PoolClient | pg.Client): Database =>
+  drizzle({ client, casing: 'snake_case' });
 
 /** Unlike `inArray`, binds `values` as one parameter, so their number is not limited. */
-export const equalsAny = (column: Column, values: string[]) => sql`${column} = any(${sql.param(values)})`;
-
-export function* splitIntoBatches<Row>(rows: Row[]): Generator<Row[]> {
-  for (let index = 0; index < rows.length; index += ROWS_PER_INSERT) yield rows.slice(index, index + ROWS_PER_INSERT);
-}
+export const equalsAny = (column: Column, values: string[] | Placeholder) =>
+  sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 
 export const getFirstRow = async <Row>(query: PromiseLike<Row[]>) => (await query)[0] ?? null;
+
+type Columns = Record<string, Column>;
+
+/** The rows of a prepared INSERT, as one array parameter per column. Run the statement with `insertRows`. */
+export function unnestColumns(columns: Columns) {
+  const arrays = Object.entries(columns).map(
+    ([name, column]) => sql`${sql.placeholder(name)}::${sql.raw(column.getSQLType())}[]`,
+  );
+  return sql`unnest(${sql.join(arrays, sql`, `)})`;
+}
+
+/** The `set` of an upsert that replaces the whole row. */
+export const takeExcludedValues = (columns: Columns) =>
+  Object.fromEntries(Object.keys(columns).map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]));
+
+export async function insertRows<Name extends string>(
+  statement: { execute(values: Record<string, unknown>): Promise<unknown> },
+  columns: Record<Name, Column>,
+  rows: Record<NoInfer<Name>, unknown>[],
+): Promise<void> {
+  for (let index = 0; index < rows.length; index += ROWS_PER_BATCH) {
+    const batch = rows.slice(index, index + ROWS_PER_BATCH);
+    const encodeColumn = (name: Name) =>
+      batch.map((row) => (row[name] === null ? null : columns[name].mapToDriverValue(row[name])));
+    await statement.execute(
+      Object.fromEntries((Object.keys(columns) as Name[]).map((name) => [name, encodeColumn(name)])),
+    );
+  }
+}

@@ -1,9 +1,12 @@
+import type { Changes } from '@dockbeam/core/model/changes';
+import type { DocumentKind } from '@dockbeam/core/model/document';
 import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
 import type { Handler } from '../http/handler';
+import { RawJson } from '../http/raw-json';
 import { getSnapshotLockKey, getVersionAt, readSnapshot, rebaseSnapshot, toChanges } from '../snapshots/records';
 import { refreshSnapshot } from '../snapshots/refresh';
-import type { PageLimits, Snapshot, SnapshotScope } from '../snapshots/snapshot-store';
+import type { PageLimits, PageSection, Snapshot, SnapshotScope } from '../snapshots/snapshot-store';
 import { addMs, DAY_MS } from '../time';
 import { toAccount } from '../users/users';
 import { connectErp, resolveScope } from './location-scope';
@@ -23,6 +26,12 @@ function rebaseAboveCursor({ store, clock }: Context, scope: SnapshotScope, curs
   });
 }
 
+function filterSection({ type, json }: PageSection, kind?: DocumentKind) {
+  if (!kind || type !== 'documents') return new RawJson(json);
+  const documents: Changes['documents'] = JSON.parse(json);
+  return documents.filter(({ value }) => !value || value.kind === kind);
+}
+
 export const listDocuments: Handler<'documents'> = async (context, { query }) => {
   const { store, clock } = context;
   const { kind, since = 0 } = query;
@@ -36,11 +45,11 @@ export const listDocuments: Handler<'documents'> = async (context, { query }) =>
   if (since > snapshot.version) snapshot = await rebaseAboveCursor(context, scope, since);
 
   const page = since < snapshot.version ? await store.snapshots.readPage(scope, since, PAGE_LIMITS) : [];
-  const cursor = page.at(-1)?.version ?? since;
+  const cursor = Math.max(since, ...page.map(({ lastVersion }) => lastVersion));
   const remaining = cursor < snapshot.version ? await store.snapshots.countRecords(scope, cursor) : 0;
-  const records = page.filter(({ type, value }) => !kind || type !== 'documents' || !value || value.kind === kind);
   return {
-    ...toChanges(scope, records),
+    ...toChanges(scope, []),
+    ...Object.fromEntries(page.map((section) => [section.type, filterSection(section, kind)])),
     cursor,
     more: remaining > 0,
     remaining,

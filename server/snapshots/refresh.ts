@@ -15,7 +15,9 @@ const RETRY_DELAY_MS = 2 * SECOND_MS;
 
 /** How long a request waits for a refresh before it is served the older snapshot. */
 export const REFRESH_WAIT_MS = 5 * SECOND_MS;
-const FIRST_LOAD_WAIT_MS = 25 * SECOND_MS;
+
+/** Below the handheld's request timeout, so that it reports the ERP as slow and not the server as offline. */
+const FIRST_LOAD_WAIT_MS = 9 * SECOND_MS;
 
 /** Stores the change that `getChange` returns and resolves to the new state, or to null if there is no change. */
 function updateSnapshot(

@@ -51,14 +51,22 @@ export interface PageLimits {
   maxSize: number;
 }
 
-/** Every list is in ascending order of version. */
+/** A page's records of one type. They stay JSON text, because the server only passes them on. */
+export interface PageSection {
+  type: RecordType;
+  /** An array of `{ key, version, value }`. */
+  json: string;
+  lastVersion: number;
+}
+
+/** Records are listed in ascending order of version. */
 export interface SnapshotStore {
   get(scope: SnapshotScope): Promise<Snapshot | null>;
   listAll(): Promise<Snapshot[]>;
   put(snapshot: Snapshot): Promise<void>;
   getRecords(scope: SnapshotScope, ids: RecordId[]): Promise<StoredRecord[]>;
   listDigests(scope: SnapshotScope, afterVersion: number): Promise<RecordDigest[]>;
-  readPage(scope: SnapshotScope, afterVersion: number, limits: PageLimits): Promise<VersionedRecord[]>;
+  readPage(scope: SnapshotScope, afterVersion: number, limits: PageLimits): Promise<PageSection[]>;
   countRecords(scope: SnapshotScope, afterVersion: number): Promise<number>;
   /** Replaces the records with the same `type` and `key`. */
   putRecords(scope: SnapshotScope, records: StoredRecord[]): Promise<void>;

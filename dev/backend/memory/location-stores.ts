@@ -1,10 +1,25 @@
 import type { SsccStore } from '../../../server/pallets/sscc-store';
 import type { PresenceRecord, PresenceStore } from '../../../server/presence/presence-store';
 import { formatRecordId } from '../../../server/snapshots/records';
-import type { Snapshot, SnapshotScope, SnapshotStore, StoredRecord } from '../../../server/snapshots/snapshot-store';
+import type {
+  PageSection,
+  Snapshot,
+  SnapshotScope,
+  SnapshotStore,
+  StoredRecord,
+} from '../../../server/snapshots/snapshot-store';
 import type { OpenTable } from './table';
 
 const formatScope = ({ connectionId, locationCode }: SnapshotScope) => `${connectionId}:${locationCode}`;
+
+function splitIntoSections(page: StoredRecord[]): PageSection[] {
+  return [...new Set(page.map(({ type }) => type))].map((type) => {
+    const records = page
+      .filter((record) => record.type === type)
+      .map(({ key, version, value }) => ({ key, version, value }));
+    return { type, json: JSON.stringify(records), lastVersion: records.at(-1)!.version };
+  });
+}
 
 export function createSnapshotStore(openTable: OpenTable): SnapshotStore {
   const snapshots = openTable<Snapshot>('snapshots');
@@ -27,14 +42,14 @@ export function createSnapshotStore(openTable: OpenTable): SnapshotStore {
     },
     listDigests: async (scope, afterVersion) => listRecords(scope, afterVersion),
     async readPage(scope, afterVersion, { maxRecords, maxSize }) {
-      const page = [];
+      const page: StoredRecord[] = [];
       let totalSize = 0;
       for (const record of listRecords(scope, afterVersion)) {
         if (page.length === maxRecords || totalSize >= maxSize) break;
         page.push(record);
         totalSize += record.size;
       }
-      return page;
+      return splitIntoSections(page);
     },
     countRecords: async (scope, afterVersion) => listRecords(scope, afterVersion).length,
     putRecords: async (scope, records) => putRecords(scope, records),
@@ -51,8 +66,14 @@ export function createPresenceStore(openTable: OpenTable): PresenceStore {
   const presence = openTable<PresenceRecord>('presence');
   return {
     put: async (record) => presence.putRow(`${record.connectionId}:${record.deviceId}`, record),
-    listUnexpired: async (scope, now) =>
-      presence.listRows((record) => formatScope(record) === formatScope(scope) && record.expiresAt > now),
+    async listColleagues(device, now) {
+      const colleagues = presence
+        .listRows(
+          (row) => formatScope(row) === formatScope(device) && row.deviceId !== device.deviceId && row.expiresAt > now,
+        )
+        .flatMap(({ documentIds, userName }) => documentIds.map((documentId) => ({ documentId, userName })));
+      return [...new Map(colleagues.map((colleague) => [JSON.stringify(colleague), colleague])).values()];
+    },
     deleteExpired: async (now) => presence.deleteRows(({ expiresAt }) => expiresAt <= now),
   };
 }

@@ -6,18 +6,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { ApiClient } from '../dev/backend/api-client';
-import { createThrowawayDatabase } from '../dev/backend/throwaway-database';
-import { OPERATOR, SUPERVISOR } from '../dev/sample/accounts';
+import { ApiClient } from '../../dev/backend/api-client';
+import { createThrowawayDatabase } from '../../dev/backend/throwaway-database';
+import { OPERATOR, SUPERVISOR } from '../../dev/sample/accounts';
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'dockbeam-server-'));
 let database;
 let environment;
 
 beforeAll(async () => {
-  execFileSync(process.execPath, ['--require', 'tsx/cjs', path.join(__dirname, 'build.ts'), outputDirectory]);
+  execFileSync(process.execPath, ['--require', 'tsx/cjs', path.join(__dirname, 'main.ts'), outputDirectory]);
   // Takes the place of "npm install" for the build's only dependency.
-  cpSync(path.join(__dirname, '../node_modules/@node-rs'), path.join(outputDirectory, 'node_modules/@node-rs'), {
+  cpSync(path.join(__dirname, '../../node_modules/@node-rs'), path.join(outputDirectory, 'node_modules/@node-rs'), {
     recursive: true,
   });
   database = await createThrowawayDatabase();
