@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { startApp } from '../src/start-app';
 import { configureBarcodeDecoder } from './browser/barcode-decoder';
+import { startBenchmarkFloor } from './browser/benchmark-floor';
 import { browserServices } from './browser/browser-services';
 import { applyPendingReset } from './browser/device-reset';
 import { ignoreNativeDriverWarning } from './browser/native-driver-warning';
@@ -8,4 +9,5 @@ import { DevFrame } from './panel/dev-frame';
 
 configureBarcodeDecoder();
 ignoreNativeDriverWarning();
-void applyPendingReset().finally(() => startApp(browserServices, DevFrame));
+if (location.pathname === '/benchmark-floor') void startBenchmarkFloor();
+else void applyPendingReset().finally(() => startApp(browserServices, DevFrame));

@@ -5,6 +5,8 @@ import { OPERATOR, type SampleAccount } from '../../dev/sample/accounts';
 
 type PasswordCredentials = Pick<SampleAccount, 'email' | 'password'>;
 
+const ENTER_KEY = { key: 'Enter', windowsVirtualKeyCode: 13 };
+
 declare global {
   interface Window {
     playedTones: ('good' | 'bad')[];
@@ -73,21 +75,21 @@ export class AppDriver {
     return this.getByTestId('queue-row').filter({ has: this.page.getByText(documentNumber, { exact: true }) });
   }
 
+  private sendKey(text: string) {
+    if (text === '\r') return this.devTools.send('Input.dispatchKeyEvent', { type: 'keyDown', ...ENTER_KEY, text });
+    // Chromium inserts no control character for a key event.
+    if (text < ' ') return this.devTools.send('Input.insertText', { text });
+    return this.devTools.send('Input.dispatchKeyEvent', { type: 'keyDown', key: text, text });
+  }
+
   /** Sends key events without waiting for each one, as a keyboard wedge does. */
+  async sendKeys(text: string) {
+    await Promise.all(Array.from(text, (character) => this.sendKey(character)));
+  }
+
   async scanBarcode(text: string) {
-    const keys = [
-      ...Array.from(text, (key) => ({ key, text: key })),
-      { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
-    ];
-    await Promise.all(
-      keys.map((key) =>
-        // Chromium inserts no control character for a key event.
-        key.text < ' ' && key.key !== 'Enter'
-          ? this.devTools.send('Input.insertText', { text: key.text })
-          : this.devTools.send('Input.dispatchKeyEvent', { type: 'keyDown', ...key }),
-      ),
-    );
-    await this.devTools.send('Input.dispatchKeyEvent', { type: 'keyUp', key: 'Enter', windowsVirtualKeyCode: 13 });
+    await this.sendKeys(`${text}\r`);
+    await this.devTools.send('Input.dispatchKeyEvent', { type: 'keyUp', ...ENTER_KEY });
   }
 
   /** Waits for each scan's tone before the next, as an operator does. */
