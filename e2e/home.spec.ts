@@ -67,7 +67,7 @@ test('the search field filters by partner', async ({ app, page, stack }) => {
 test('a scan into the search field opens the document', async ({ app, page }) => {
   await app.openFlow('Receive');
   await page.getByRole('searchbox').click();
-  await app.scanBarcodes('PO-1');
+  await app.scanBarcode('PO-1');
 
   await expect(app.getText('0/10')).toBeVisible();
 });

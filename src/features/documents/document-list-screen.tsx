@@ -1,4 +1,5 @@
 import { documentKindSchema, type DocumentKind } from '@dockbeam/core/model/document';
+import { normaliseCode } from '@dockbeam/core/model/fields';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,9 +60,12 @@ function DocumentList({ kind }: { kind: DocumentKind }) {
     return filterByText(documents, text, getSearchText);
   }
 
-  function openSingleMatch() {
-    const [firstMatch, secondMatch] = filterDocuments(searchText);
-    if (searchText.trim() !== '' && firstMatch && !secondMatch) openDocument(firstMatch.id);
+  function openSearchMatch() {
+    if (searchText.trim() === '') return;
+    const matches = filterDocuments(searchText);
+    const match =
+      matches.length === 1 ? matches[0] : matches.find(({ number }) => number === normaliseCode(searchText));
+    if (match) openDocument(match.id);
   }
 
   function resetFilters() {
@@ -83,7 +87,7 @@ function DocumentList({ kind }: { kind: DocumentKind }) {
               label={t('documents.search')}
               value={searchText}
               onChangeText={setSearchText}
-              onSubmit={openSingleMatch}
+              onSubmit={openSearchMatch}
             />
           </View>
           <CameraButton />

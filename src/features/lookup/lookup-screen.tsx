@@ -1,9 +1,9 @@
 import type { Barcode } from '@dockbeam/core/barcode/barcode';
 import { parseBarcode } from '@dockbeam/core/barcode/parse';
-import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { BlankSlate } from '../../components/blank-slate';
 import { CameraButton } from '../../components/camera-button';
 import { CardList } from '../../components/card-list';
@@ -22,19 +22,20 @@ import { describeUnknownScan } from '../documents/describe-unknown-scan';
 import { DataAge } from './data-age';
 import { findStock, loadLookup, requestLookupRefresh } from './load-lookup';
 import { LookupListRow } from './lookup-list-row';
+import { lookupSlice } from './lookup-slice';
 
 export function LookupScreen() {
   const { t } = useTranslation();
   const handheld = useHandheld();
   const today = useToday();
   const { openCamera, closeCamera } = useScanner();
-  const { code } = useLocalSearchParams<{ code?: string }>();
-  const [barcode, setBarcode] = useState(() => (code ? parseBarcode(code, today) : null));
+  const dispatch = useDispatch();
+  const barcode = useSelector(lookupSlice.selectSlice);
   const [searchText, setSearchText] = useState('');
   useDocumentPolling();
 
   async function showBarcode(nextBarcode: Barcode): Promise<Tone> {
-    setBarcode(nextBarcode);
+    dispatch(lookupSlice.actions.setBarcode(nextBarcode));
     if ((await findStock(handheld, nextBarcode)).length > 0) return 'good';
     await requestLookupRefresh(handheld, nextBarcode);
     return 'bad';

@@ -9,6 +9,7 @@ import { i18n, isLanguage } from '../../lib/i18n';
 import type { DeviceServices } from '../../lib/services';
 import { createStatusSlice } from '../../lib/status-slice';
 import { fontFiles } from '../../theme/font-files';
+import { lookupSlice } from '../lookup/lookup-slice';
 import { stepsSlice } from '../steps/steps-slice';
 
 function applyLanguage(chosen: string | null) {
@@ -24,7 +25,7 @@ export async function boot(services: DeviceServices) {
   ]);
 
   const status = createStatusSlice(handheld.getStatus());
-  const store = configureStore({ reducer: combineSlices(status, stepsSlice) });
+  const store = configureStore({ reducer: combineSlices(status, stepsSlice, lookupSlice) });
   applyLanguage(handheld.getStatus().preferences.language);
   handheld.subscribe('status', () => {
     const { preferences } = handheld.getStatus();

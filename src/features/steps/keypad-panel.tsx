@@ -50,7 +50,7 @@ function KeypadForm({ step, isCompact, onInput }: KeypadPanelProps) {
   return (
     <>
       <StepPanel isCompact={isCompact}>
-        <View className={`items-center ${isCompact ? 'flex-row justify-between gap-2 px-2' : 'gap-1'}`}>
+        <View className={`items-center ${isCompact ? 'flex-row justify-between gap-2 px-1' : 'gap-1'}`}>
           <Text role="heading" aria-live="polite" variant={isCompact ? 'label' : 'headlineLarge'} className="shrink">
             {t(`steps.instructions.${step}`)}
           </Text>

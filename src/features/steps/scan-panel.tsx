@@ -82,7 +82,7 @@ const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<S
   }
 
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row items-center gap-1 pb-1">
       <View className="flex-1">{renderMainAction()}</View>
       {step !== 'quantity' && <ToolbarButton icon="keyboard-outline" label={t('steps.type')} onPress={onManualEntry} />}
     </View>

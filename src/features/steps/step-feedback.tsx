@@ -28,11 +28,7 @@ export const StepFeedback = memo(function StepFeedback({ isCompact, onInput }: S
 
   return (
     <>
-      <View
-        role={signal === 'bad' ? 'alert' : 'status'}
-        aria-live="polite"
-        className="flex-row justify-center gap-2 px-2"
-      >
+      <View role={signal === 'bad' ? 'alert' : 'status'} aria-live="polite" className="flex-row justify-center gap-2">
         <Icon name={SIGNALS[signal].icon} size={isCompact ? 20 : 26} color={SIGNALS[signal].ink} />
         <View className="shrink">
           <Text variant={isCompact ? 'label' : 'titleLarge'} tone={signal}>

@@ -12,7 +12,7 @@ export function StepPanel({ isCompact, children }: { isCompact: boolean; childre
     <View
       testID="current-step"
       className={`grow justify-center border-2 ${hasError ? 'border-error bg-error-container' : 'border-primary bg-surface'} ${
-        isCompact ? 'rounded-card p-0.5' : 'gap-2 rounded-panel p-3'
+        isCompact ? 'rounded-card px-1.5 py-0.5' : 'gap-2 rounded-panel p-3'
       }`}
     >
       {children}

@@ -13,6 +13,7 @@ import { useScans } from '../../lib/scan-input/use-scans';
 import { describeUnknownScan } from '../documents/describe-unknown-scan';
 import { openDocument } from '../documents/open-document';
 import { findStock, requestLookupRefresh } from '../lookup/load-lookup';
+import { useOpenLookup } from '../lookup/lookup-slice';
 import { BadgePinSheet } from '../session/badge-pin-sheet';
 
 type HomeSheet = { type: 'badge'; badge: string } | { type: 'documents'; documents: DocumentSummary[] };
@@ -22,6 +23,7 @@ export function HomeScanHandler() {
   const { t } = useTranslation();
   const handheld = useHandheld();
   const showSnackbar = useSnackbar();
+  const openLookup = useOpenLookup();
   const { closeCamera } = useScanner();
   const [sheet, setSheet] = useState<HomeSheet | null>(null);
   const [feedback, setFeedback] = useState<ScanPrompt['feedback']>(null);
@@ -38,8 +40,7 @@ export function HomeScanHandler() {
     else if (address) router.push({ pathname: '/server', params: { address } });
     else if (documents.length > 1) setSheet({ type: 'documents', documents });
     else if (firstDocument) openDocument(firstDocument.id);
-    else if ((await findStock(handheld, barcode)).length > 0)
-      router.push({ pathname: '/lookup', params: { code: barcode.raw } });
+    else if ((await findStock(handheld, barcode)).length > 0) openLookup(barcode);
     else return false;
     return true;
   }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GradientBand } from '../../components/gradient-band';
@@ -8,6 +7,7 @@ import { Text } from '../../components/text';
 import { UserAvatar } from '../../components/user-avatar';
 import { useServices } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';
+import { useOpenLookup } from '../lookup/lookup-slice';
 import { FlowTiles } from './flow-tiles';
 import { LocationCapsule } from './location-capsule';
 import { NoConnectionCard } from './no-connection-card';
@@ -21,6 +21,7 @@ function getDayPeriod(hour: number) {
 export function TasksScreen() {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const openLookup = useOpenLookup();
   const account = useStatus((status) => status.account);
   const hasLocation = useStatus((status) => status.locationCode !== null);
   if (!account) return null;
@@ -54,12 +55,7 @@ export function TasksScreen() {
             <View className="flex-row items-center gap-1">
               <LocationCapsule />
               {hasLocation && (
-                <IconButton
-                  look="tinted"
-                  icon="magnify"
-                  label={t('lookup.title')}
-                  onPress={() => router.push('/lookup')}
-                />
+                <IconButton look="tinted" icon="magnify" label={t('lookup.title')} onPress={() => openLookup(null)} />
               )}
             </View>
             {hasLocation && <FlowTiles />}
