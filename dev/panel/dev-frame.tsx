@@ -2,30 +2,32 @@ import { lazy, Suspense, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 const MIN_WINDOW_WIDTH = 1_000;
+/** A shorter window gives the app its whole height, because screens choose their layout by the window's height. */
+const MIN_WINDOW_HEIGHT_FOR_BEZEL = 776;
+
+const PHONE_CLASSES = 'max-h-[860px] flex-1 overflow-hidden bg-background';
+const BEZEL_CLASSES = 'my-4 w-[406px] rounded-sheet border-8 border-on-surface';
 
 const DevPanel = lazy(() => import('./dev-panel'));
 
 /** On a wide window, draws the app at phone size beside the panel. A narrow window never loads the panel's code. */
 export function DevFrame({ children }: { children: ReactNode }) {
-  const isWide = useWindowDimensions().width >= MIN_WINDOW_WIDTH;
-  // Both layouts have the same element tree, so resizing the window does not remount the app.
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= MIN_WINDOW_WIDTH;
+  const phoneClasses = `${PHONE_CLASSES} ${height >= MIN_WINDOW_HEIGHT_FOR_BEZEL ? BEZEL_CLASSES : 'w-[390px]'}`;
+  // Every layout has the same element tree, so resizing the window does not remount the app.
   return (
-    <View className={isWide ? 'flex-1 flex-row items-center justify-center gap-6 bg-navy p-4' : 'flex-1'}>
-      <View
-        testID="handheld"
-        className={
-          isWide
-            ? 'h-full max-h-[860px] w-[406px] overflow-hidden rounded-sheet border-8 border-on-surface bg-background'
-            : 'flex-1'
-        }
-      >
-        {children}
+    <View className={isWide ? 'flex-1 flex-row justify-center gap-6 bg-navy px-4' : 'flex-1'}>
+      <View className={isWide ? 'justify-center' : 'flex-1'}>
+        <View className={isWide ? phoneClasses : 'flex-1'}>{children}</View>
       </View>
       {isWide && (
-        <View className="h-full max-h-[860px] max-w-[900px] flex-1 overflow-hidden rounded-panel bg-background">
-          <Suspense>
-            <DevPanel />
-          </Suspense>
+        <View className="max-w-[900px] flex-1 justify-center py-4">
+          <View className="max-h-[860px] flex-1 overflow-hidden rounded-panel bg-background">
+            <Suspense>
+              <DevPanel />
+            </Suspense>
+          </View>
         </View>
       )}
     </View>

@@ -16,7 +16,7 @@ export function ReceivedText({ text }: { text: string }) {
       <Text testID="received-text" variant="label">
         {text.split(INVISIBLE_CHARACTER).map((segment, index) =>
           INVISIBLE_CHARACTER.test(segment) ? (
-            <Text key={index} variant="label" tone="inverse" className="bg-navy">
+            <Text key={index} variant="label" tone="inverse" className="bg-navy px-1">
               {`‹${getCharacterName(segment)}›`}
             </Text>
           ) : (
