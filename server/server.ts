@@ -65,7 +65,8 @@ export function createServer(options: ServerOptions): FastifyInstance {
   app.register(async (api) => {
     await api.register(compress, {
       encodings: ['gzip'],
-      zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+      // One output chunk holds a whole snapshot page, which saves round trips to the thread pool.
+      zlibOptions: { level: zlibConstants.Z_BEST_SPEED, chunkSize: 64 * 1024 },
       globalDecompression: false,
     });
     registerRoutes(api, context, handlers);

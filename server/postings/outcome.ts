@@ -2,6 +2,7 @@ import type { ErrorBody } from '@dockbeam/core/api/errors';
 import type { PostingPayload } from '@dockbeam/core/model/posting';
 import type { Context } from '../context';
 import type { Erp, ErpOutcome } from '../erp/erp';
+import { ErpFault } from '../erp/erp-fault';
 import { ApiError } from '../http/api-error';
 import { groupByPallet, listPalletMovements } from '../pallets/pallet-records';
 import { toMovements } from '../reports/movements';
@@ -57,6 +58,12 @@ function markPosted(context: Context, key: PostingKey, erpNumbers: string[]): Pr
   });
 }
 
+/** A refused read says nothing about the posting, so it must not be taken for a rejection. */
+export const findPostingInErp = (erp: Erp, id: string) =>
+  erp.findPosting(id).catch((error: unknown) => {
+    throw error instanceof ErpFault ? new ErpFault('unavailable', error.message, error.advice) : error;
+  });
+
 /**
  * Calls the ERP about a posting and stores a `posted` outcome. The snapshot is patched first, so it always reflects
  * every posting whose state is `posted`.
@@ -69,7 +76,7 @@ export async function fetchOutcome(
   const erp = context.erp.connect(posting.connection);
   const outcome = await patchSnapshot(context, posting, {
     callErp: () => callErp(erp),
-    reread: () => erp.findPosting(posting.id),
+    reread: () => findPostingInErp(erp, posting.id),
     toUpdates: (result): RecordUpdate[] =>
       result?.state === 'posted'
         ? [...result.stock.map(toStockUpdate), { type: 'documents', key: posting.documentId, value: result.document }]

@@ -2,7 +2,7 @@ import type { Clock } from '@dockbeam/core/clock';
 import type { Context } from '../context';
 import { ErpFault } from '../erp/erp-fault';
 import { addMs, isRecent, MINUTE_MS, SECOND_MS, waitAtMost } from '../time';
-import { fetchOutcome, requirePosting } from './outcome';
+import { fetchOutcome, findPostingInErp, requirePosting } from './outcome';
 import type { PostingKey, PostingRecord } from './posting-store';
 import { getPostingLockKey, isFinal } from './receive';
 import { completeVoid } from './void';
@@ -23,7 +23,7 @@ function isCheckDue(clock: Clock, { sentAt, checkedAt }: PostingRecord): boolean
 
 async function checkOpenAttempts(context: Context, posting: PostingRecord): Promise<void> {
   const checkedAt = context.clock.now();
-  const outcome = await fetchOutcome(context, posting, (erp) => erp.findPosting(posting.id));
+  const outcome = await fetchOutcome(context, posting, (erp) => findPostingInErp(erp, posting.id));
   if (outcome?.state === 'posted') return;
 
   await context.store.runTransaction(getPostingLockKey(posting), async (transaction) => {

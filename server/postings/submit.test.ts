@@ -158,11 +158,11 @@ describe('an unknown outcome', () => {
     expect((await server.operator.sendPosting(posting)).state).toBe('posted');
   });
 
-  test('is not rejected by a rule while the ERP cannot be asked', async () => {
+  test.each(['outage', 'reject'])('stays unknown while asking the ERP meets the fault %s', async (type) => {
     const server = await startTestServer();
     const posting = await sendWithErpFault(server, { type: 'dropReply' });
     await server.saveSetup({ settings: { requireLot: true } });
-    server.controls.setErpSwitches({ unavailable: true });
+    void server.erp.injectFault('read', { type, message: 'No.' });
     await expectError(server.operator.sendPosting(posting), 'erpUnavailable');
   });
 

@@ -22,7 +22,7 @@ export const MIN_TOMBSTONES_TO_COMPACT = 1_000;
 /** Takes about a millisecond to hash. */
 const JSON_LENGTH_PER_TURN = 100_000;
 
-/** Documents come last, so a handheld that loads in pages never has a document without its items and stock. */
+/** Documents come last, so that a new document reaches a handheld after its items and stock. */
 const toUpdates = ({ layout, items, stock, documents }: LocationContents): RecordUpdate[] => [
   { type: 'layouts', key: layout.code, value: layout },
   ...items.map(toItemUpdate),

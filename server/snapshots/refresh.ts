@@ -10,7 +10,7 @@ import type { Snapshot, SnapshotScope } from './snapshot-store';
 export const SNAPSHOT_MAX_AGE_MS = 14 * SECOND_MS;
 export const LEASE_TIMEOUT_MS = 10 * SECOND_MS;
 const LEASE_RENEWAL_INTERVAL_MS = 3 * SECOND_MS;
-const LEASE_POLL_INTERVAL_MS = 50;
+const LEASE_POLL_INTERVAL_MS = 100;
 const RETRY_DELAY_MS = 2 * SECOND_MS;
 
 /** How long a request waits for a refresh before it is served the older snapshot. */
