@@ -26,21 +26,17 @@ const hasChanged = (line: LineJson, payloadLine: PayloadLine, { compareExpectedQ
   COMPARED_FIELDS.some((field) => line[field] !== payloadLine[field]) ||
   (compareExpectedQty && line.expectedQty !== payloadLine.expectedQty);
 
-function describeExcess(kind: DocumentKind, { itemNo, maxQty }: LineJson, totalQty: number): string {
-  if (kind === 'receive') return `You cannot receive more than ${maxQty} units.`;
-  if (kind === 'ship') return `You cannot ship more than ${maxQty} units.`;
-  if (kind === 'prodPick') return `You cannot handle more than the outstanding ${maxQty} units.`;
-  const unpickedQty = roundDecimal(totalQty - maxQty);
-  return `You cannot post consumption for item ${itemNo} because a quantity of ${unpickedQty} remains to be picked.`;
+function getLimit(kind: DocumentKind, { expectedQty, maxQty }: LineJson, productionTolerancePct: number): number {
+  const isProduction = kind === 'consumption' || kind === 'output';
+  return Math.min(
+    maxQty === NO_LIMIT ? Infinity : maxQty,
+    isProduction ? addPercent(expectedQty, productionTolerancePct) : Infinity,
+  );
 }
 
 function checkQuantities(kind: DocumentKind, { line, entries, totalQty }: CheckedLine, productionTolerancePct: number) {
-  if (line.maxQty !== NO_LIMIT && totalQty > line.maxQty) throw new DialogError(describeExcess(kind, line, totalQty));
-
-  const productionLimit = addPercent(line.expectedQty, productionTolerancePct);
-  if ((kind === 'consumption' || kind === 'output') && totalQty > productionLimit) {
-    throw new DialogError(`You cannot post more than ${productionLimit} ${line.uom} of item ${line.itemNo}.`);
-  }
+  const limit = getLimit(kind, line, productionTolerancePct);
+  if (totalQty > limit) throw new DialogError(`You cannot post more than ${limit} ${line.uom} of item ${line.itemNo}.`);
 
   const imprecise = entries.find((entry) => !isMultipleOf(entry.qty, line.qtyPrecision));
   if (imprecise) {
@@ -60,9 +56,12 @@ export function getRemainingAssignedLots({ line, entries }: CheckedLine) {
 
 function checkAssignedLots(checkedLine: CheckedLine) {
   const { line, totalQty } = checkedLine;
-  const remainingLineQty = Math.max(0, roundDecimal(line.expectedQty - totalQty));
-  if (sumQuantities(getRemainingAssignedLots(checkedLine)) > remainingLineQty) {
-    throw new DialogError(`Item tracking defined for item ${line.itemNo} accounts for more than the line's quantity.`);
+  // On a warehouse document that covers part of an order line, more can be assigned than is expected.
+  const assignedQty = sumQuantities(line.assignedLots);
+  const remainingAssignedQty = sumQuantities(getRemainingAssignedLots(checkedLine));
+  const otherLotsQty = roundDecimal(totalQty - (assignedQty - remainingAssignedQty));
+  if (remainingAssignedQty > 0 && otherLotsQty > Math.max(0, roundDecimal(line.expectedQty - assignedQty))) {
+    throw new DialogError(`Other lots are assigned to the line for item ${line.itemNo}.`);
   }
 }
 

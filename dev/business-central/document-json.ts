@@ -8,7 +8,7 @@ import {
   type ItemRecord,
   type LineRecord,
 } from './company-state';
-import { addPercent, FINEST_PRECISION, roundDecimal } from './field-values';
+import { addPercent, FINEST_PRECISION, roundDecimal, roundDown } from './field-values';
 
 export type DocumentJson = z.input<typeof documentJson>;
 export type LineJson = DocumentJson['lines'][number];
@@ -18,12 +18,15 @@ export const NO_LIMIT = -1;
 const getOutstandingQty = (line: LineRecord) => roundDecimal(line.qty - line.postedQty);
 export const isLineOpen = (line: LineRecord) => getOutstandingQty(line) > 0;
 
+const getQtyPrecision = (line: LineRecord, item: ItemRecord) =>
+  line.uom === item.baseUom ? item.qtyPrecision : FINEST_PRECISION;
+
 function getMaxQty(document: DocumentRecord, line: LineRecord, item: ItemRecord): number {
   if (line.pickedQty !== null) return roundDecimal(line.pickedQty - line.postedQty);
   switch (document.kind) {
     case 'receive':
       // The tolerance applies to the ordered quantity, not to the outstanding one.
-      return roundDecimal(addPercent(line.qty, item.overReceiptPct) - line.postedQty);
+      return roundDown(addPercent(line.qty, item.overReceiptPct) - line.postedQty, getQtyPrecision(line, item));
     case 'prodPick':
     case 'ship':
       return getOutstandingQty(line);
@@ -57,7 +60,7 @@ function toLineJson(state: CompanyState, document: DocumentRecord, line: LineRec
     toBinCode: line.toBinCode,
     uom: line.uom,
     qtyPerUom: getQtyPerUom(item, line.uom),
-    qtyPrecision: line.uom === item.baseUom ? item.qtyPrecision : FINEST_PRECISION,
+    qtyPrecision: getQtyPrecision(line, item),
     expectedQty: getOutstandingQty(line),
     maxQty: getMaxQty(document, line, item),
     lotTracked: tracking.includes('lot'),

@@ -12,6 +12,11 @@ export const sumQuantities = (rows: { qty: number }[]) => roundDecimal(rows.redu
 export const isMultipleOf = (value: number, precision: number) =>
   Math.round(value * DECIMAL_SCALE) % Math.round(precision * DECIMAL_SCALE) === 0;
 
+export function roundDown(value: number, precision: number): number {
+  const scaledValue = Math.round(value * DECIMAL_SCALE);
+  return (scaledValue - (scaledValue % Math.round(precision * DECIMAL_SCALE))) / DECIMAL_SCALE;
+}
+
 export const addPercent = (value: number, percent: number) => roundDecimal((value * (100 + percent)) / 100);
 
 /** The conversion that happens when text is assigned to a Code field. */

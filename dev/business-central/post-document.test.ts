@@ -63,9 +63,9 @@ describe('the ledger', () => {
 });
 
 test.each([
-  ['an over-receipt without a code', 'receive', 'PO-PLAIN', { qty: '11' }, 'You cannot receive more than 10 units.'],
-  ['an over-shipment', 'ship', 'SO-PLAIN', { qty: '11' }, 'You cannot ship more than 10 units.'],
-  ['an over-pick', 'prodPick', 'PICK-1', { qty: '11' }, 'You cannot handle more than the outstanding 10 units.'],
+  ['an over-receipt without a code', 'receive', 'PO-PLAIN', { qty: '11' }, 'You cannot post more than 10 PCS'],
+  ['an over-shipment', 'ship', 'SO-PLAIN', { qty: '11' }, 'You cannot post more than 10 PCS'],
+  ['an over-pick', 'prodPick', 'PICK-1', { qty: '11' }, 'You cannot post more than 10 PCS'],
   ['too much output', 'output', 'MO-1', { qty: '11' }, 'You cannot post more than 10 PCS'],
   ['too much consumption', 'consumption', 'MO-1', { binCode: 'A-01', qty: '11' }, 'You cannot post more than 10 PCS'],
   ['a fraction of a piece', 'receive', 'PO-PLAIN', { qty: '1.5' }, 'rounding precision'],
@@ -80,6 +80,7 @@ test.each([
   ['an unknown lot', 'ship', 'SO-LOT', { lotNo: 'NEW' }, 'insufficient quantity of Item LOT'],
   ['a pallet with another lot', 'ship', 'SO-PALLET', { lotNo: 'L2', palletId: PALLET_ID }, 'insufficient quantity'],
   ['a bin without the item', 'consumption', 'MO-1', {}, "Bin Code='LINE'"],
+  ['a pick from its own destination', 'prodPick', 'PICK-1', { binCode: 'LINE' }, 'You cannot take from bin LINE'],
   ['an unknown bin', 'receive', 'PO-PLAIN', { binCode: 'Z-99' }, 'cannot be found in the related table (Bin)'],
   ['a bin blocked inbound', 'receive', 'PO-PLAIN', { binCode: 'NO-IN' }, 'Block Movement must not be Inbound'],
   ['a bin blocked outbound', 'ship', 'SO-PLAIN', { binCode: 'NO-OUT' }, 'Block Movement must not be Outbound'],
@@ -96,6 +97,13 @@ test('a lot on an item without tracking is rejected', async () => {
   const document = getDocument('receive', 'PO-PLAIN');
   document.lines[0].lotTracked = true;
   await expect(erp.post(createPosting(document, [{ lotNo: 'L1', qty: '1' }]))).rejects.toThrow('Item Tracking Code');
+});
+
+test('a date for a lot that is known without one is rejected', async () => {
+  const { company, postEntries } = await startFixture();
+  company.addRecords({ stock: [{ itemNo: 'LOT', binCode: 'A-01', lotNo: 'UNDATED', qty: 1 }] });
+  const posting = postEntries('receive', 'PO-LOT', [{ lotNo: 'UNDATED', expiryDate: EXPIRY_DATE, qty: '1' }]);
+  await expect(posting).rejects.toThrow("Expiration Date must be equal to ''");
 });
 
 test('a posting date in a closed period is rejected', async () => {
@@ -119,8 +127,22 @@ describe('limits', () => {
   test('the over-receipt tolerance applies to the ordered quantity', async () => {
     const { erp, createReceipt } = await startFixture({ ...TEST_COMPANY, overReceiptPct: 20 });
     await erp.post(createReceipt('9'));
-    await expect(erp.post(createReceipt('4'))).rejects.toThrow('You cannot receive more than 3 units.');
+    await expect(erp.post(createReceipt('4'))).rejects.toThrow('You cannot post more than 3 PCS of item PLAIN.');
     expect(await erp.post(createReceipt('3'))).toMatchObject({ document: null });
+  });
+
+  test("the over-receipt maximum is rounded down to the line's precision", async () => {
+    const { getDocument } = await startFixture({ ...TEST_COMPANY, overReceiptPct: 15 });
+    expect(getDocument('receive', 'PO-PLAIN').lines[0].maxQty).toBe('11');
+  });
+
+  test('an assigned lot fits where more is assigned than the line expects', async () => {
+    const { company, postEntries } = await startFixture();
+    const assignedLots = ['L1', 'L2'].map((lotNo) => ({ lotNo, qty: 5 }));
+    company.addRecords({
+      salesOrders: [{ number: 'SO-2', lines: [{ itemNo: 'LOT', qty: 5, binCode: 'A-01', assignedLots }] }],
+    });
+    expect(await postEntries('ship', 'SO-2', [{ lotNo: 'L2', qty: '5' }])).toMatchObject({ state: 'posted' });
   });
 
   test('the production tolerance allows more output', async () => {
@@ -133,7 +155,7 @@ describe('limits', () => {
     const locations = [{ ...TEST_COMPANY.locations[0], pickMandatory: true }];
     const { postEntries } = await startFixture({ ...TEST_COMPANY, locations });
     await postEntries('prodPick', 'PICK-1', [{ qty: '4' }]);
-    await expect(postEntries('consumption', 'MO-1', [{ qty: '5' }])).rejects.toThrow('of 1 remains to be picked');
+    await expect(postEntries('consumption', 'MO-1', [{ qty: '5' }])).rejects.toThrow('more than 4 PCS');
     expect(await postEntries('consumption', 'MO-1', [{ qty: '3' }])).toMatchObject({
       document: { lines: [{ maxQty: '1' }] },
     });
@@ -144,7 +166,7 @@ describe('limits', () => {
     const line = { itemNo: 'LOT', qty: 10, binCode: 'A-01', assignedLots: [{ lotNo: 'L1', qty: 7 }] };
     company.addRecords({ purchaseOrders: [{ number: 'PO-2', lines: [line] }] });
     const receiveOtherLot = (qty) => postEntries('receive', 'PO-2', [{ lotNo: 'L2', expiryDate: EXPIRY_DATE, qty }]);
-    await expect(receiveOtherLot('4')).rejects.toThrow('Item tracking defined for item LOT');
+    await expect(receiveOtherLot('4')).rejects.toThrow('Other lots are assigned to the line for item LOT');
     expect(await receiveOtherLot('3')).toMatchObject({ state: 'posted' });
   });
 });
@@ -163,7 +185,7 @@ describe('at a location that requires warehouse documents', () => {
 
   test('a shipment is capped at the picked quantity', async () => {
     const { postEntries } = await startWithShipment({ pickedQty: 4 });
-    await expect(postEntries('ship', 'WS-1', [{ qty: '5' }])).rejects.toThrow('You cannot ship more than 4 units.');
+    await expect(postEntries('ship', 'WS-1', [{ qty: '5' }])).rejects.toThrow('more than 4 PCS');
   });
 
   test('the unpicked remainder of a shipment is listed as needing a pick', async () => {

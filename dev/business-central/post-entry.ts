@@ -53,7 +53,8 @@ function checkTracking({ itemNo, lotTracked, palletTracked }: LineJson, { lotNo,
 function resolveExpiryDate({ transaction, kind, postingDate, item, line }: EntryContext, entry: PayloadEntry): string {
   if (!entry.lotNo) return EMPTY_DATE;
   const lotKey = joinKey(item.itemNo, line.variantCode, entry.lotNo);
-  const lot = transaction.findLot(lotKey) ?? { expiryDate: EMPTY_DATE, blocked: false };
+  const knownLot = transaction.findLot(lotKey);
+  const lot = knownLot ?? { expiryDate: EMPTY_DATE, blocked: false };
   if (lot.blocked) {
     throw new DialogError(
       `Blocked must be equal to 'No' in Lot No. Information: Item No.=${item.itemNo}, Lot No.=${entry.lotNo}.`,
@@ -72,8 +73,10 @@ function resolveExpiryDate({ transaction, kind, postingDate, item, line }: Entry
   if (entry.expiryDate === EMPTY_DATE) {
     throw new DialogError(`Expiration Date must have a value for lot ${entry.lotNo}. It cannot be zero or empty.`);
   }
-  if (hasExpiryDate && lot.expiryDate !== entry.expiryDate) {
-    throw new DialogError(`Expiration Date must be equal to '${lot.expiryDate}' for lot ${entry.lotNo}.`);
+  // A known lot keeps its date even if that is blank.
+  if (knownLot && lot.expiryDate !== entry.expiryDate) {
+    const expectedDate = hasExpiryDate ? lot.expiryDate : '';
+    throw new DialogError(`Expiration Date must be equal to '${expectedDate}' for lot ${entry.lotNo}.`);
   }
   transaction.setLot(lotKey, { ...lot, expiryDate: entry.expiryDate });
   return entry.expiryDate;
@@ -112,6 +115,9 @@ export function postEntry(context: EntryContext, payloadEntry: PayloadEntry): Po
     if (location.bins.size > 0) {
       binCode = entryType === 'Place' ? line.toBinCode : entry.binCode || line.binCode;
       checkBin(location, binCode, isInbound);
+      if (entryType === 'Take' && binCode === line.toBinCode) {
+        throw new DialogError(`You cannot take from bin ${binCode}, where the pick places the items.`);
+      }
     }
 
     const baseQty = toBaseQty(context, qty) * (isInbound ? 1 : -1);
