@@ -1,4 +1,6 @@
 import { expect, test } from './support/fixtures';
+import { buildReceiptLabel } from './support/scenarios';
+import { auditScreen } from './support/screen-audit';
 import { GTINS } from './support/warehouse';
 
 test.beforeEach(({ app }) => app.signIn());
@@ -43,4 +45,18 @@ test('an outbound lot can be chosen from those in the bin', async ({ app }) => {
   await app.pressButton(/B-LATE/);
 
   await expect(app.getButton('Lot B-LATE, change')).toBeVisible();
+});
+
+test("a label's count can be changed without typing its lot and date", async ({ app, page, stack }) => {
+  await app.openDocument('Receive', 'PO-1');
+  await app.scanBarcodes('DOCK', buildReceiptLabel(8));
+  await app.pressButton('Problem?');
+  await auditScreen(page, 'problem-after-entry');
+  await app.pressButton(/^Change the last quantity/);
+  await app.enterOnKeypad('7');
+
+  await expect(app.getText('7/10')).toBeVisible();
+  await app.pressButton('Finish');
+  await app.postDocument();
+  await expect.poll(() => stack.erp.company.getLedger()).toMatchObject([{ binCode: 'DOCK', lotNo: 'L1', qty: 7 }]);
 });

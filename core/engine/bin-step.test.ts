@@ -103,8 +103,12 @@ describe('other flows', () => {
     expect(engine.captures).toMatchObject([{ binCode: 'B2', qty: '10' }]);
   });
 
-  test("allowOtherBin never takes from the pick's destination", () => {
-    expect(startPick({ settings: { allowOtherBin: true } }).scanCodes('PROD').feedback.code).toBe('wrongBin');
+  test.each([
+    ['allowOtherBin', { settings: { allowOtherBin: true } }],
+    ['a line without a bin', { lines: [{ toBinCode: 'PROD' }] }],
+    ['a line whose own bin it is', { lines: [{ binCode: 'PROD', toBinCode: 'PROD' }] }],
+  ])("%s never takes from the pick's destination", (_, scenario) => {
+    expect(startPick(scenario).scanCodes('PROD').feedback.code).toBe('binIsDestination');
   });
 
   test('a pick to a blocked destination is refused', () => {

@@ -65,16 +65,19 @@ export function undoLastEntry(context: EngineContext, draft: Draft): Outcome {
   return acceptChange({ draft: nextDraft, putCaptures, deleteCaptureIds }, { code: 'undone' });
 }
 
+/** The last entry, if it is a single capture that the user may delete and no other entry is in progress. */
+export function findChangeableEntry(context: EngineContext, { entry, lastEntry }: Draft): RecordedEntry | null {
+  const [part, ...otherParts] = lastEntry?.parts ?? [];
+  if (!part || otherParts.length > 0 || context.settings.perUnitScan || isPartialEntry(entry)) return null;
+  const recorded = context.worksheet.getEntry(part.captureId);
+  return recorded && canDeleteCapture(context, recorded.capture) ? recorded : null;
+}
+
 /** For a label whose count is wrong, such as a pallet with a damaged case: its other values need not be typed. */
 export function changeLastQuantity(context: EngineContext, draft: Draft): Outcome {
-  const [part, ...otherParts] = draft.lastEntry?.parts ?? [];
-  const recorded = part && context.worksheet.getEntry(part.captureId);
-  if (!recorded || otherParts.length > 0 || context.settings.perUnitScan || isPartialEntry(draft.entry)) {
-    return refuseInput({ code: 'notApplicable' });
-  }
+  const recorded = findChangeableEntry(context, draft);
+  if (!recorded) return refuseInput({ code: 'notApplicable' });
   const { line, capture } = recorded;
-  if (!canDeleteCapture(context, capture)) return refuseInput({ code: 'notOwnEntry' });
-
   const { lotNo, expiryDate, palletId, typed } = capture;
   const returned = returnToEntry(context, { ...draft, focus: null }, recorded);
   const unit = getMatchUnit(context, line);

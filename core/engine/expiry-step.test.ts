@@ -96,6 +96,13 @@ describe('a lot has one expiry date', () => {
     });
   });
 
+  test('a lot that the ERP has without a date is refused, because it takes none', () => {
+    expect(startAtExpiryStep({ stock: [{ lotNo: 'L1' }] }).feedback).toMatchObject({
+      code: 'lotHasNoExpiry',
+      lotNo: 'L1',
+    });
+  });
+
   test('the same date is accepted', () => {
     expect(startAtExpiryStep({ stock: [knownLot] }).enterText('280630').step).toBe('quantity');
   });

@@ -22,6 +22,8 @@ export type Refusal =
   | { code: 'wrongBin'; binCode: string }
   | { code: 'unknownBin' }
   | { code: 'binBlocked'; binCode: string }
+  /** A pick cannot take from the bin where it puts the goods down. */
+  | { code: 'binIsDestination'; binCode: string }
   | { code: 'binLacksItem'; binCode: string; itemNo: string }
   | { code: 'notALot'; scanned: 'item' | 'bin' | 'document' | 'pallet' }
   /** Over 50 characters, a control character, a web address, a badge or a set-up code. */
@@ -39,6 +41,8 @@ export type Refusal =
   | { code: 'expiryPast'; expiryDate: IsoDate }
   /** The lot is already known with `expiryDate`. */
   | { code: 'expiryMismatch'; lotNo: string; expiryDate: IsoDate }
+  /** The ERP has the lot without a date, and refuses the one that the line requires. */
+  | { code: 'lotHasNoExpiry'; lotNo: string }
   | { code: 'ssccLength' }
   | { code: 'ssccCheckDigit' }
   | { code: 'palletRecorded'; palletId: string }

@@ -30,6 +30,7 @@ const STOCK_REFUSALS = new Set<Refusal['code']>([
   'lotExpired',
   'earlierLotRequired',
   'expiryMismatch',
+  'lotHasNoExpiry',
   'palletHoldsOtherItem',
   'palletHoldsOtherLot',
   'palletInOtherBin',

@@ -51,8 +51,9 @@ export function findKnownLot(context: EngineContext, line: DocLine, lotNo: strin
 function findObstacle(context: EngineContext, line: DocLine, row: StockRow): StockOption['obstacle'] {
   if (row.blocked || (row.binCode && context.catalog.getBin(row.binCode)?.outboundBlocked)) return 'blocked';
   if (isPastDate(context, row.expiryDate)) return 'expired';
-  if (row.binCode === null || row.binCode === line.binCode) return null;
-  return getMandatoryBin(context.kind, line, context.settings) || row.binCode === line.toBinCode ? 'otherBin' : null;
+  if (row.binCode === null) return null;
+  const acceptedBinCode = getMandatoryBin(context.kind, line, context.settings) ?? row.binCode;
+  return row.binCode === acceptedBinCode && row.binCode !== line.toBinCode ? null : 'otherBin';
 }
 
 /** Earliest expiry first. */

@@ -124,6 +124,11 @@ describe('a pallet is not recorded whole', () => {
     ]);
   });
 
+  test("after its content barcode was scanned, also where that equals the previous pallet's", () => {
+    const engine = startShipment({ stock: [ROW, { ...ROW, palletId: PALLET_2 }] });
+    expect(engine.scanCodes(PALLET_1, `(02)${GTIN.A}(37)6`, `(00)${PALLET_2}`).suggestedQty).toBe('4');
+  });
+
   test('before the required bin scan', () => {
     const engine = startShipment({ hasBins: true, stock: [{ ...ROW, binCode: 'B1' }] }).scanCodes(PALLET_1);
     expect([engine.step, engine.captures]).toEqual(['bin', []]);

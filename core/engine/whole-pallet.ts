@@ -1,5 +1,5 @@
 import type { DocLine } from '../model/document';
-import { isPositive, sum } from '../quantity';
+import { exceeds, isPositive, sum } from '../quantity';
 import type { StockRow } from '../warehouse/stock-rows';
 import { warnOfEarlierLot } from './advance';
 import { allocateQuantity, getCapacity, type Allocation } from './allocation';
@@ -27,11 +27,13 @@ export const isWholePalletScan = (context: EngineContext, line: DocLine, entry: 
 
 /** Whether the label is another barcode of the pallet that was just recorded whole: its content count, or its lot. */
 export function repeatsWholePallet(context: EngineContext, draft: Draft, { item, lotNo, palletId, count }: Label) {
+  const { worksheet } = context;
   if (draft.lastEntry?.quantitySource !== 'wholePallet' || palletId || (item && !count)) return false;
-  return listAmendableEntries(context, draft).some(
-    ({ line, capture }) =>
-      (!item || item.matches.some(({ itemNo }) => itemNo === line.itemNo)) && (!lotNo || lotNo === capture.lotNo),
-  );
+  return listAmendableEntries(context, draft).some(({ line, capture }) => {
+    // Where no second such pallet fits, the barcode starts the entry for a part of one.
+    if (worksheet.isOpen(line) && exceeds(capture.qty, worksheet.getRemainingQty(line))) return false;
+    return (!item || item.matches.some(({ itemNo }) => itemNo === line.itemNo)) && (!lotNo || lotNo === capture.lotNo);
+  });
 }
 
 function findLineForRow(context: EngineContext, focusedLine: DocLine, row: StockRow): DocLine | undefined {

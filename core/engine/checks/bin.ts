@@ -6,13 +6,14 @@ import type { EngineContext } from '../context';
 import type { Refusal } from '../feedback';
 
 /** Checks `binCode` in the flow's direction, and the bin where a pick puts the goods down. */
-export function checkBinBlock(
+export function checkBinMovement(
   { catalog, isOutbound }: EngineContext,
   line: DocLine,
   binCode: string | null,
 ): Refusal | null {
   const bin = binCode === null ? null : catalog.getBin(binCode);
   if (bin?.[isOutbound ? 'outboundBlocked' : 'inboundBlocked']) return { code: 'binBlocked', binCode: bin.code };
+  if (binCode && binCode === line.toBinCode) return { code: 'binIsDestination', binCode };
   const destination = line.toBinCode === null ? null : catalog.getBin(line.toBinCode);
   return destination?.inboundBlocked ? { code: 'binBlocked', binCode: destination.code } : null;
 }
@@ -20,8 +21,8 @@ export function checkBinBlock(
 /** Whether the line accepts the bin, whatever the bin holds. */
 export function checkBinChoice(context: EngineContext, line: DocLine, binCode: string): Refusal | null {
   if (binCode === line.binCode) return null;
-  const isMandatory = getMandatoryBin(context.kind, line, context.settings) !== null;
-  if (line.binCode && (isMandatory || binCode === line.toBinCode)) return { code: 'wrongBin', binCode: line.binCode };
+  const mandatoryBin = getMandatoryBin(context.kind, line, context.settings);
+  if (mandatoryBin) return { code: 'wrongBin', binCode: mandatoryBin };
   return context.catalog.getBin(binCode) ? null : { code: 'unknownBin' };
 }
 
@@ -35,5 +36,5 @@ function checkBinStock(context: EngineContext, line: DocLine, binCode: string): 
 
 export const checkBin = (context: EngineContext, line: DocLine, binCode: string): Refusal | null =>
   checkBinChoice(context, line, binCode) ??
-  checkBinBlock(context, line, binCode) ??
+  checkBinMovement(context, line, binCode) ??
   checkBinStock(context, line, binCode);

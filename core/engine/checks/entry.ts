@@ -3,13 +3,13 @@ import type { EngineContext } from '../context';
 import type { Entry } from '../draft';
 import type { Refusal } from '../feedback';
 import { getEntryBin } from '../steps';
-import { checkBinBlock } from './bin';
+import { checkBinMovement } from './bin';
 import { checkLot } from './lot';
 import { checkPalletContents, checkPalletReuse } from './pallet';
 
 /** Checks the values that the entry has so far, except its quantity. */
 export const checkEntry = (context: EngineContext, line: DocLine, entry: Entry): Refusal | null =>
-  checkBinBlock(context, line, getEntryBin(context, line, entry)) ??
+  checkBinMovement(context, line, getEntryBin(context, line, entry)) ??
   checkPalletReuse(context, line, entry) ??
   checkPalletContents(context, line, entry) ??
   checkLot(context, line, entry);

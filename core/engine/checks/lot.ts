@@ -1,5 +1,6 @@
 import type { DocLine } from '../../model/document';
 import { exceeds, isPositive, type Quantity } from '../../quantity';
+import { getLotInfo } from '../../warehouse/availability';
 import type { EngineContext } from '../context';
 import type { Entry } from '../draft';
 import type { Refusal } from '../feedback';
@@ -25,9 +26,13 @@ function checkOutboundLot(context: EngineContext, line: DocLine, entry: Entry): 
   return earlierLot && { code: 'earlierLotRequired', ...earlierLot };
 }
 
-/** A past date is not compared: it stays in the entry and is refused at the expiry step. */
 function checkInboundLot(context: EngineContext, line: DocLine, { lotNo, expiryDate }: Entry): Refusal | null {
-  if (!lotNo || !expiryDate || isPastDate(context, expiryDate)) return null;
+  if (!lotNo) return null;
+  const erpLot = getLotInfo(context.catalog.getStock(line.itemNo), line.variantCode, lotNo);
+  if (line.expiryTracked && erpLot?.expiryDate === null) return { code: 'lotHasNoExpiry', lotNo };
+
+  // A past date is not compared: it stays in the entry and is refused at the expiry step.
+  if (!expiryDate || isPastDate(context, expiryDate)) return null;
   const knownDate = findKnownLot(context, line, lotNo)?.expiryDate;
   return knownDate && knownDate !== expiryDate ? { code: 'expiryMismatch', lotNo, expiryDate: knownDate } : null;
 }

@@ -14,11 +14,12 @@ import { useWorkView } from './steps-slice';
 import { StockOptionCard } from './stock-option-card';
 import { useWorkSession } from './work-session-context';
 
-/** The exceptions for the line in focus: skip it, close it short, or list the item's other stock. */
+/** The exceptions: skip the line in focus, close it short, change the last quantity, or list the item's stock. */
 export function ProblemSheet({ onInput, onClose }: { onInput: (input: WorkInput) => void; onClose: () => void }) {
   const { t } = useTranslation();
   const session = useWorkSession();
   const focus = useWorkView((view) => view.focus);
+  const canChangeLastQuantity = useWorkView((view) => view.canChangeLastQuantity);
   const [page, setPage] = useState<'menu' | 'short' | 'stock'>('menu');
   if (!focus) return null;
   const { line } = focus;
@@ -86,6 +87,14 @@ export function ProblemSheet({ onInput, onClose }: { onInput: (input: WorkInput)
             title={t('steps.problem.short.title')}
             description={t('steps.problem.short.description')}
             onPress={() => setPage('short')}
+          />
+        )}
+        {canChangeLastQuantity && (
+          <OptionRow
+            icon="pencil"
+            title={t('steps.problem.changeQuantity.title')}
+            description={t('steps.problem.changeQuantity.description')}
+            onPress={() => submitAndClose({ type: 'changeLastQuantity' })}
           />
         )}
         <OptionRow

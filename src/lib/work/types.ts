@@ -70,6 +70,7 @@ export interface WorkView {
   feedback: Feedback | null;
   /** What Undo removes: several rows for a split label or a mixed pallet, none if there is nothing to undo. */
   lastEntry: EntryView[];
+  canChangeLastQuantity: boolean;
   lineCount: number;
   openLineCount: number;
   entryCount: number;

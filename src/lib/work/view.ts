@@ -1,6 +1,6 @@
 import { getScannedQuantity } from '@dockbeam/core/engine/advance';
 import type { EngineContext } from '@dockbeam/core/engine/context';
-import { canDeleteCapture } from '@dockbeam/core/engine/corrections';
+import { canDeleteCapture, findChangeableEntry } from '@dockbeam/core/engine/corrections';
 import { isPartialEntry, type Draft, type Entry } from '@dockbeam/core/engine/draft';
 import type { Feedback } from '@dockbeam/core/engine/feedback';
 import { getFocusedLine } from '@dockbeam/core/engine/focus';
@@ -93,6 +93,7 @@ export function createWorkView(context: EngineContext, state: ViewState): WorkVi
     lastEntry: (draft.lastEntry?.parts ?? [])
       .flatMap(({ captureId }) => worksheet.getEntry(captureId) ?? [])
       .map((entry) => createEntryView(context, state, entry)),
+    canChangeLastQuantity: access === 'editable' && findChangeableEntry(context, draft) !== null,
     lineCount: worksheet.lines.length,
     openLineCount: worksheet.openLineCount,
     entryCount: worksheet.entryCount,

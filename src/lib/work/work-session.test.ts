@@ -1,6 +1,7 @@
 import { parseBarcode } from '@dockbeam/core/barcode/parse';
 import {
   createDocument,
+  createPendingDocument,
   createStock,
   GTIN,
   OTHER_USER_ID,
@@ -175,6 +176,21 @@ describe('following changes', () => {
     changeAccount({});
     expect((await waitForView()).access).toBe('closed');
   });
+});
+
+test('where picking is mandatory, a queued pick can be consumed before it has posted', async () => {
+  const pick = createPendingDocument({ kind: 'prodPick', lines: [{ toBinCode: 'PROD' }] }, [
+    { binCode: 'B1', qty: '6' },
+  ]);
+  const { scanCode, session } = await openTestSession({
+    kind: 'consumption',
+    hasBins: true,
+    lines: [{ binCode: 'PROD', maxQty: '0' }],
+    stock: [{ binCode: 'B1' }],
+    pendingDocuments: [pick],
+  });
+  await Promise.all(['PROD', 'A'].map(scanCode));
+  expect(session.getView().suggestedQty).toBe('6');
 });
 
 describe('background lookups', () => {

@@ -10,6 +10,7 @@ import { refuseInput, type Outcome } from '@dockbeam/core/engine/outcome';
 import { getEntryBin } from '@dockbeam/core/engine/steps';
 import { listStockOptions, listUsableLots } from '@dockbeam/core/engine/stock';
 import { Worksheet } from '@dockbeam/core/engine/worksheet';
+import { includeQueuedPicks } from '@dockbeam/core/warehouse/queued-picks';
 import PQueue from 'p-queue';
 import type { StoredWork, WorkStore } from '../handheld/types/work-store';
 import type { Tone } from '../scan-input/scan';
@@ -45,7 +46,7 @@ class DocumentSession implements WorkSession {
     work: StoredWork,
   ) {
     const { handheld, documentId } = options;
-    this.worksheet = new Worksheet(work.document, work.captures, work.shorts);
+    this.worksheet = this.createWorksheet(work);
     this.state = this.restoreState(work);
     this.view = createWorkView(this.createContext(), this.state);
 
@@ -124,6 +125,10 @@ class DocumentSession implements WorkSession {
     });
   }
 
+  private createWorksheet({ document, captures, shorts }: StoredWork): Worksheet {
+    return new Worksheet(includeQueuedPicks(document, this.store.getPendingEntries()), captures, shorts);
+  }
+
   private restoreState({ draft, readOnly }: StoredWork): ViewState {
     return { access: readOnly ? 'readOnly' : 'editable', ...reconcileDraft(this.createContext(), parseDraft(draft)) };
   }
@@ -147,7 +152,7 @@ class DocumentSession implements WorkSession {
     if (work && account) {
       const previous = this.state;
       this.account = account;
-      this.worksheet = new Worksheet(work.document, work.captures, work.shorts);
+      this.worksheet = this.createWorksheet(work);
       const state = this.restoreState(work);
       const keepsFeedback = !state.feedback && state.access === previous.access;
       this.state = keepsFeedback ? { ...state, feedback: previous.feedback } : state;

@@ -7,6 +7,7 @@ export const feedback = {
   wrongBin: 'Wrong bin: expected {{binCode}}',
   unknownBin: 'Not a bin at this location',
   binBlocked: 'Bin {{binCode}} is blocked',
+  binIsDestination: 'This pick goes to bin {{binCode}}, so it cannot take from there',
   binLacksItem: 'Bin {{binCode}} holds no {{itemNo}}',
   notALot: {
     item: 'That is an item code, not a lot',
@@ -24,6 +25,7 @@ export const feedback = {
   invalidDate: 'Not a valid date. Enter it as YYMMDD',
   expiryPast: 'Expiry date {{expiryDate}} is in the past',
   expiryMismatch: 'Lot {{lotNo}} is already known with expiry {{expiryDate}}',
+  lotHasNoExpiry: 'Lot {{lotNo}} has no expiry date in Business Central. Correct it there first',
   ssccLength: 'Not a pallet number: an SSCC has 18 digits',
   ssccCheckDigit: 'Pallet refused: wrong check digit',
   palletRecorded: 'Pallet {{palletId}} is already recorded',

@@ -61,6 +61,7 @@ export const steps = {
       message: '{{itemName}} is closed at {{total}}. The rest stays open in the ERP.',
     },
     cancelShort: { title: 'Reopen this line', description: 'Take back the reported shortage' },
+    changeQuantity: { title: 'Change the last quantity', description: 'Keeps the lot, date and pallet' },
     stock: { title: 'Other bins and lots', description: 'See where else this item is' },
   },
   leave: {

@@ -21,6 +21,7 @@ export function createFakeHandheld({
   settings = {},
   captures = [],
   ssccs = [],
+  pendingDocuments = [],
   ...catalogValues
 } = {}) {
   const events = new EventEmitter();
@@ -61,7 +62,7 @@ export function createFakeHandheld({
       for (const short of change.putShorts ?? []) stored.shorts.set(short.lineId, short);
     }),
     watchDocument: (_, listener) => subscribe('document', listener),
-    getPendingEntries: () => [],
+    getPendingEntries: () => pendingDocuments,
     allocateSscc: vi.fn(async () => ssccs.shift() ?? null),
     requestItemLookup: vi.fn(),
     requestStockRefresh: vi.fn(),
