@@ -23,5 +23,14 @@ export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
   await runStatement(`create database ${databaseName} template template0 encoding 'UTF8'`);
   const url = new URL(adminUrl);
   url.pathname = databaseName;
-  return { url: url.href, drop: () => runStatement(`drop database ${databaseName} with (force)`) };
+  return {
+    url: url.href,
+    // DROP DATABASE WITH (FORCE) fails for an ordinary role while an autovacuum worker is connected.
+    async drop() {
+      await runStatement(
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${databaseName}' and usename = user`,
+      );
+      await runStatement(`drop database ${databaseName}`);
+    },
+  };
 }
