@@ -4,11 +4,6 @@ import { buildLabel } from './support/labels';
 import { buildReceiptLabel, capturePartialShipment } from './support/scenarios';
 import { EXPIRY_DATE, getSscc, GTINS, TEST_COMPANY } from './support/warehouse';
 
-async function postAndReturnToTasks(app) {
-  await app.postDocument();
-  await app.pressButton('Back');
-}
-
 test.describe('with no opening stock', () => {
   test.use({
     erpData: {
@@ -26,26 +21,26 @@ test.describe('with no opening stock', () => {
 
     await app.openDocument('Receive', 'PO-1');
     await app.scanBarcodes('A-01', buildLabel({ ...componentLabel, count: 25 }));
-    await postAndReturnToTasks(app);
+    await app.postAndReturnToTasks();
 
     await app.openDocument('Production Pick', 'PICK-1');
     await app.scanBarcodes('A-01', buildLabel(componentLabel));
     await app.pressButton('OK');
-    await postAndReturnToTasks(app);
+    await app.postAndReturnToTasks();
 
     await app.openDocument('Consumption', 'MO-1');
     await app.scanBarcodes('LINE', buildLabel(componentLabel));
     await app.pressButton('OK');
-    await postAndReturnToTasks(app);
+    await app.postAndReturnToTasks();
 
     await app.openDocument('Output', 'MO-1');
     await app.scanBarcodes('FG-01', buildLabel(productLabel));
-    await postAndReturnToTasks(app);
+    await app.postAndReturnToTasks();
 
     await app.openDocument('Ship', 'SO-1');
     await app.scanBarcodes('FG-01', buildLabel(productLabel));
     await app.pressButton('OK');
-    await postAndReturnToTasks(app);
+    await app.postAndReturnToTasks();
 
     const { company } = stack.erp;
     await expect
@@ -69,7 +64,7 @@ test('a pick that is still queued can be consumed offline', async ({ app, stack 
   await app.openDocument('Production Pick', 'PICK-1');
   await app.scanBarcodes('A-01', GTINS.B, 'B-LATE');
   await app.pressButton('OK');
-  await postAndReturnToTasks(app);
+  await app.postAndReturnToTasks();
   await app.openDocument('Consumption', 'MO-1');
   await app.scanBarcodes('LINE', GTINS.B, 'B-LATE');
   await app.pressButton('OK');

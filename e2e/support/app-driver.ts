@@ -162,6 +162,11 @@ export class AppDriver {
     await expect(this.page.getByRole('searchbox')).toBeVisible();
   }
 
+  async postAndReturnToTasks() {
+    await this.postDocument();
+    await this.pressButton('Back');
+  }
+
   /** From a document list. */
   async openQueue() {
     await this.pressButton('Back');
