@@ -7,7 +7,9 @@ import { Keypad } from '../../components/keypad';
 import { Notice } from '../../components/notice';
 import { Sheet } from '../../components/sheet';
 import type { ScanHandler } from '../../lib/scan-input/scan';
+import { useScanner } from '../../lib/scan-input/scan-provider';
 import { useScans } from '../../lib/scan-input/use-scans';
+import { useTypedText } from '../../lib/scan-input/use-typed-text';
 import { useAction } from '../../lib/use-action';
 import { colors } from '../../theme/tokens';
 
@@ -21,11 +23,19 @@ interface PinSheetProps {
   onClose: () => void;
 }
 
-/** Submits on the last digit. Also accepts a PIN typed on hardware keys, and another badge in place of the first. */
+/** Submits on the last tapped digit, or on Enter for hardware keys. Scanning another badge replaces the first. */
 export function PinSheet({ title, initialBadge, children, onSubmit, onClose }: PinSheetProps) {
   const { t } = useTranslation();
   const [badge, setBadge] = useState(initialBadge);
-  const [digits, setDigits] = useState('');
+  const { clearTypedText } = useScanner();
+  const [tappedDigits, setTappedDigits] = useState('');
+  const digits = (tappedDigits + useTypedText().replace(/\D/g, '')).slice(0, PIN_LENGTH);
+
+  function setDigits(nextDigits: string) {
+    clearTypedText();
+    setTappedDigits(nextDigits);
+  }
+
   const submission = useAction((pin: string) => {
     setDigits('');
     return onSubmit({ badge, pin });
@@ -33,13 +43,14 @@ export function PinSheet({ title, initialBadge, children, onSubmit, onClose }: P
 
   function appendDigit(digit: string) {
     if (submission.busy) return;
-    const pin = digits + digit;
+    const pin = (digits + digit).slice(0, PIN_LENGTH);
     if (pin.length === PIN_LENGTH) void submission.run(pin);
     else setDigits(pin);
   }
 
   const handleScan: ScanHandler = ({ barcode }) => {
-    if (pinSchema.safeParse(barcode.text).success) return submission.run(barcode.text);
+    const pin = tappedDigits + barcode.text;
+    if (pinSchema.safeParse(pin).success) return submission.run(pin);
     const scannedBadge = readBadgeCode(barcode.text);
     if (!scannedBadge) return 'bad';
     setBadge(scannedBadge);
