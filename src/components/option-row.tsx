@@ -25,8 +25,10 @@ export function OptionRow({ icon, hue, title, description, ...control }: OptionR
   const isSwitch = 'on' in control;
   return (
     <List.Item
-      role={isSwitch ? 'switch' : 'button'}
-      aria-checked={isSwitch ? control.on : undefined}
+      // In a switch row, the switch is the accessible control and the row only enlarges its touch target.
+      accessible={!isSwitch}
+      role={isSwitch ? undefined : 'button'}
+      tabIndex={isSwitch ? -1 : 0}
       onPress={() => (isSwitch ? control.onToggle(!control.on) : control.onPress())}
       style={ROW}
       containerStyle={CENTRED}
@@ -43,10 +45,13 @@ export function OptionRow({ icon, hue, title, description, ...control }: OptionR
       left={() => <IconSquare name={icon} hue={hue} size={40} />}
       right={() =>
         isSwitch ? (
-          // The whole row is the control; the switch only pictures its state.
-          <View aria-hidden className="pointer-events-none">
-            <Switch value={control.on} color={colors.primary} />
-          </View>
+          <Switch
+            aria-label={title}
+            accessibilityHint={description}
+            value={control.on}
+            color={colors.primary}
+            onValueChange={control.onToggle}
+          />
         ) : (
           <Icon name="chevron-right" />
         )

@@ -28,11 +28,13 @@ export function ActivityScreen() {
   const query = useServerQuery(
     useCallback(({ callApi }: Handheld) => callApi('activity', { query: { from, to } }), [from, to]),
   );
+  const hasPostings = Boolean(query.data?.counts.length);
+  const refreshAction = { label: t('common.refresh'), onPress: query.reload };
 
   return (
     <Page>
       <PageHeader title={t('activity.title')} subtitle={`${formatDay(from)} – ${formatDay(to)}`}>
-        <IconButton large icon="refresh" label={t('common.refresh')} onPress={query.reload} />
+        {hasPostings && <IconButton large icon="refresh" {...refreshAction} />}
       </PageHeader>
       <View className="w-full max-w-column self-center">
         <FilterPills
@@ -44,8 +46,13 @@ export function ActivityScreen() {
       </View>
       <Loaded query={query}>
         {(activity) =>
-          activity.counts.length === 0 ? (
-            <BlankSlate icon="chart-bar" title={t('activity.empty.title')} sentence={t('activity.empty.sentence')} />
+          !hasPostings ? (
+            <BlankSlate
+              icon="chart-bar"
+              title={t('activity.empty.title')}
+              sentence={t('activity.empty.sentence')}
+              action={refreshAction}
+            />
           ) : (
             <ActivityReport activity={activity} days={buildDailyCounts(activity.counts, from, dayCount)} />
           )

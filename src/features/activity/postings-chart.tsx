@@ -14,6 +14,7 @@ const CHART_HEIGHT = 190;
 const MIN_LABEL_WIDTH = 26;
 // react-native-chart-kit's fixed layout, in dp.
 const AXIS_WIDTH = 70;
+const GRID_START_X = 50;
 const DEFAULT_BAR_WIDTH = 32;
 /** The part of `AXIS_WIDTH` that is empty even with four-digit labels. It is moved outside the card's padding. */
 const AXIS_OVERHANG = 16;
@@ -25,8 +26,9 @@ const CHART_CONFIG = {
   backgroundGradientTo: colors.surface,
   color: () => colors['on-surface-variant'],
   propsForLabels: { fontFamily: fonts.medium },
-  propsForVerticalLabels: { dx: -4 },
-  propsForBackgroundLines: { stroke: colors['surface-container'], strokeDasharray: '' },
+  propsForHorizontalLabels: { dy: 4 },
+  propsForVerticalLabels: { dx: -3 },
+  propsForBackgroundLines: { x1: GRID_START_X, stroke: colors['surface-container'], strokeDasharray: '' },
 };
 
 const getFlowColor = (kind: DocumentKind) => hues[FLOW_LOOKS[kind].hue].strong;

@@ -15,7 +15,7 @@ import { TraceResults } from './trace-results';
 
 export function RecallScreen() {
   const { t } = useTranslation();
-  const { source, forceFocus } = useScanner();
+  const { source, forceFocus, openCamera } = useScanner();
   const [searchText, setSearchText] = useState('');
   const [isTextInvalid, setIsTextInvalid] = useState(false);
   // `key` remounts the results, so repeating a search fetches again.
@@ -68,7 +68,12 @@ export function RecallScreen() {
       ) : (
         <PageBody>
           <OfflineNotice text={t('recall.offline')} />
-          <BlankSlate icon="source-branch" title={t('recall.start.title')} sentence={t('recall.start.sentence')} />
+          <BlankSlate
+            icon="source-branch"
+            title={t('recall.start.title')}
+            sentence={t('recall.start.sentence')}
+            action={{ label: t('recall.start.action'), onPress: openCamera }}
+          />
           <Notice signal="quiet" text={t('recall.coverage')} />
         </PageBody>
       )}

@@ -1,6 +1,6 @@
 export const recall = {
   title: 'Recall trace',
-  search: 'Lot or pallet number',
+  search: 'Lot or pallet',
   submit: 'Trace',
   instruction: 'Scan a lot or pallet label',
   noCode: 'That barcode holds no lot or pallet number.',
@@ -8,6 +8,7 @@ export const recall = {
   start: {
     title: 'Scan or type a lot or pallet',
     sentence: 'See where it came from, what was made from it and which customers got it.',
+    action: 'Scan a label',
   },
   notFound: 'No postings with {{code}}',
   offline: 'Offline – a trace needs the server.',

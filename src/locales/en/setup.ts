@@ -11,12 +11,12 @@ export const setup = {
   },
   tenant: {
     label: 'Tenant',
-    placeholder: 'company.onmicrosoft.com',
+    placeholder: 'Tenant ID or domain',
     invalid: 'Enter the Microsoft Entra tenant ID, or a domain such as company.onmicrosoft.com.',
   },
   environment: {
     label: 'Environment',
-    placeholder: 'Production',
+    placeholder: 'Such as Production',
     invalid: 'Enter the environment’s name, such as Production: a letter, then letters, digits, - or _.',
   },
   company: {
