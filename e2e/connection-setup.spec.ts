@@ -105,7 +105,7 @@ test.describe('with a connection', () => {
     await getSwitch(app, 'Require bin scan').click();
     await saveSetup(app);
 
-    await operatorDevice.openDocument('Receive', 'PO-1');
+    await operatorDevice.openDocument('Production Pick', 'PICK-1');
     await expect(operatorDevice.currentStep).toContainText('Scan item');
   });
 
@@ -158,7 +158,7 @@ test.describe('with a connection', () => {
   });
 
   test('leaving with unsaved changes asks first', async ({ app, stack }) => {
-    await getSwitch(app, 'Require lot').click();
+    await app.getText('Require lot').click();
     await app.pressButton('Back');
     await pressSheetButton(app, 'Keep editing');
     await expect(getSwitch(app, 'Require lot')).toBeChecked();

@@ -29,7 +29,8 @@ const getHost = ({ url }: Stack) => new URL(url).host;
 test('a new handheld joins a server by scanning a supervisor’s screen', async ({ app, otherStack, launchDevice }) => {
   await app.page.goto(otherStack.url);
   await openSupervisorScreen(app, 'Add a handheld');
-  const image = app.page.getByRole('img', { name: /^Set-up code/ }).locator('svg');
+  const image = app.page.getByRole('img', { name: /^Set-up code/ });
+  await expect(image.locator('path')).toBeVisible();
   const [setupCode] = await decodeBarcodes(await image.screenshot());
   await auditScreen(app.page, 'add-handheld');
 

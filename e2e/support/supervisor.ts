@@ -44,7 +44,11 @@ export async function connectSupervisor(serverUrl: string) {
   const { email, password } = SUPERVISOR;
   const session = await new ApiClient(serverUrl).callRoute('login', { body: { email, password } });
   const api = new ApiClient(serverUrl, session.accessToken);
-  const author = { connectionId: session.company.connection?.id ?? '', userId: session.user.id, deviceId: randomUUID() };
+  const author = {
+    connectionId: session.company.connection?.id ?? '',
+    userId: session.user.id,
+    deviceId: randomUUID(),
+  };
 
   return {
     fetchCompany: async () => (await api.callRoute('account', {})).company,

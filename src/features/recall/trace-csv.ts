@@ -19,11 +19,18 @@ const NUMBER_OR_DATE =
 const preserveText = (text: string | null) =>
   text && NUMBER_OR_DATE.test(text) && !EXACT_INTEGER.test(text) ? `'${text}` : text;
 
-const toRecord = ({ relation, step }: TraceRow): Record<Column, string | number | null> => ({
-  relation: i18n.t(`recall.csv.relations.${relation}`),
+/** Translated once per file, because a lookup per row would dominate the export time. */
+const getLabels = () => ({
+  relations: i18n.t('recall.csv.relations', { returnObjects: true }),
+  flows: i18n.t('flows', { returnObjects: true }),
+});
+type Labels = ReturnType<typeof getLabels>;
+
+const toRecord = ({ relation, step }: TraceRow, labels: Labels): Record<Column, string | number | null> => ({
+  relation: labels.relations[relation],
   depth: step.depth,
   postingDate: step.postingDate,
-  kind: i18n.t(`flows.${step.kind}`),
+  kind: labels.flows[step.kind],
   documentNumber: preserveText(step.documentNumber),
   sourceNo: preserveText(step.sourceNo),
   erpNumbers: preserveText(step.erpNumbers.join(' ')),
@@ -42,10 +49,11 @@ const toRecord = ({ relation, step }: TraceRow): Record<Column, string | number 
 /** One row per movement in both directions, followed by notes on what the trace covers. */
 export function buildTraceFile(code: string, trace: Trace) {
   const headerRecord = i18n.t('recall.csv.columns', { returnObjects: true });
+  const labels = getLabels();
   const notes = [i18n.t('recall.coverage'), ...(trace.truncated ? [i18n.t('recall.truncated')] : [])];
   const records = [
     headerRecord,
-    ...listTraceRows(trace, ['own', 'forward', 'backward']).map(toRecord),
+    ...listTraceRows(trace, ['own', 'forward', 'backward']).map((row) => toRecord(row, labels)),
     ...notes.map((note) => ({ relation: note })),
   ];
   const csv = unparse(records, {

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlankSlate } from '../../components/blank-slate';
@@ -20,7 +20,8 @@ import { TraceSummary } from './trace-summary';
 
 const ALL_ITEMS = '';
 
-export function TraceResults({ code }: { code: string }) {
+/** Memoised, so that typing the next search does not rebuild a long list. */
+export const TraceResults = memo(function TraceResults({ code }: { code: string }) {
   const { t } = useTranslation();
   // `itemNos` is kept from the unfiltered trace, because a filtered one contains only the selected item.
   const [itemFilter, setItemFilter] = useState<{ itemNo: string; itemNos: string[] } | null>(null);
@@ -53,7 +54,7 @@ export function TraceResults({ code }: { code: string }) {
   }
 
   return <Loaded query={query}>{renderTrace}</Loaded>;
-}
+});
 
 function TraceList({ code, trace, itemPills }: { code: string; trace: Trace; itemPills: ReactNode }) {
   const { t } = useTranslation();

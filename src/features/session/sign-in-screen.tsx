@@ -102,9 +102,12 @@ function SignInMethods({ acceptsBadges }: { acceptsBadges: boolean }) {
     <>
       {isSessionExpired && <Notice signal="info" text={t('errors.sessionExpired')} />}
       <CredentialsForm submitLabel={t('session.signIn')} onSubmit={session.signIn} />
-      {acceptsBadges && (
-        <Button look="tinted" icon="barcode-scan" label={t('session.scanBadge')} onPress={openCamera} />
-      )}
+      <Button
+        look="tinted"
+        icon="barcode-scan"
+        label={t(acceptsBadges ? 'session.scanBadge' : 'session.server.scanCode')}
+        onPress={openCamera}
+      />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice } from '../../components/notice';
 import { OptionGroup, OptionRow } from '../../components/option-row';
 import { TextField } from '../../components/text-field';
 import type { Handheld } from '../../lib/handheld/types/handheld';
@@ -27,7 +26,6 @@ export function ConnectionFields({ form }: { form: ZodForm<SetupValues> }) {
   const [pickedCompanyName, setPickedCompanyName] = useState<string>();
   const savedCompanyName = useServerQuery(fetchSavedCompanyName).data;
   const companyName = pickedCompanyName ?? savedCompanyName ?? values.erpCompanyId;
-  const companyError = form.getError('erpCompanyId');
   const pickerProps = { connection: values, onClose: () => setOpenPicker(null) };
 
   function openCompanyPicker() {
@@ -73,7 +71,6 @@ export function ConnectionFields({ form }: { form: ZodForm<SetupValues> }) {
           onPress={openLocationPicker}
         />
       </OptionGroup>
-      {companyError && <Notice signal="bad" text={companyError} />}
       {openPicker === 'company' && (
         <CompanyPicker {...pickerProps} selected={values.erpCompanyId} onPick={selectCompany} />
       )}

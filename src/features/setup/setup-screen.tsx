@@ -74,7 +74,7 @@ function SetupForm({ company }: { company: Company }) {
         </View>
         <SettingRows form={form} />
       </PageBody>
-      <FormFooter form={form} label={t('common.save')} />
+      <FormFooter form={form} label={t('common.save')} pickerError={form.getError('erpCompanyId')} />
       <UnsavedChangesGuard isDirty={form.isDirty} isSaved={isSaved} />
       {pendingSave && (
         <ConfirmSaveSheet
