@@ -1,18 +1,30 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { de } from '../locales/de';
 import { en } from '../locales/en';
+import { es } from '../locales/es';
+import { nl } from '../locales/nl';
+import type { Translation } from '../locales/translation';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Translation };
   }
 }
 
-/** Each language in its own words, with the locale whose numbers and dates it uses. */
+/**
+ * `name` is the language's native name, and `locale` formats its numbers and dates.
+ *
+ * Hermes has no Intl.PluralRules, so i18next selects `_one` for a count of 1 and `_other` for any other count.
+ * A language with different plural rules needs a polyfill.
+ */
 export const LANGUAGES = {
-  en: { name: 'English', locale: 'en-GB', words: en },
+  en: { name: 'English', locale: 'en-GB', translation: en },
+  de: { name: 'Deutsch', locale: 'de-DE', translation: de },
+  es: { name: 'Español', locale: 'es-ES', translation: es },
+  nl: { name: 'Nederlands', locale: 'nl-NL', translation: nl },
 } as const;
-export type Language = keyof typeof LANGUAGES;
+type Language = keyof typeof LANGUAGES;
 
 export const isLanguage = (code: string | null | undefined): code is Language =>
   !!code && Object.hasOwn(LANGUAGES, code);
@@ -23,8 +35,8 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
-  resources: Object.fromEntries(Object.entries(LANGUAGES).map(([code, { words }]) => [code, { translation: words }])),
-  // React draws text as text, so HTML escaping would only garble names.
+  resources: Object.fromEntries(Object.entries(LANGUAGES).map(([code, { translation }]) => [code, { translation }])),
+  // React does not interpret strings as HTML, so escaping would corrupt interpolated values.
   interpolation: { escapeValue: false },
 });
 

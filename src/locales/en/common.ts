@@ -10,7 +10,6 @@ export const common = {
   notLoaded: 'This could not be loaded',
   erase: 'Erase',
   keypad: 'Keypad',
-  all: 'All',
   showMore: 'Show more ({{hiddenCount}})',
   scan: 'Scan',
   scanWithCamera: 'Scan with camera',

@@ -1,0 +1,58 @@
+import type { Translation } from '../translation';
+
+export const session: Translation['session'] = {
+  appName: 'Dockbeam',
+  tagline: 'Escanea una vez. Registra bien.',
+  signIn: 'Iniciar sesión',
+  passwordMissing: 'Introduce la contraseña.',
+  scanBadge: 'Escanear tarjeta',
+  scanBadgeOrSetupCode: 'Escanea tu tarjeta o un código de alta',
+  notBadgeOrSetupCode: 'No es una tarjeta ni un código de alta.',
+  serverLink: 'Servidor: {{host}}',
+  pin: {
+    title: 'Introduce tu PIN',
+    takeOver: 'Se cerrará la sesión de {{name}}. Sus lecturas y registros se conservan.',
+    progress: '{{entered}} de {{total}} dígitos introducidos',
+    checking: 'Comprobando…',
+    signedIn: 'Sesión iniciada como {{name}}',
+  },
+  approval: {
+    confirm: 'Aprobar envío parcial',
+    scanBadge: 'Escanear tarjeta de supervisor',
+    notBadge: 'Ese código no es una tarjeta.',
+    enterPin: 'PIN del supervisor',
+    usePassword: 'Usar correo y contraseña',
+    credentialsTitle: 'Acceso del supervisor',
+    offline: 'Sin red: solo el servidor puede comprobar la tarjeta o la contraseña de un supervisor.',
+  },
+  server: {
+    title: 'Servidor',
+    current: 'Este terminal usa',
+    firstRunTitle: 'Conecta este terminal',
+    instruction: 'Escanea el código de alta del terminal de un supervisor: Ajustes y luego Añadir terminal.',
+    scanCode: 'Leer código de alta',
+    typeAddress: 'Escribir la dirección',
+    notSetupCode: 'No es un código de alta.',
+    address: 'Dirección del servidor',
+    addressPlaceholder: 'dockbeam.example.com',
+    check: 'Continuar',
+    confirmTitle: '¿Cambiar a {{host}}?',
+    confirmMessage: 'Las contraseñas y las lecturas irán a esta dirección. Continúa solo si es la de tu empresa.',
+    signsOut: 'Se cerrará tu sesión.',
+    unposted_one:
+      '{{count}} documento tiene lecturas pendientes. No se podrá registrar hasta que vuelvas al servidor actual.',
+    unposted_other:
+      '{{count}} documentos tienen lecturas pendientes. No se podrán registrar hasta que vuelvas al servidor actual.',
+    confirm: 'Usar este servidor',
+    switched: 'Este terminal usa ahora {{host}}',
+    unchanged: 'Este terminal ya usa {{host}}',
+  },
+  password: {
+    title: 'Cambiar contraseña',
+    message: 'Tu sesión sigue abierta aquí y se cierra en los demás terminales.',
+    current: 'Contraseña actual',
+    repeat: 'Repite la nueva contraseña',
+    mismatch: 'Las contraseñas nuevas no coinciden.',
+    changed: 'Contraseña cambiada',
+  },
+};

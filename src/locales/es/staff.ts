@@ -1,0 +1,68 @@
+import type { Translation } from '../translation';
+
+export const staff: Translation['staff'] = {
+  title: 'Personal',
+  search: 'Nombre o correo',
+  filter: 'Mostrar',
+  filters: { active: 'Activos', operator: 'Operarios', supervisor: 'Supervisores', deactivated: 'Desactivados' },
+  empty: {
+    title: 'No hay nadie',
+    sentence: 'Nadie coincide con la búsqueda y el filtro.',
+    action: 'Ver personal activo',
+  },
+  add: 'Añadir persona',
+  edit: 'Editar persona',
+  notFound: 'Esta persona no forma parte del personal de la empresa.',
+  added: '{{name}} ya puede iniciar sesión',
+  saved: 'Cambios guardados',
+  deactivated: 'Desactivado',
+  name: 'Nombre',
+  nameInvalid: 'Introduce un nombre de hasta {{max}} caracteres.',
+  groups: { work: 'Trabajo', signIn: 'Inicio de sesión', access: 'Acceso' },
+  role: {
+    title: 'Rol',
+    operator: 'Recibe, hace picking, anota la producción y envía',
+    supervisor: 'También gestiona ajustes, personal y registros con error',
+  },
+  location: { title: 'Almacén', none: 'El predeterminado', noneDescription: 'Puede cambiar de almacén en el terminal' },
+  password: {
+    title: 'Nueva contraseña',
+    description: 'En caso de olvido',
+    message: 'Se cierran todas las sesiones de {{name}}, que podrá cambiar esta contraseña en Ajustes.',
+    submit: 'Guardar contraseña',
+    done: 'Nueva contraseña guardada',
+  },
+  badge: {
+    states: { active: 'Tarjeta', locked: 'Tarjeta bloqueada' },
+    issue: 'Emitir una tarjeta',
+    replace: 'Emitir otra tarjeta',
+    descriptions: {
+      none: 'Entrar con un escaneo y un PIN',
+      active: 'La actual deja de funcionar',
+      locked: 'La actual está bloqueada por PIN incorrectos',
+    },
+    pin: 'PIN',
+    pinMessage: 'Deja que {{name}} elija cuatro dígitos. El PIN no se imprime en la tarjeta.',
+    pinInvalid: 'Un PIN tiene cuatro dígitos.',
+    submit: 'Emitir tarjeta',
+    issuedTitle: 'Tarjeta emitida',
+    image: 'Tarjeta de {{name}}',
+    shownOnce: 'Imprímela ahora: no se puede volver a mostrar.',
+    print: 'Imprimir tarjeta',
+    revoke: 'Anular tarjeta',
+    revoked: 'Tarjeta anulada',
+    revokeDescription: 'En caso de pérdida',
+    revokeMessage: 'La tarjeta de {{name}} deja de funcionar al instante. Su contraseña sigue valiendo.',
+  },
+  deactivate: {
+    title: 'Desactivar',
+    description: 'Para quien ha dejado la empresa',
+    message:
+      'Se cierran todas las sesiones de {{name}}, que ya no podrá entrar. Sus lecturas y registros se conservan.',
+  },
+  reactivate: {
+    title: 'Reactivar',
+    description: 'Ahora no puede iniciar sesión',
+    message: '{{name}} podrá volver a iniciar sesión con su contraseña.',
+  },
+};
