@@ -9,12 +9,13 @@ const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 12, 14, 16, 18, 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   darkMode: 'class',
-  content: ['app', 'src'].map((folder) => path.join(__dirname, folder, '**/*.{ts,tsx}')),
+  content: ['app', 'src'].map((directory) => path.join(__dirname, directory, '**/*.{ts,tsx}')),
   presets: [require('nativewind/preset')],
   // `font-bold` names a Poppins family here; a weight on top of it would be faked by the platform.
   corePlugins: { fontWeight: false },
   theme: {
-    colors: { ...colors, transparent: 'transparent' },
+    // Tailwind's base styles take the colour of an empty input from gray.400.
+    colors: { ...colors, transparent: 'transparent', gray: { 400: colors.outline } },
     fontFamily: mapValues(fonts, (family) => [family]),
     // Type in rem and spacing in px, so a browser's text size scales only the text, as a phone's does.
     fontSize: mapValues(typeScale, (sizes) => sizes.map(rem)),
