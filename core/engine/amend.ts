@@ -1,16 +1,17 @@
 import type { DocLine } from '../model/document';
 import type { Capture } from '../model/posting';
-import { exceeds, minus, type Quantity } from '../quantity';
+import { exceeds, minus, sum, type Quantity } from '../quantity';
 import { describeExcess, getCapacity } from './allocation';
 import { checkLot, checkLotBlock } from './checks/lot';
 import { checkPalletContents, checkPalletReuse } from './checks/pallet';
 import type { EngineContext } from './context';
+import { restoreEntry } from './corrections';
 import { EMPTY_ENTRY, isPartialEntry, type Draft, type Entry } from './draft';
 import type { Refusal } from './feedback';
 import { findNextOpenLine, focusLine } from './focus';
 import type { Step } from './input';
 import { fillKnownExpiry, findContradiction, type Label } from './label';
-import { acceptChange, refuseInput, type Outcome } from './outcome';
+import { acceptChange, refuseInput, type EngineChange, type Outcome } from './outcome';
 import { isPastDate } from './steps';
 import { findKnownLot } from './stock';
 import { convertWeight, getMatchUnit } from './units';
@@ -58,6 +59,28 @@ function checkAmendment(context: EngineContext, { line, capture }: RecordedEntry
   return reuse ?? (context.isOutbound ? checkLotBlock : checkLot)(context, line, amended);
 }
 
+/**
+ * A refused trailing barcode invalidates its whole label, as it would have if scanned first. The recorded entry becomes
+ * the entry in progress again, so that it is not posted until `step` has a valid value.
+ */
+function reopenEntries(
+  context: EngineContext,
+  draft: Draft,
+  entries: RecordedEntry[],
+  step: Step | null,
+  refusal: Refusal,
+): EngineChange | null {
+  const [first] = entries;
+  // A per-unit capture also holds earlier units, which this barcode says nothing about.
+  if (!first || first.capture.perUnit) return null;
+  const count = sum(entries.map(({ capture }) => capture.qty));
+  const overrides = refusal.code === 'expiryPast' ? { expiryDate: refusal.expiryDate } : { reopenedStep: step };
+  return {
+    draft: restoreEntry(context, draft, first, { count, ...overrides }),
+    deleteCaptureIds: entries.map(({ capture }) => capture.id),
+  };
+}
+
 /** Replaces a quantity that was derived from the label's count with the label's net weight. */
 function amendQuantity(context: EngineContext, draft: Draft, { line, capture }: RecordedEntry, qty: Quantity): Outcome {
   const addedQty = minus(qty, capture.qty);
@@ -96,7 +119,11 @@ export function amendLastEntry(
   if (!step || identifiesOtherGoods(context, focusedLine, line, amended, label)) return null;
 
   const refusal = checkAmendment(context, first, fillKnownExpiry(context, line, amended));
-  if (refusal) return refuseInput(refusal, line);
+  if (refusal)
+    return {
+      ...refuseInput(refusal, line),
+      change: reopenEntries(context, draft, entries, findMissingStep(capture, label), refusal),
+    };
   const amendCapture = (part: Capture) => ({ ...part, ...values, typed: part.typed || label.typed });
   if (weightQty) return amendQuantity(context, draft, { line, capture: amendCapture(capture) }, weightQty);
 

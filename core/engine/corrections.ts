@@ -73,16 +73,25 @@ export function findChangeableEntry(context: EngineContext, { entry, lastEntry }
   return recorded && canDeleteCapture(context, recorded.capture) ? recorded : null;
 }
 
+/** Returns a draft whose entry in progress has the values of `recorded`, overridden by `overrides`. */
+export function restoreEntry(
+  context: EngineContext,
+  draft: Draft,
+  recorded: RecordedEntry,
+  overrides: Partial<Entry> = {},
+): Draft {
+  const { lotNo, expiryDate, palletId, typed } = recorded.capture;
+  const returned = returnToEntry(context, { ...draft, focus: null }, recorded);
+  const unit = getMatchUnit(context, recorded.line);
+  const entry: Entry = { ...returned.entry, unit, lotNo, expiryDate, palletId, typedSteps: typed ? ['item'] : [] };
+  return { ...returned, entry: { ...entry, ...overrides }, lastEntry: null };
+}
+
 /** For a label whose count is wrong, such as a pallet with a damaged case: its other values need not be typed. */
 export function changeLastQuantity(context: EngineContext, draft: Draft): Outcome {
   const recorded = findChangeableEntry(context, draft);
   if (!recorded) return refuseInput({ code: 'notApplicable' });
-  const { line, capture } = recorded;
-  const { lotNo, expiryDate, palletId, typed } = capture;
-  const returned = returnToEntry(context, { ...draft, focus: null }, recorded);
-  const unit = getMatchUnit(context, line);
-  const entry: Entry = { ...returned.entry, unit, lotNo, expiryDate, palletId, typedSteps: typed ? ['item'] : [] };
-  return acceptChange({ draft: { ...returned, entry, lastEntry: null }, deleteCaptureIds: [capture.id] });
+  return acceptChange({ draft: restoreEntry(context, draft, recorded), deleteCaptureIds: [recorded.capture.id] });
 }
 
 /** Gives the focus to a line that has become open, if the line in focus needs no more work. */

@@ -47,7 +47,7 @@ export type Refusal =
   | { code: 'ssccCheckDigit' }
   | { code: 'palletRecorded'; palletId: string }
   | { code: 'palletPosted'; palletId: string; userName: string }
-  /** A trailing barcode shows that the last entry repeats a recorded pallet, so the user should undo that entry. */
+  /** A trailing barcode shows that the last entry repeats a recorded pallet, so that entry is reopened. */
   | { code: 'lastEntryRepeatsPallet'; palletId: string }
   | { code: 'palletInOtherOutput'; palletId: string; documentNumber: string }
   | { code: 'palletHoldsOtherItem'; itemNo: string }

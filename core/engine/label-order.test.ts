@@ -126,11 +126,19 @@ describe('a trailing barcode', () => {
     });
   });
 
-  test('with a past date is refused', () => {
-    expect(startEngine().scanCodes(CONTENT, '(17)261231(10)L1').outcome).toMatchObject({
-      change: null,
-      feedback: { code: 'expiryPast' },
-    });
+  test('that repeats a recorded pallet leaves that pallet counted once', () => {
+    const engine = startEngine().scanCodes(CONTENT, SSCC, CONTENT, SSCC);
+    expect(engine.captures).toMatchObject([{ palletId: PALLET_1, qty: '4' }]);
+  });
+
+  test('with another pallet records the entry that a repeated pallet reopened', () => {
+    const engine = startEngine().scanCodes(CONTENT, SSCC, CONTENT, SSCC, `(00)${PALLET_2}`);
+    expect(engine.captures).toMatchObject([{ palletId: PALLET_1 }, { palletId: PALLET_2, qty: '4' }]);
+  });
+
+  test('with a past date is refused and reopens the entry', () => {
+    const engine = startEngine().scanCodes(CONTENT, '(17)261231(10)L1');
+    expect([engine.feedback.code, engine.captures]).toEqual(['expiryPast', []]);
   });
 
   test.each([

@@ -10,7 +10,7 @@ export interface EngineChange extends WorksheetChange {
 }
 
 export interface Outcome {
-  /** Null for a refused input. A label with a past expiry date is refused and still changes the draft. */
+  /** Null for a refused input, except a label with a past expiry date and a trailing barcode that reopens an entry. */
   change: EngineChange | null;
   feedback: Feedback | null;
   /** A code that the catalog does not know, for the server to resolve in the background. */

@@ -30,7 +30,8 @@ export const feedback = {
   ssccCheckDigit: 'Pallet refused: wrong check digit',
   palletRecorded: 'Pallet {{palletId}} is already recorded',
   palletPosted: 'Pallet {{palletId}} was already posted by {{userName}}',
-  lastEntryRepeatsPallet: 'Pallet {{palletId}} was already recorded. Undo the last entry',
+  lastEntryRepeatsPallet:
+    'Pallet {{palletId}} is already recorded, so this entry is not counted. Scan the right pallet or clear the entry',
   palletInOtherOutput: 'Pallet {{palletId}} is already used on {{documentNumber}}',
   palletHoldsOtherItem: 'This pallet holds another item: {{itemNo}}',
   palletHoldsOtherLot: 'This pallet holds another lot: {{lotNo}}',
