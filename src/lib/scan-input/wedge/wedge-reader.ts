@@ -40,9 +40,13 @@ export class WedgeReader {
   /** Handles the keys that insert no text. Returns whether it consumed `key`. */
   handleKeyPress(key: Key): boolean {
     if (isSeparatorChord(key)) this.framer.addText(GS);
-    else if (key.key === 'Enter' || (key.key === 'Tab' && this.framer.isReceiving())) this.framer.endFrame();
+    else if (key.key === 'Enter' || (key.key === 'Tab' && this.isReceiving())) this.framer.endFrame();
     else return false;
     return true;
+  }
+
+  isReceiving() {
+    return this.framer.isReceiving();
   }
 
   handleBlur() {
