@@ -6,7 +6,7 @@ import type { CompanyData, LineData } from '../business-central/company-data';
 import type { Random } from './random';
 
 const ITEM_COUNT = 100;
-const OPEN_DOCUMENT_COUNT = 150;
+const OPEN_DOCUMENT_COUNT = 200;
 const MAX_LINE_COUNT = 3;
 const MAX_LINE_QTY = 50;
 const BINS = { receiving: 'DOCK', storage: 'RACK', production: 'LINE', output: 'FINISHED' };
@@ -48,6 +48,10 @@ export class Office {
       this.openDocumentIds.delete(documentId);
     }
     while (this.openDocumentIds.size < OPEN_DOCUMENT_COUNT) this.releaseOneOfEachKind();
+  }
+
+  isDocumentOpen(documentId: string): boolean {
+    return this.openDocumentIds.has(documentId);
   }
 
   isLineOpen(documentId: string, lineId: string): boolean {

@@ -2,7 +2,6 @@ import { DOCUMENT_KINDS } from '@dockbeam/core/model/document';
 import { ApiError } from '../../src/lib/handheld/api/api-error';
 import type { DocumentSummary } from '../../src/lib/handheld/types/documents';
 import type { Handheld } from '../../src/lib/handheld/types/handheld';
-import type { QueueRow } from '../../src/lib/handheld/types/queue';
 import { OPERATOR, SUPERVISOR } from '../sample/accounts';
 import { postDocument, workOnDocument } from './document-actions';
 import { runRandomAction } from './queue-actions';
@@ -11,8 +10,8 @@ import type { Simulation } from './simulation';
 import { isSupervisor, signIn, type User } from './user';
 
 const MAX_QUEUED_COUNT = 3;
-const MAX_PAUSE_MS = 10_000;
-const SUPERVISOR_SHARE = 0.3;
+const MAX_PAUSE_MS = 3_000;
+const SUPERVISOR_SHARE = 0.2;
 const RECENT_DOCUMENT_COUNT = 50;
 
 const listDocuments = async ({ documents }: Handheld) =>
@@ -26,35 +25,43 @@ export async function listOutstandingWork(handheld: Handheld) {
   return { rows, startedDocuments };
 }
 
-function pickDocument({ faults, random, startedDocumentIds }: Simulation, documents: DocumentSummary[]) {
-  const recentIds = new Set(startedDocumentIds.slice(-RECENT_DOCUMENT_COUNT));
+/** A user normally avoids a document that a colleague has started since their list was current. */
+function pickDocument({ faults, office, random, startedDocumentIds }: Simulation, documents: DocumentSummary[]) {
   const sharesDocument = faults.shouldInject('sameDocument');
+  const recentIds = new Set(startedDocumentIds.slice(sharesDocument ? -10 : -RECENT_DOCUMENT_COUNT));
   return random.pickOne(
-    documents.filter(({ id, status }) => status === 'open' && recentIds.has(id) === sharesDocument),
+    documents.filter(
+      ({ id, status }) => status === 'open' && office.isDocumentOpen(id) && recentIds.has(id) === sharesDocument,
+    ),
   );
 }
 
-async function startDocument(user: User) {
+async function startDocument(user: User, documents: DocumentSummary[]) {
   const { device, handheld, simulation } = user;
   const { faults, random, startedDocumentIds } = simulation;
   device.injectFaults();
   if (faults.shouldInject('sessionExpired')) await device.network.expireSession();
   if (random.getBoolean(0.02)) await handheld.documents.refreshDocuments();
-  if (random.getBoolean(0.4)) {
+  if (random.getBoolean(0.25)) {
     // The refresh that this starts overlaps the scans.
     const stopPolling = handheld.documents.startPolling();
     stopPolling();
   }
 
-  const document = pickDocument(simulation, await listDocuments(handheld));
+  const document = pickDocument(simulation, documents);
   if (!document) return;
   startedDocumentIds.push(document.id);
   await workOnDocument(user, document.id);
 }
 
-function getActionProbability({ state, otherDevice }: QueueRow) {
-  if (state === 'queued') return 0.03;
-  return otherDevice ? 0.2 : 0.8;
+/** Mostly a row that needs a person, and sometimes a queued one to withdraw. */
+async function pickRow({ handheld, simulation: { random } }: User) {
+  const includesQueued = random.getBoolean(0.05);
+  if (handheld.getStatus().actionRequiredCount === 0 && !includesQueued) return undefined;
+  const rows = await handheld.queue.listRows();
+  return random.pickOne(
+    rows.filter(({ actions, state }) => actions.length > 0 && (includesQueued || state !== 'queued')),
+  );
 }
 
 async function doWork(user: User) {
@@ -64,12 +71,12 @@ async function doWork(user: User) {
   const isShiftChange = random.getBoolean(0.01);
   if (!account || isShiftChange) return signIn(user, random.getBoolean(SUPERVISOR_SHARE) ? SUPERVISOR : OPERATOR);
 
-  const { rows, startedDocuments } = await listOutstandingWork(handheld);
-  const row = random.pickOne(rows.filter(({ actions }) => actions.length > 0));
-  if (row && random.getBoolean(getActionProbability(row))) return runRandomAction(user, row);
+  const row = random.getBoolean(0.3) && (await pickRow(user));
+  if (row) return runRandomAction(user, row);
   if (queuedCount >= MAX_QUEUED_COUNT) return;
-  const startedDocument = random.pickOne(startedDocuments);
-  return startedDocument ? postDocument(user, startedDocument.id) : startDocument(user);
+  const documents = await listDocuments(handheld);
+  const startedDocument = random.pickOne(documents.filter(({ status }) => status === 'inProgress'));
+  return startedDocument ? postDocument(user, startedDocument.id) : startDocument(user, documents);
 }
 
 /** A supervisor resolves what is left. Returns true if there was nothing. */
