@@ -29,11 +29,16 @@ export function startWorkers(context: HandheldContext) {
     void reconciler.reconcileLocalPostings();
     void reconciler.refreshCompanyPostings();
     void presence.exchangePresence();
+  }
+
+  function refreshAccountData() {
+    runHeartbeat();
+    // Not part of the heartbeat: with a full disk, every run would use up SSCCs that it cannot store.
     void ssccPool.refillPool();
   }
 
   function refreshAll() {
-    runHeartbeat();
+    refreshAccountData();
     if (connectivity.isOnline()) void syncDocuments();
   }
 
@@ -64,7 +69,7 @@ export function startWorkers(context: HandheldContext) {
     if (hasNewOwner) events.emit('documents', 'catalog');
     if (hasChanged('session') || hasChanged('reconnectCount')) void outbox.flushOutbox();
     if (hasNewOwner || hasChanged('reconnectCount')) refreshAll();
-    else if (hasChanged('account')) runHeartbeat();
+    else if (hasChanged('account')) refreshAccountData();
     else if (hasChanged('online')) resumeInterruptedWork();
   }
 

@@ -250,6 +250,12 @@ describe("another handheld's posting", () => {
     expect(await listQuantities(supervisorDevice, documentId)).toEqual([]);
   });
 
+  test('cannot be edited while this handheld has a posting of the same document', async () => {
+    const { supervisorDevice, queue, postingId, documentId, postRejected } = await startWithTwoDevices();
+    await postRejected(supervisorDevice, documentId);
+    await expect(queue.editPosting(postingId)).rejects.toMatchObject({ code: 'documentBusy' });
+  });
+
   test('that two supervisors edit goes to the first only', async () => {
     const { addDevice, queue, postingId, documentId } = await startWithTwoDevices();
     const secondDevice = await addDevice(SUPERVISOR);

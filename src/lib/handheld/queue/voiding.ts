@@ -8,7 +8,7 @@ import { applyPostingStatus } from '../postings/settlement';
 import { createScope, type Scope } from '../storage/scope';
 import type { ReopenResult } from '../types/queue';
 
-export function getSummaryScope({ sessions }: HandheldContext, { connectionId, locationCode }: PostingSummary): Scope {
+function getSummaryScope({ sessions }: HandheldContext, { connectionId, locationCode }: PostingSummary): Scope {
   const { serverUrl, account } = sessions.requireSession();
   return createScope({ serverUrl, companyId: account.company.id, connectionId, locationCode });
 }
@@ -37,6 +37,9 @@ export async function copyServerPosting(context: HandheldContext, summary: Posti
   const { api, database, generateId, postings } = context;
   const { id, authorName, error, documentId } = summary;
   const scope = getSummaryScope(context, summary);
+  if (postings.findByDocument(scope, documentId)) {
+    throw ApiError.refused('documentBusy', 'This device has a pending posting of the same document.');
+  }
   const [{ payload }] = await Promise.all([
     api.callForScope(scope, 'posting', { params: { id } }),
     refetchDocument(context, scope, documentId),
