@@ -120,6 +120,7 @@ describe.each(['memory', 'postgres'])('the %s store', (kind) => {
       await store.snapshots.putRecords(SCOPE, [buildRecord('A', 40, null)]);
       const ids = [
         { type: 'items', key: 'A' },
+        { type: 'items', key: 'A' },
         { type: 'stock', key: 'C' },
       ];
       expect(await store.snapshots.getRecords(SCOPE, ids)).toEqual([buildRecord('A', 40, null)]);

@@ -91,9 +91,12 @@ export const snapshotRecords = pgTable(
   (table) => [
     primaryKey({
       name: 'snapshot_records_pkey',
-      columns: [table.connectionId, table.locationCode, table.type, table.key],
+      columns: [table.key, table.type, table.connectionId, table.locationCode],
     }),
-    index('snapshot_records_by_version').on(table.connectionId, table.locationCode, table.version),
+    // The condition is always true. It keeps look-ups by key off this index while a new location has no statistics.
+    index('snapshot_records_by_version')
+      .on(table.connectionId, table.locationCode, table.version)
+      .where(sql`version > 0`),
   ],
 );
 

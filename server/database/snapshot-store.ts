@@ -7,11 +7,14 @@ const snapshotColumns = getTableColumns(snapshots);
 const recordColumns = getTableColumns(snapshotRecords);
 const { type, key, version, hash, size, value } = recordColumns;
 
+const RECORD_KEY = [key, type, snapshotRecords.connectionId, snapshotRecords.locationCode];
+
 const matchScope = (table: typeof snapshots | typeof snapshotRecords) =>
   and(eq(table.connectionId, sql.placeholder('connectionId')), eq(table.locationCode, sql.placeholder('locationCode')));
 
 const IS_IN_SCOPE = matchScope(snapshotRecords);
-const IS_AFTER_VERSION = and(IS_IN_SCOPE, gt(version, sql.placeholder('afterVersion')));
+/** The literal comparison selects the partial index on `version`. */
+const IS_AFTER_VERSION = and(IS_IN_SCOPE, sql`${version} > 0`, gt(version, sql.placeholder('afterVersion')));
 
 function preparePageQuery(database: Database) {
   const precedingSize = sql<number>`sum(${size}) over (order by ${version}) - ${size}`.as('preceding_size');
@@ -35,6 +38,29 @@ function preparePageQuery(database: Database) {
     .prepare('read_snapshot_page');
 }
 
+/** A lateral subquery with a limit is always one index look-up per id. A join's plan would depend on statistics. */
+function prepareRecordsQuery(database: Database) {
+  const record = database
+    .select()
+    .from(snapshotRecords)
+    .where(and(IS_IN_SCOPE, eq(type, sql`ids.type`), eq(key, sql`ids.key`)))
+    .limit(1)
+    .as('record');
+  return database
+    .selectDistinctOn([record.version], {
+      type: record.type,
+      key: record.key,
+      version: record.version,
+      hash: record.hash,
+      size: record.size,
+      value: record.value,
+    })
+    .from(sql`${unnestColumns({ type, key })} as ids (type, key)`)
+    .crossJoinLateral(record)
+    .orderBy(record.version)
+    .prepare('select_snapshot_records');
+}
+
 export function createSnapshotStore(database: Database): SnapshotStore {
   const selectSnapshot = database.select().from(snapshots).where(matchScope(snapshots)).prepare('select_snapshot');
   const upsertSnapshot = database
@@ -45,17 +71,12 @@ export function createSnapshotStore(database: Database): SnapshotStore {
       set: takeExcludedValues(snapshotColumns),
     })
     .prepare('upsert_snapshot');
-  const selectRecords = database
-    .select({ type, key, version, hash, size, value })
-    .from(snapshotRecords)
-    .where(and(IS_IN_SCOPE, sql`(${type}, ${key}) in (select * from ${unnestColumns({ type, key })})`))
-    .orderBy(version)
-    .prepare('select_snapshot_records');
+  const selectRecords = prepareRecordsQuery(database);
   const upsertRecords = database
     .insert(snapshotRecords)
     .select(sql`select * from ${unnestColumns(recordColumns)}`)
     .onConflictDoUpdate({
-      target: [snapshotRecords.connectionId, snapshotRecords.locationCode, type, key],
+      target: RECORD_KEY,
       set: takeExcludedValues({ version, hash, size, value }),
     })
     .prepare('upsert_snapshot_records');
@@ -111,16 +132,17 @@ export function createSnapshotStore(database: Database): SnapshotStore {
     },
 
     async renumberRecords(scope, firstVersion) {
-      const numbered = database
-        .select({ type, key, rowNumber: sql<number>`row_number() over (order by ${version})`.as('row_number') })
-        .from(snapshotRecords)
-        .where(IS_IN_SCOPE)
-        .as('numbered');
+      const newVersion = sql`row_number() over (order by ${version}) + ${firstVersion - 1}`.as('version');
+      // An upsert, because an UPDATE with a self-join is quadratic until PostgreSQL has analyzed the location's rows.
       const { rowCount } = await database
-        .update(snapshotRecords)
-        .set({ version: sql`${numbered.rowNumber} + ${firstVersion - 1}` })
-        .from(numbered)
-        .where(and(IS_IN_SCOPE, eq(type, numbered.type), eq(key, numbered.key)))
+        .insert(snapshotRecords)
+        .select(
+          database
+            .select({ ...recordColumns, version: newVersion })
+            .from(snapshotRecords)
+            .where(IS_IN_SCOPE),
+        )
+        .onConflictDoUpdate({ target: RECORD_KEY, set: takeExcludedValues({ version }) })
         .execute({ ...scope });
       return rowCount ?? 0;
     },

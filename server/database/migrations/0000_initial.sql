@@ -117,7 +117,7 @@ CREATE TABLE "snapshot_records" (
 	"hash" text,
 	"size" integer NOT NULL,
 	"value" json,
-	CONSTRAINT "snapshot_records_pkey" PRIMARY KEY("connection_id","location_code","type","key")
+	CONSTRAINT "snapshot_records_pkey" PRIMARY KEY("key","type","connection_id","location_code")
 );
 --> statement-breakpoint
 CREATE TABLE "snapshots" (
@@ -169,4 +169,4 @@ CREATE INDEX "postings_by_date" ON "postings" USING btree ("connection_id","post
 CREATE INDEX "postings_open" ON "postings" USING btree ("connection_id") WHERE open_attempt_count > 0;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_failures_by_email" ON "sign_in_failures" USING btree ("email_hash");--> statement-breakpoint
-CREATE INDEX "snapshot_records_by_version" ON "snapshot_records" USING btree ("connection_id","location_code","version");
+CREATE INDEX "snapshot_records_by_version" ON "snapshot_records" USING btree ("connection_id","location_code","version") WHERE version > 0;
