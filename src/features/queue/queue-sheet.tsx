@@ -1,18 +1,21 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/card';
 import { CardList } from '../../components/card-list';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { Loaded } from '../../components/loaded';
 import { Sheet } from '../../components/sheet';
 import { useSnackbar } from '../../components/snackbar-provider';
+import { Text } from '../../components/text';
+import { joinFacts } from '../../lib/format';
 import type { QueueRow, ReopenResult } from '../../lib/handheld/types/queue';
 import { useHandheld } from '../../lib/runtime';
 import { useQuery } from '../../lib/use-query';
 import { openDocumentReview } from '../documents/open-document';
 import { ChangesSheet } from '../review/changes-sheet';
+import { EntryCells } from '../review/entry-cells';
 import { ApproverSheet } from '../session/approver-sheet';
 import { describeOutcome } from './describe-outcome';
-import { QueueEntryCard } from './queue-entry-card';
 
 export type QueueSheetRequest =
   | { type: 'entries' | 'discard' | 'writeOff' | 'approve'; row: QueueRow }
@@ -85,7 +88,12 @@ function EntriesSheet({ row, onClose }: { row: QueueRow; onClose: () => void }) 
           <CardList
             data={entries}
             keyExtractor={(entry) => entry.capture.id}
-            renderItem={(entry) => <QueueEntryCard entry={entry} />}
+            renderItem={({ capture, line }) => (
+              <Card className="gap-1 p-3">
+                <Text variant="title">{joinFacts(line.itemNo, line.itemName)}</Text>
+                <EntryCells capture={capture} uom={line.uom} />
+              </Card>
+            )}
           />
         )}
       </Loaded>

@@ -5,11 +5,9 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { Card } from '../../components/card';
 import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
-import { LabeledValue } from '../../components/labeled-value';
-import { formatAmount } from '../../lib/format';
 import type { EntryView } from '../../lib/work/types';
 import { PrintLabelButton } from '../steps/print-label-button';
-import { TrackingFields } from './tracking-fields';
+import { EntryCells } from './entry-cells';
 
 interface EntryRowProps {
   entry: EntryView;
@@ -42,10 +40,9 @@ export function EntryRow({ entry, canPrint, onDelete }: EntryRowProps) {
       onSwipeableWillOpen={handleSwipeOpen}
     >
       <Card testID="review-entry" className="flex-row items-center py-2 pl-3 pr-1">
-        <TrackingFields tracking={capture}>
-          <LabeledValue label={t('steps.names.quantity')} value={formatAmount(capture.qty, line.uom)} tone="info" />
-          {capture.typed && <LabeledValue label={t('review.source')} value={t('review.typed')} tone="warning" />}
-        </TrackingFields>
+        <View className="flex-1 pr-1">
+          <EntryCells capture={capture} uom={line.uom} />
+        </View>
         {canPrint && <PrintLabelButton entry={entry} />}
         {canDelete && (
           <IconButton

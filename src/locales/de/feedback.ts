@@ -32,7 +32,8 @@ export const feedback: Translation['feedback'] = {
   ssccCheckDigit: 'Palette abgelehnt: Prüfziffer falsch',
   palletRecorded: 'Palette {{palletId}} ist schon erfasst',
   palletPosted: 'Palette {{palletId}} wurde schon von {{userName}} gebucht',
-  lastEntryRepeatsPallet: 'Palette {{palletId}} war schon erfasst. Letzten Eintrag stornieren',
+  lastEntryRepeatsPallet:
+    'Palette {{palletId}} ist schon erfasst, dieser Eintrag zählt nicht. Richtige Palette scannen oder Eintrag leeren',
   palletInOtherOutput: 'Palette {{palletId}} wird schon in {{documentNumber}} verwendet',
   palletHoldsOtherItem: 'Die Palette enthält einen anderen Artikel: {{itemNo}}',
   palletHoldsOtherLot: 'Die Palette enthält eine andere Charge: {{lotNo}}',

@@ -89,7 +89,6 @@ export const review: Translation['review'] = {
   linesDone: 'Zeilen fertig: {{doneCount}}/{{lineCount}}',
   empty: 'Noch nichts gescannt. Zurückgehen und die erste Zeile scannen.',
   captured: 'Gescannt',
-  source: 'Erfasst',
   typed: 'Von Hand',
   post: 'Buchen',
   queued: '{{number}} ist zum Buchen vorgemerkt',

@@ -87,7 +87,6 @@ export const review = {
   linesDone: 'Lines done: {{doneCount}}/{{lineCount}}',
   empty: 'Nothing has been scanned yet. Go back and scan the first line.',
   captured: 'Scanned',
-  source: 'Entered',
   typed: 'By hand',
   post: 'Post',
   queued: '{{number}} was added to the queue',

@@ -32,7 +32,8 @@ export const feedback: Translation['feedback'] = {
   ssccCheckDigit: 'Palé rechazado: dígito de control erróneo',
   palletRecorded: 'El palé {{palletId}} ya está anotado',
   palletPosted: '{{userName}} ya registró el palé {{palletId}}',
-  lastEntryRepeatsPallet: 'El palé {{palletId}} ya estaba anotado. Deshaz la última lectura',
+  lastEntryRepeatsPallet:
+    'El palé {{palletId}} ya está anotado y esta lectura no cuenta. Escanea el palé correcto o borra la lectura',
   palletInOtherOutput: 'El palé {{palletId}} ya se usa en {{documentNumber}}',
   palletHoldsOtherItem: 'Este palé contiene otro producto: {{itemNo}}',
   palletHoldsOtherLot: 'Este palé contiene otro lote: {{lotNo}}',

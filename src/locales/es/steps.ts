@@ -89,7 +89,6 @@ export const review: Translation['review'] = {
   linesDone: 'Líneas listas: {{doneCount}}/{{lineCount}}',
   empty: 'Aún no se ha escaneado nada. Vuelve atrás y escanea la primera línea.',
   captured: 'Escaneado',
-  source: 'Introducido',
   typed: 'A mano',
   post: 'Registrar',
   queued: '{{number}} se ha añadido a la cola',

@@ -32,7 +32,8 @@ export const feedback: Translation['feedback'] = {
   ssccCheckDigit: 'Pallet geweigerd: controlecijfer onjuist',
   palletRecorded: 'Pallet {{palletId}} is al geregistreerd',
   palletPosted: 'Pallet {{palletId}} is al geboekt door {{userName}}',
-  lastEntryRepeatsPallet: 'Pallet {{palletId}} was al geregistreerd. Maak de laatste registratie ongedaan',
+  lastEntryRepeatsPallet:
+    'Pallet {{palletId}} is al geregistreerd, dus deze registratie telt niet. Scan de juiste pallet of wis de registratie',
   palletInOtherOutput: 'Pallet {{palletId}} is al gebruikt op {{documentNumber}}',
   palletHoldsOtherItem: 'Op deze pallet staat een ander artikel: {{itemNo}}',
   palletHoldsOtherLot: 'Op deze pallet staat een ander lot: {{lotNo}}',

@@ -89,7 +89,6 @@ export const review: Translation['review'] = {
   linesDone: 'Regels klaar: {{doneCount}}/{{lineCount}}',
   empty: 'Er is nog niets gescand. Ga terug en scan de eerste regel.',
   captured: 'Gescand',
-  source: 'Ingevoerd',
   typed: 'Handmatig',
   post: 'Boeken',
   queued: '{{number}} staat in de wachtrij',
