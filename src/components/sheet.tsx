@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScanner } from '../lib/scan-input/scan-provider';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -26,6 +27,9 @@ interface SheetProps {
  * the focus from the hardware scanner's input.
  */
 export function Sheet(props: SheetProps) {
+  const { forceFocus } = useScanner();
+  // A focused field behind the sheet would keep the soft keyboard open. The sheet's own `autoFocus` runs after this.
+  useLayoutEffect(forceFocus, [forceFocus]);
   return (
     <Portal>
       <SheetSurface {...props} />

@@ -24,7 +24,7 @@ import { SwitchServerSheet } from './switch-server-sheet';
 export function ServerScreen() {
   const { t } = useTranslation();
   const { session } = useHandheld();
-  const { openCamera, forceFocus } = useScanner();
+  const { openCamera } = useScanner();
   const showSnackbar = useSnackbar();
   const serverUrl = useStatus((status) => status.serverUrl);
   const params = useLocalSearchParams<{ address?: string }>();
@@ -32,7 +32,6 @@ export function ServerScreen() {
   const [candidate, setCandidate] = useState<ServerCheck | null>(null);
 
   const addressCheck = useAction(async (uncheckedAddress: string) => {
-    forceFocus();
     const server = await session.checkServer(uncheckedAddress);
     if (server.url !== serverUrl) return setCandidate(server);
     showSnackbar(t('session.server.unchanged', { host: server.host }));
