@@ -7,7 +7,7 @@ const MAX_BACKOFF_DELAY_MS = 300_000;
 /** The delay before the next attempt, after `attempts` attempts have failed. */
 export const getBackoffDelayMs = (attempts: number) => BACKOFF_DELAYS_MS[attempts - 1] ?? MAX_BACKOFF_DELAY_MS;
 
-export type PendingState = 'queued' | 'sending' | 'failed' | 'stale' | 'awaitingApproval';
+type PendingState = 'queued' | 'sending' | 'failed' | 'stale' | 'awaitingApproval';
 
 /** The mutable part of a posting that is still in the outbox. */
 export interface Delivery {
@@ -25,7 +25,7 @@ export interface Delivery {
 }
 
 /** The posting has left the outbox. */
-export interface FinalState {
+interface FinalState {
   state: 'posted' | 'voided' | 'withdrawn';
 }
 

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import sqlite from 'node-sqlite3-wasm';
 import type { SqlDriver, SqlValue } from '../../src/lib/handheld/storage/sql-driver';
 
-export interface NodeSql extends SqlDriver {
+interface NodeSql extends SqlDriver {
   /** Discards an open transaction, as SQLite does when it opens a file after a crash. */
   recoverFromCrash(): void;
   close(): void;

@@ -17,7 +17,7 @@ const PROGRESS_CHECK_INTERVAL_MS = 200;
 /** In simulated time: the longest wait for the next posting, and for the queues to empty once the faults stop. */
 const STALL_TIMEOUT_MS = 20 * 60_000;
 
-export interface SoakOptions {
+interface SoakOptions {
   seed: number;
   postingCount: number;
   erpSettings: Partial<StandInSettings>;

@@ -1,6 +1,6 @@
 import { exceeds, minus, plus, toQuantity, type Quantity } from '@dockbeam/core/quantity';
 
-export interface Booking {
+interface Booking {
   documentId: string;
   lineId: string;
   lotNo: string | null;

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@dockbeam/core/api/errors';
 
 /** Refusals that the handheld makes by itself. */
-export type LocalErrorCode =
+type LocalErrorCode =
   /** Not a web address. */
   | 'invalidAddress'
   /** Plain http to a host outside the local network. */
@@ -11,7 +11,7 @@ export type LocalErrorCode =
   /** Edit: this handheld already has a posting under way for that document. */
   | 'documentBusy';
 
-export type UnreachableCode = 'network' | 'timeout' | 'notOurServer';
+type UnreachableCode = 'network' | 'timeout' | 'notOurServer';
 
 /** Every failure that a user can be told about. Anything else that the handheld throws is a storage fault. */
 export class ApiError extends Error {

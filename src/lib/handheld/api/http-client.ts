@@ -41,6 +41,11 @@ function buildPath(name: RouteName, { params = {}, query = {} }: RequestParts): 
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
+const rejectOnAbort = (signal: AbortSignal) =>
+  new Promise<never>((_, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted.'))),
+  );
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -90,7 +95,7 @@ export class HttpClient {
     const cancelTimeout = this.clock.after(timeoutMs, () => controller.abort());
     this.activeRequests.add(controller);
     try {
-      const response = await this.network.fetch(serverUrl + buildPath(name, parts), {
+      const exchange = this.fetchText(serverUrl + buildPath(name, parts), {
         method: routes[name].method,
         headers,
         body: JSON.stringify(parts.body),
@@ -98,7 +103,9 @@ export class HttpClient {
         redirect: 'error',
         signal: controller.signal,
       });
-      return parseResponse(name, response, await response.text()) as RouteResponse<Name>;
+      // On Android, Expo's `response.text()` never settles after a broken connection or an abort.
+      const { response, text } = await Promise.race([exchange, rejectOnAbort(controller.signal)]);
+      return parseResponse(name, response, text) as RouteResponse<Name>;
     } catch (error) {
       if (error instanceof ApiError) throw error;
       throw controller.signal.aborted
@@ -113,5 +120,10 @@ export class HttpClient {
   close(): void {
     this.closed = true;
     this.activeRequests.forEach((controller) => controller.abort());
+  }
+
+  private async fetchText(url: string, init: RequestInit) {
+    const response = await this.network.fetch(url, init);
+    return { response, text: await response.text() };
   }
 }

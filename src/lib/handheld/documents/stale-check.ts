@@ -12,7 +12,7 @@ import { findLine, isLineOpenFor } from './lines';
 
 const REFETCH_WAIT_MS = 2_000;
 
-export interface RefetchedDocument {
+interface RefetchedDocument {
   document: WorkDocument | null;
   postedEntries: PostedEntry[];
 }

@@ -5,7 +5,7 @@ import { getDocumentKey, parseScope, type Scope } from '../storage/scope';
 import type { RecordRepository } from '../sync/record-repository';
 import { DocumentWork, type WorkEntry, type WorkItem, type WorkState } from './document-work';
 
-export interface WorkUpdate {
+interface WorkUpdate {
   /** `draft` and `nextPostingId` keep their values when left out. */
   state: Pick<WorkState, 'header' | 'userId' | 'userName'> & Partial<Pick<WorkState, 'draft' | 'nextPostingId'>>;
   putEntries?: readonly WorkEntry[];

@@ -76,9 +76,12 @@ describe('attempts', () => {
     expect(await listRows(device)).toMatchObject([{ state: 'queued', attempts: 1, error: { code } }]);
   });
 
-  test('a timeout counts as an attempt', async () => {
+  test.each([
+    ['no response', neverRespond],
+    ['a response body that never ends', () => new Response(new ReadableStream())],
+  ])('%s counts as an attempt after 10 s', async (_, interceptor) => {
     const { device, getId } = await startWarehouse();
-    device.interceptNext('post', neverRespond);
+    device.interceptNext('post', interceptor);
     await captureAndPost(device, getId('PO-1'));
     await device.advanceTime(10_000);
     expect(await listRows(device)).toMatchObject([{ state: 'queued', attempts: 1, error: { code: 'timeout' } }]);

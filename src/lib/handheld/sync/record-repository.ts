@@ -8,7 +8,7 @@ import { splitIntoSlices, type DocumentListing, type RecordSlice, type TypedReco
 
 const ROWS_PER_DELETE = 200;
 
-export interface SyncState {
+interface SyncState {
   cursor: number;
   /** Records below this version have been deleted, and are not accepted again. */
   floor: number;

@@ -13,7 +13,7 @@ export const TODAY = '2027-03-01';
 
 type Interceptor = (send: () => Promise<Response>) => Promise<Response> | Response;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   route: RouteName;
   url: URL;
   headers: Record<string, string>;

@@ -17,7 +17,7 @@ const TWO_LINES = [
   { itemNo: 'B', qty: 30 },
 ];
 
-export const ERP_DATA: CompanyData = {
+const ERP_DATA: CompanyData = {
   locations: [{ code: 'MAIN' }, { code: 'DEPOT' }],
   items: [{ itemNo: 'A' }, { itemNo: 'B' }, { itemNo: 'UNSTOCKED' }],
   stock: [

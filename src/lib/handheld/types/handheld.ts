@@ -16,7 +16,7 @@ export interface HandheldOptions {
 }
 
 /** Calls a route as the signed-in user: `callApi('updateUser', { params: { id }, body })`. Rejects with `ApiError`. */
-export type CallApi = <Name extends RouteName>(name: Name, request: RouteRequest<Name>) => Promise<RouteResponse<Name>>;
+type CallApi = <Name extends RouteName>(name: Name, request: RouteRequest<Name>) => Promise<RouteResponse<Name>>;
 
 export interface ServerCheck {
   /** The clean address, for `switchServer`. */

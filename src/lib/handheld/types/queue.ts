@@ -5,7 +5,7 @@ import type { Approver, LineChange } from './documents';
 
 export type QueueState = 'queued' | 'sending' | 'posted' | 'failed' | 'stale' | 'awaitingApproval' | 'unposted';
 export type QueueAction = 'withdraw' | 'retry' | 'edit' | 'discard' | 'approve' | 'review' | 'writeOff';
-export type UnpostedReason = 'documentClosed' | 'lineClosed' | 'otherConnection';
+type UnpostedReason = 'documentClosed' | 'lineClosed' | 'otherConnection';
 
 export interface QueueRow extends Pick<
   PostingPayload,
