@@ -2,10 +2,13 @@ import type { ConnectionFinding } from '@dockbeam/core/api/company';
 import { View } from 'react-native';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
+import { formatQuantity } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 
 export const describeFinding = ({ code, detail }: ConnectionFinding) => ({
-  cause: i18n.t(`setup.findings.${code}.cause`, { detail }),
+  cause: i18n.t(`setup.findings.${code}.cause`, {
+    detail: code === 'noOverReceiptCode' ? formatQuantity(detail) : detail,
+  }),
   cure: i18n.t(`setup.findings.${code}.cure`),
 });
 

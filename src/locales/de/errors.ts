@@ -32,4 +32,11 @@ export const errors: Translation['errors'] = {
   tooManyRequests: 'Zu viele Versuche. Einige Minuten warten und erneut versuchen.',
   internal: 'Auf dem Server ist ein Fehler aufgetreten. Bitte gleich erneut versuchen.',
   unavailable: 'Der Server ist ausgelastet oder startet neu. Bitte gleich erneut versuchen.',
+  tooLarge: 'Das ist zu groß zum Senden. Den Beleg in Teilen buchen.',
+  keyReused: 'Diese Buchung wurde schon mit anderen Einträgen gesendet.',
+  postingVoided: 'Diese Buchung wurde geändert oder verworfen und kann nicht gebucht werden.',
+  noLocation: 'Kein gültiger Lagerort. ({{message}})',
+  ruleBroken: 'Die Buchung verstößt gegen eine Regel. ({{message}})',
+  palletTaken: 'Eine Palette ist schon gebucht. ({{message}})',
+  erpUnavailable: 'Das ERP ist nicht verfügbar. ({{message}})',
 };

@@ -29,4 +29,12 @@ export const errors = {
   tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
   internal: 'The server had a problem. Try again in a moment.',
   unavailable: 'The server is busy or restarting. Try again in a moment.',
+  tooLarge: 'This is too large to send. Post the document in parts.',
+  keyReused: 'This posting was already sent with different entries.',
+  postingVoided: 'This posting was edited or discarded and cannot be posted.',
+  // The server's message has details that the code lacks. It is in English, so other languages add a summary.
+  noLocation: '{{message}}',
+  ruleBroken: '{{message}}',
+  palletTaken: '{{message}}',
+  erpUnavailable: '{{message}}',
 };

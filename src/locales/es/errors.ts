@@ -30,4 +30,11 @@ export const errors: Translation['errors'] = {
   tooManyRequests: 'Demasiados intentos. Espera unos minutos y reinténtalo.',
   internal: 'El servidor ha tenido un problema. Reinténtalo en un momento.',
   unavailable: 'El servidor está ocupado o reiniciándose. Reinténtalo en un momento.',
+  tooLarge: 'Es demasiado grande para enviarlo. Registra el documento por partes.',
+  keyReused: 'Este registro ya se envió con otras lecturas.',
+  postingVoided: 'Este registro se editó o se descartó y ya no es válido.',
+  noLocation: 'No hay un almacén válido. ({{message}})',
+  ruleBroken: 'El registro incumple una regla. ({{message}})',
+  palletTaken: 'Un palé ya está registrado. ({{message}})',
+  erpUnavailable: 'El ERP no está disponible. ({{message}})',
 };

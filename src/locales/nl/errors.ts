@@ -31,4 +31,11 @@ export const errors: Translation['errors'] = {
   tooManyRequests: 'Te veel pogingen. Wacht een paar minuten en probeer het opnieuw.',
   internal: 'Er ging iets mis op de server. Probeer het zo opnieuw.',
   unavailable: 'De server is bezet of start opnieuw op. Probeer het zo opnieuw.',
+  tooLarge: 'Dit is te groot om te versturen. Boek het document in delen.',
+  keyReused: 'Deze boeking is al verstuurd met andere registraties.',
+  postingVoided: 'Deze boeking is gewijzigd of verworpen en kan niet worden geboekt.',
+  noLocation: 'Geen geldige vestiging. ({{message}})',
+  ruleBroken: 'De boeking voldoet niet aan de scanregels. ({{message}})',
+  palletTaken: 'Een pallet is al geboekt. ({{message}})',
+  erpUnavailable: 'Het ERP is niet beschikbaar. ({{message}})',
 };
