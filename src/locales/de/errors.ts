@@ -21,7 +21,7 @@ export const errors: Translation['errors'] = {
   wrongPassword: 'Das aktuelle Passwort ist falsch.',
   approverRefused: 'Das sind keine Zugangsdaten der Lagerleitung.',
   emailTaken: 'Diese E-Mail-Adresse wird schon verwendet.',
-  lastSupervisor: 'Mindestens eine aktive Person muss die Rolle Lagerleitung haben.',
+  lastSupervisor: 'Mindestens eine aktive Person muss die Rolle „Leitung“ haben.',
   noConnection: 'Die Firma ist noch nicht mit Business Central verbunden.',
   otherConnection:
     'Das wurde mit einer anderen Verbindung zu Business Central gescannt und kann hier nicht gebucht werden.',

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const session: Translation['session'] = {
   appName: 'Dockbeam',
-  tagline: 'Einmal scannen. Richtig buchen.',
+  tagline: 'Ein Scan. Richtig gebucht.',
   signIn: 'Anmelden',
   passwordMissing: 'Passwort eingeben.',
   scanBadge: 'Ausweis scannen',

@@ -30,4 +30,4 @@ export const flows: Translation['flows'] = {
   ship: 'Versand',
 };
 
-export const roles: Translation['roles'] = { operator: 'Lagerkraft', supervisor: 'Lagerleitung' };
+export const roles: Translation['roles'] = { operator: 'Lagerkraft', supervisor: 'Leitung' };

@@ -4,7 +4,7 @@ export const staff: Translation['staff'] = {
   title: 'Personal',
   search: 'Name oder E-Mail',
   filter: 'Anzeigen',
-  filters: { active: 'Aktiv', operator: 'Lagerkräfte', supervisor: 'Lagerleitung', deactivated: 'Deaktiviert' },
+  filters: { active: 'Aktiv', operator: 'Lagerkräfte', supervisor: 'Leitung', deactivated: 'Deaktiviert' },
   empty: { title: 'Niemand gefunden', sentence: 'Niemand passt zu Suche und Filter.', action: 'Aktive anzeigen' },
   add: 'Person hinzufügen',
   edit: 'Person bearbeiten',

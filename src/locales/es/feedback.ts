@@ -43,7 +43,7 @@ export const feedback: Translation['feedback'] = {
     'El palé tiene {{qty}} {{uom}} de {{itemNo}}, pero el envío solo admite {{remainingQty}}. Escanea el producto para sacar una parte',
   invalidQuantity: 'Cantidad no válida',
   quantityNotPositive: 'La cantidad debe ser mayor que 0',
-  overLimit: 'Demasiado: el límite es {{limitQty}} {{uom}} (resto: {{remainingQty}})',
+  overLimit: 'Exceso: máx. {{limitQty}} {{uom}} (resto: {{remainingQty}})',
   notMultiple: 'La cantidad debe ser múltiplo de {{precisionQty}} {{uom}}',
   unitScanExpected: 'Escanea cada unidad para contarla',
   tooManyEntries: 'Un registro admite hasta {{maxCount}} lecturas. Registra estas primero',

@@ -46,8 +46,8 @@ export const setup: Translation['setup'] = {
   },
   switches: {
     requireBin: { title: 'Exigir ubicación', description: 'En almacenes con ubicaciones' },
-    requireLot: { title: 'Exigir lote', description: 'También en productos sin seguimiento en el ERP' },
-    requireExpiry: { title: 'Exigir caducidad', description: 'También en productos sin seguimiento en el ERP' },
+    requireLot: { title: 'Exigir lote', description: 'También en productos sin seguimiento' },
+    requireExpiry: { title: 'Exigir caducidad', description: 'También en productos sin seguimiento' },
     perUnitScan: { title: 'Escanear cada unidad', description: 'Cada escaneo suma 1; no se teclean cantidades' },
     anyLineOrder: { title: 'Líneas en cualquier orden', description: 'Escanear un producto lleva a su línea' },
     allowOtherBin: { title: 'Sacar de otra ubicación', description: 'Vale cualquier ubicación con el producto' },

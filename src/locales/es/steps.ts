@@ -1,12 +1,12 @@
 import type { Translation } from '../translation';
 
 export const steps: Translation['steps'] = {
-  names: { bin: 'Ubic.', item: 'Prod.', lot: 'Lote', expiry: 'Cad.', pallet: 'Palé', quantity: 'Cantidad' },
+  names: { bin: 'Ubic.', item: 'Producto', lot: 'Lote', expiry: 'Cad.', pallet: 'Palé', quantity: 'Cantidad' },
   instructions: {
     bin: 'Escanea ubicación',
     item: 'Escanea producto',
     lot: 'Escanea lote',
-    expiry: 'Indica caducidad',
+    expiry: 'Pon caducidad',
     pallet: 'Escanea palé',
     quantity: 'Indica cantidad',
   },

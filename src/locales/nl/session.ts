@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const session: Translation['session'] = {
   appName: 'Dockbeam',
-  tagline: 'Eén keer scannen. Goed geboekt.',
+  tagline: 'Eén scan. Goed geboekt.',
   signIn: 'Aanmelden',
   passwordMissing: 'Voer het wachtwoord in.',
   scanBadge: 'Badge scannen',

@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const steps: Translation['steps'] = {
-  names: { bin: 'Locatie', item: 'Artikel', lot: 'Lot', expiry: 'THT', pallet: 'Pallet', quantity: 'Aantal' },
+  names: { bin: 'Loc.', item: 'Artikel', lot: 'Lot', expiry: 'THT', pallet: 'Pallet', quantity: 'Aantal' },
   instructions: {
     bin: 'Scan locatie',
     item: 'Scan artikel',
