@@ -33,7 +33,7 @@ export const feedback: Translation['feedback'] = {
   palletRecorded: 'El palé {{palletId}} ya está anotado',
   palletPosted: '{{userName}} ya registró el palé {{palletId}}',
   lastEntryRepeatsPallet:
-    'El palé {{palletId}} ya está anotado y esta lectura no cuenta. Escanea el palé correcto o borra la lectura',
+    'El palé {{palletId}} ya está anotado y esta lectura no cuenta. Escanea el palé correcto o vacía la lectura',
   palletInOtherOutput: 'El palé {{palletId}} ya se usa en {{documentNumber}}',
   palletHoldsOtherItem: 'Este palé contiene otro producto: {{itemNo}}',
   palletHoldsOtherLot: 'Este palé contiene otro lote: {{lotNo}}',

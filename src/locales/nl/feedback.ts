@@ -33,7 +33,7 @@ export const feedback: Translation['feedback'] = {
   palletRecorded: 'Pallet {{palletId}} is al geregistreerd',
   palletPosted: 'Pallet {{palletId}} is al geboekt door {{userName}}',
   lastEntryRepeatsPallet:
-    'Pallet {{palletId}} is al geregistreerd, dus deze registratie telt niet. Scan de juiste pallet of wis de registratie',
+    'Pallet {{palletId}} is al geregistreerd, dus deze registratie telt niet. Scan de juiste pallet of kies Maak leeg',
   palletInOtherOutput: 'Pallet {{palletId}} is al gebruikt op {{documentNumber}}',
   palletHoldsOtherItem: 'Op deze pallet staat een ander artikel: {{itemNo}}',
   palletHoldsOtherLot: 'Op deze pallet staat een ander lot: {{lotNo}}',
