@@ -1,5 +1,5 @@
 import type { IsoDate } from '@dockbeam/core/dates';
-import { expect, type CDPSession, type Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 import { SWITCHES_KEY } from '../../dev/browser/device-switches';
 import { OPERATOR, type SampleAccount } from '../../dev/sample/accounts';
 
@@ -123,14 +123,14 @@ export class AppDriver {
   /** Signs in and waits until the location's documents are on the device. */
   async signIn(account: PasswordCredentials = OPERATOR) {
     await this.submitSignIn(account);
-    await expect(this.getButton(/^Receive, \d+ open$/)).toBeVisible();
+    await this.getButton(/^Receive, \d+ open$/).waitFor();
   }
 
   async signOut() {
     await this.openTab('Settings');
     await this.pressButton('Sign out');
     await this.sheet.getByRole('button', { name: 'Sign out' }).click();
-    await expect(this.getButton('Sign in')).toBeVisible();
+    await this.getButton('Sign in').waitFor();
   }
 
   async openTab(name: 'Tasks' | 'Queue' | 'Settings') {
@@ -140,14 +140,14 @@ export class AppDriver {
   /** From Tasks. */
   async openFlow(flowName: string) {
     await this.pressButton(new RegExp(`^${flowName}, `));
-    await expect(this.getHeading(flowName)).toBeVisible();
+    await this.getHeading(flowName).waitFor();
   }
 
   /** From Tasks: opens the flow's list and scans the document's number. */
   async openDocument(flowName: string, documentNumber: string) {
     await this.openFlow(flowName);
     await this.scanBarcode(documentNumber);
-    await expect(this.lineCard).toBeVisible();
+    await this.lineCard.waitFor();
   }
 
   /** Types `digits` on the app's keypad and presses OK. */
@@ -159,7 +159,7 @@ export class AppDriver {
   /** From Review: posts, and waits for the document list. */
   async postDocument() {
     await this.pressButton('Post');
-    await expect(this.page.getByRole('searchbox')).toBeVisible();
+    await this.page.getByRole('searchbox').waitFor();
   }
 
   async postAndReturnToTasks() {
