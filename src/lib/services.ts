@@ -14,6 +14,8 @@ export interface CrashReporter {
 }
 
 export interface Network {
+  /** Refuses http on a private network too. */
+  requiresHttps?: boolean;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   /** Tells when the device gains or loses a network. Only our server's answer shows that it is online. */
   onLinkChange(listener: (linked: boolean) => void): () => void;

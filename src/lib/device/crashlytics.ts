@@ -9,8 +9,10 @@ export function createCrashReporter(): CrashReporter {
 
   const crashlytics = getCrashlytics();
   // Crashlytics has just installed its handler for uncaught errors, which would send their text.
-  const report = ErrorUtils.getGlobalHandler();
-  if (!__DEV__) ErrorUtils.setGlobalHandler((error, fatal) => report(withoutMessage(error), fatal));
+  if (crashlytics.isCrashlyticsCollectionEnabled) {
+    const reportError = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) => reportError(withoutMessage(error), isFatal));
+  }
 
   return {
     identify: (userId) => void setUserId(crashlytics, userId ?? ''),

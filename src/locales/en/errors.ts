@@ -6,7 +6,7 @@ export const errors = {
   notOurServer:
     'Network error: something other than a Dockbeam server answered. Check the address, and whether the Wi-Fi wants a sign-in.',
   invalidAddress: 'That is not a server address. It looks like dockbeam.example.com.',
-  insecureAddress: 'A server outside your own network needs an https:// address.',
+  insecureAddress: 'This server needs an https:// address.',
   notAllowed: 'That is no longer possible: this has changed in the meantime.',
   documentBusy: 'This handheld already has a posting under way for that document. Let it finish first.',
   wrongCredentials: 'Email or password incorrect',

@@ -85,6 +85,9 @@ export class HttpClient {
     request: RouteRequest<Name>,
   ): Promise<RouteResponse<Name>> {
     if (this.closed) throw ApiError.unreachable('network', 'The HTTP client is closed.');
+    if (this.network.requiresHttps && !serverUrl.startsWith('https://')) {
+      throw ApiError.refused('insecureAddress', `serverUrl ${serverUrl} must use https in a release build.`);
+    }
     const parts = request as RequestParts;
     const headers: Record<string, string> = { accept: 'application/json', ...parts.headers };
     if (accessToken) headers.authorization = `Bearer ${accessToken}`;
