@@ -31,6 +31,22 @@ module.exports = defineConfig([
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright's fixtures call a function named `use`, which is no React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    // Chromium and Node have these, and Hermes, the phone's JavaScript engine, does not.
+    files: ['{app,core,src}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync)$/]',
+          'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+          // Iterator helpers, such as map.values().filter().
+          'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+        ].map((selector) => ({ selector, message: 'Hermes does not implement this API.' })),
+      ],
+    },
+  },
   mayNotImport(['index.ts', 'app/**', 'src/*'], SERVER),
   mayNotImport(['src/features/**'], [...SERVER, '**/app/**']),
   mayNotImport(['src/components/**'], [...SERVER, ...APP]),

@@ -21,6 +21,8 @@ module.exports = {
     fontSize: mapValues(typeScale, (sizes) => sizes.map(rem)),
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     extend: {
+      // No line height, which would push the text of a single-line input off centre on iOS.
+      fontSize: { input: rem(typeScale.body[0]) },
       borderRadius: mapValues(radii, (radius) => `${radius}px`),
       maxWidth: { column: `${COLUMN_WIDTH}px` },
     },

@@ -15,7 +15,7 @@ interface BarcodeImageProps extends BarcodeSymbol {
 /** A scannable barcode on white. A linear barcode fills the width; a matrix barcode is a centred square. */
 export function BarcodeImage({ symbology, text, label, height }: BarcodeImageProps) {
   return (
-    <View role="img" aria-label={label} className="w-full justify-center bg-surface" style={{ height }}>
+    <View accessible role="img" aria-label={label} className="w-full justify-center bg-surface" style={{ height }}>
       {/* The key resets the state, so the previous text's barcode is never on screen. */}
       <BarcodeDrawing key={symbology + text} symbology={symbology} text={text} />
     </View>

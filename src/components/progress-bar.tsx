@@ -6,6 +6,7 @@ export function ProgressBar({ share, label, hue = 'blue' }: { share: number; lab
   const percent = Math.min(100, Math.round(share * 100));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -28,7 +28,7 @@ export function SearchField({ label, value, onChangeText, onSubmit }: SearchFiel
         autoCorrect={false}
         enterKeyHint="search"
         {...scanSafeProps}
-        className="min-h-12 min-w-0 flex-1 px-2 font-regular text-body text-on-surface outline-none placeholder:text-outline"
+        className="min-h-12 min-w-0 flex-1 px-2 font-regular text-input text-on-surface outline-none placeholder:text-outline"
       />
       {value !== '' && (
         <IconButton look="bare" icon="close-circle" label={t('common.clearSearch')} onPress={() => onChangeText('')} />

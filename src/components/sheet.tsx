@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -89,12 +89,14 @@ function SheetSurface({ title, onClose, children, actions, holdsList }: SheetPro
 
 /** While mounted, Android's back button calls this instead of leaving the screen. */
 export function useAndroidBack(onBack: () => void) {
+  // The latest subscription has priority, so a sheet that subscribed again on render would overtake one above it.
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, []);
 }

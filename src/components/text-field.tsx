@@ -47,7 +47,7 @@ export function TextField({ label, hint, error, password, plainCodes, ...inputPr
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          className="min-h-14 min-w-0 flex-1 px-4 font-regular text-body text-on-surface outline-none placeholder:text-outline"
+          className="min-h-14 min-w-0 flex-1 px-4 font-regular text-input text-on-surface outline-none placeholder:text-outline"
         />
         {password && (
           <IconButton

@@ -3,8 +3,9 @@ import { readBadgeCode, readSetupCode } from '@dockbeam/core/barcode/own-codes';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BandScrollView } from '../../components/band-scroll-view';
 import { BrandMark } from '../../components/brand-mark';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
@@ -48,7 +49,7 @@ export function SignInScreen() {
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}>
+      <BandScrollView contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}>
         <BrandHeader />
         <View className="-mt-8 w-full max-w-[480px] gap-2 self-center px-4">
           <Card floating className="gap-3 p-5">
@@ -67,7 +68,7 @@ export function SignInScreen() {
             />
           )}
         </View>
-      </ScrollView>
+      </BandScrollView>
       {scannedBadge && acceptsBadges && <BadgePinSheet badge={scannedBadge} onClose={() => setScannedBadge(null)} />}
     </KeyboardAvoidingView>
   );

@@ -38,12 +38,19 @@ export const LineCard = memo(function LineCard({ isCompact }: { isCompact: boole
         )}
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="label" tone="quiet">
-          <Text variant={selectTotalVariant(total, isCompact)} tone={focus.status === 'complete' ? 'good' : 'plain'}>
+        {/* Not nested Text: Android would give the whole line the smaller line height and clip the total. */}
+        <View className="max-w-full flex-row items-baseline gap-1">
+          <Text
+            className="shrink"
+            variant={selectTotalVariant(total, isCompact)}
+            tone={focus.status === 'complete' ? 'good' : 'plain'}
+          >
             {total}
           </Text>
-          {` ${line.uom}`}
-        </Text>
+          <Text variant="label" tone="quiet">
+            {line.uom}
+          </Text>
+        </View>
         {line.binCode !== null && (
           <Text
             variant={isCompact ? 'title' : 'titleLarge'}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { BandScrollView } from '../../components/band-scroll-view';
 import { GradientBand } from '../../components/gradient-band';
 import { IconButton } from '../../components/icon-button';
 import { RolePill } from '../../components/role-pill';
@@ -28,7 +29,7 @@ export function TasksScreen() {
   const { user, company } = account;
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <BandScrollView>
       <GradientBand>
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
@@ -64,6 +65,6 @@ export function TasksScreen() {
           <NoConnectionCard />
         )}
       </View>
-    </ScrollView>
+    </BandScrollView>
   );
 }

@@ -114,7 +114,12 @@ export function WedgeInput({ source, label, ref, children }: WedgeInputProps) {
         // A single-line input drops the line breaks of a scan that arrives as one string.
         multiline
         submitBehavior="submit"
+        // React Native records a focus() call as successful even if the view was not in a window yet.
+        autoFocus
         showSoftInputOnFocus={false}
+        disableKeyboardShortcuts
+        // Turns off iOS's smart punctuation, which rewrites quotes and double hyphens.
+        keyboardType="ascii-capable"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -134,6 +139,6 @@ export function WedgeInput({ source, label, ref, children }: WedgeInputProps) {
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  // An input with no size, or with `display: none`, cannot be focused.
-  hidden: { position: 'absolute', width: '100%', height: 1, fontSize: 1, opacity: 0, pointerEvents: 'none' },
+  // An input needs a size to be focused. `pointerEvents: 'none'` would disable its interaction on iOS.
+  hidden: { position: 'absolute', width: '100%', height: 1, fontSize: 1, opacity: 0 },
 });
