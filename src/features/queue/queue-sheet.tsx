@@ -5,7 +5,7 @@ import { CardList } from '../../components/card-list';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { Loaded } from '../../components/loaded';
 import { Sheet } from '../../components/sheet';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { Text } from '../../components/text';
 import { joinFacts } from '../../lib/format';
 import type { QueueRow, ReopenResult } from '../../lib/handheld/types/queue';

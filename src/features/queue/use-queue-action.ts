@@ -1,4 +1,4 @@
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import type { QueueAction, QueueRow, ReopenResult } from '../../lib/handheld/types/queue';
 import { useHandheld } from '../../lib/runtime';
 import { useAction } from '../../lib/use-action';

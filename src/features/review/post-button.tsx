@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import type { Approver } from '../../lib/handheld/types/documents';
 import type { DocumentHeader } from '../../lib/handheld/types/work-store';
 import { useHandheld } from '../../lib/runtime';

@@ -1,6 +1,6 @@
 import type { Credentials } from '@dockbeam/core/api/auth';
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { Text } from '../../components/text';
 import { useHandheld } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormFooter } from '../../components/form-footer';
 import { Page, PageBody, PageHeader } from '../../components/page';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
 import { UnsavedChangesGuard } from '../../components/unsaved-changes-guard';

@@ -8,7 +8,7 @@ import { Card } from '../../components/card';
 import { IconSquare } from '../../components/icon';
 import { Notice } from '../../components/notice';
 import { goBack, Page, PageBody, PageFooter, PageHeader } from '../../components/page';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
 import type { ServerCheck } from '../../lib/handheld/types/handheld';

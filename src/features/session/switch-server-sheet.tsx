@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { Notice } from '../../components/notice';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import type { ServerCheck } from '../../lib/handheld/types/handheld';
 import { useHandheld } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';

@@ -1,4 +1,4 @@
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { describeError } from '../../lib/describe-error';
 import type { Preferences } from '../../lib/handheld/types/status';
 import { useHandheld } from '../../lib/runtime';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { FormFooter } from '../../components/form-footer';
 import { Notice } from '../../components/notice';
 import { Page, PageBody, PageHeader } from '../../components/page';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { UnsavedChangesGuard } from '../../components/unsaved-changes-guard';
 import { useHandheld } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';

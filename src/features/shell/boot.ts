@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { loadAsync as loadFonts } from 'expo-font';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
+import { snackbarSlice } from '../../components/snackbar';
 import { openSqlite } from '../../lib/device/sqlite';
 import { openHandheld } from '../../lib/handheld/open-handheld';
 import { i18n, isLanguage } from '../../lib/i18n';
@@ -25,7 +26,7 @@ export async function boot(services: DeviceServices) {
   ]);
 
   const status = createStatusSlice(handheld.getStatus());
-  const store = configureStore({ reducer: combineSlices(status, stepsSlice, lookupSlice) });
+  const store = configureStore({ reducer: combineSlices(status, stepsSlice, lookupSlice, snackbarSlice) });
   applyLanguage(handheld.getStatus().preferences.language);
   handheld.subscribe('status', () => {
     const { preferences } = handheld.getStatus();

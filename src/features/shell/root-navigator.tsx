@@ -2,8 +2,8 @@ import { router, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PaperProvider, Portal } from 'react-native-paper';
-import { SnackbarProvider } from '../../components/snackbar-provider';
+import { PaperProvider } from 'react-native-paper';
+import { SnackbarHost } from '../../components/snackbar';
 import { useServices } from '../../lib/runtime';
 import { ScanProvider } from '../../lib/scan-input/scan-provider';
 import { useIsSupervisor, useStatus } from '../../lib/status-slice';
@@ -25,14 +25,10 @@ export function RootNavigator() {
   return (
     <ScanProvider services={services} separator={separator} inputLabel={t('scanner.inputLabel')}>
       <PaperProvider theme={paperTheme}>
-        <SnackbarProvider>
-          {/* A second host, so that sheet contents are inside SnackbarProvider. */}
-          <Portal.Host>
-            <StatusBar style="dark" />
-            <RootStack />
-            <CameraOverlay />
-          </Portal.Host>
-        </SnackbarProvider>
+        <StatusBar style="dark" />
+        <RootStack />
+        <SnackbarHost />
+        <CameraOverlay />
       </PaperProvider>
     </ScanProvider>
   );

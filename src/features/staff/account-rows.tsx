@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { FieldSheet } from '../../components/field-sheet';
 import { SheetRow } from '../../components/sheet-row';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { useHandheld } from '../../lib/runtime';
 
 export interface UserRowProps {

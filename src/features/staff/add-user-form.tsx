@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormFooter } from '../../components/form-footer';
 import { PageBody } from '../../components/page';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { TextField } from '../../components/text-field';
 import { UnsavedChangesGuard } from '../../components/unsaved-changes-guard';
 import { useHandheld } from '../../lib/runtime';

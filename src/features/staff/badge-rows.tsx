@@ -9,7 +9,7 @@ import { FieldSheet } from '../../components/field-sheet';
 import { Notice } from '../../components/notice';
 import { Sheet } from '../../components/sheet';
 import { SheetRow } from '../../components/sheet-row';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { Text } from '../../components/text';
 import { useHandheld, useServices } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';

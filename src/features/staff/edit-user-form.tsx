@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormFooter } from '../../components/form-footer';
 import { OptionGroup } from '../../components/option-row';
 import { PageBody } from '../../components/page';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { UnsavedChangesGuard } from '../../components/unsaved-changes-guard';
 import { useHandheld } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';

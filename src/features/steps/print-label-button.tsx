@@ -1,6 +1,6 @@
 import { isSscc } from '@dockbeam/core/barcode/keys';
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import { useHandheld, useServices } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';
 import type { EntryView } from '../../lib/work/types';

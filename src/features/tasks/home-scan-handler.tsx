@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FLOW_LOOKS } from '../../components/flow-look';
 import { PickerSheet } from '../../components/picker-sheet';
-import { useSnackbar } from '../../components/snackbar-provider';
+import { useSnackbar } from '../../components/snackbar';
 import type { DocumentSummary } from '../../lib/handheld/types/documents';
 import { useHandheld } from '../../lib/runtime';
 import type { Scan, ScanPrompt, Tone } from '../../lib/scan-input/scan';
