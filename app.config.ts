@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { iosPermissionTexts } from './src/locales/ios-permissions';
 import { colors } from './src/theme/tokens';
 
 const APP_ID = process.env.APP_ID || 'app.dockbeam.handheld';
@@ -29,6 +30,7 @@ const config: ExpoConfig = {
   primaryColor: colors.primary,
   backgroundColor: colors.background,
   experiments: { typedRoutes: true },
+  locales: Object.fromEntries(Object.entries(iosPermissionTexts).map(([language, ios]) => [language, { ios }])),
   android: {
     package: APP_ID,
     versionCode: toVersionCode(version),
@@ -55,7 +57,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      NSLocalNetworkUsageDescription: 'Dockbeam connects to your company’s Dockbeam server on this network.',
+      ...iosPermissionTexts.en,
       // For iPhones, which are tilted to aim at a label. An iPad rotates.
       UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
     },
@@ -63,14 +65,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: colors.background }],
-    [
-      'expo-camera',
-      {
-        cameraPermission: 'Dockbeam uses the camera to scan barcodes.',
-        microphonePermission: false,
-        recordAudioAndroid: false,
-      },
-    ],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportsRTL: false }],

@@ -6,7 +6,7 @@ import { version } from '../../package.json';
 import { readAndroidProject, readIosProject } from './read-native-projects';
 import { APP_PROJECT, runExpo } from './run-expo';
 
-const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins', 'react-native.config.js', 'src/theme'];
+const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins', 'react-native.config.js', 'src'];
 
 const EXPECTED_ANDROID = {
   version,
