@@ -46,7 +46,8 @@ export function OptionRow({ icon, hue, title, description, ...control }: OptionR
       right={() =>
         isSwitch ? (
           <Switch
-            aria-label={title}
+            // React Native's Switch ignores aria-label.
+            accessibilityLabel={title}
             accessibilityHint={description}
             value={control.on}
             color={colors.primary}

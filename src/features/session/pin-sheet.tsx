@@ -64,7 +64,7 @@ export function PinSheet({ title, initialBadge, children, onSubmit, onClose }: P
       {children}
       <View className="h-8 justify-center">
         {submission.busy ? (
-          <ActivityIndicator aria-label={t('session.pin.checking')} color={colors.primary} />
+          <ActivityIndicator accessible accessibilityLabel={t('session.pin.checking')} color={colors.primary} />
         ) : (
           <PinDots enteredCount={digits.length} />
         )}
