@@ -1,7 +1,7 @@
 const SUPPORT_DIRECTORY = `${__dirname}/test/phone/support`;
 const BABEL_PATTERN = '\\.[jt]sx?$';
 
-/** Packages that need no Babel plugin. Compiling them with esbuild halves the time of a run with an empty cache. */
+/** Packages that need no Babel plugin. esbuild compiles them much faster. */
 const ESBUILD_PACKAGES = [
   '@react-native-firebase',
   '@reduxjs',

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native/pure';
+import { fireEvent, screen } from '@testing-library/react-native/pure';
 import { colors, fonts } from '../../src/theme/tokens';
-import { findHeading, launchApp } from './support/app-driver';
-import { device, readAllRows } from './support/device';
+import { findButton, findHeading, launchApp, pressButton } from './support/app-driver';
+import { device, readAllRows, testHost } from './support/device';
 
 // A build with no settings: no server address and no Firebase service files.
 beforeEach(async () => {
@@ -17,6 +17,15 @@ test('the app starts without Firebase and never calls Crashlytics', () => {
 test('a new installation stores only its device id', async () => {
   expect(await readAllRows()).toMatchObject([{ key: 'deviceId' }]);
   expect(device.secureStore.size).toBe(0);
+});
+
+test('a typed server address leads to the sign-in form', async () => {
+  await pressButton('Type the address');
+  fireEvent.changeText(await screen.findByLabelText('Server address'), testHost.stack.url);
+  await pressButton('Continue');
+  await pressButton('Use this server');
+
+  expect(await findButton('Sign in')).toBeVisible();
 });
 
 test('NativeWind applies the theme to native views', () => {
