@@ -71,6 +71,8 @@ const stopDelivery = (delivery: Delivery, error: ErrorBody): Delivery => ({
   state: getStateForError(error),
   error,
   sent: true,
+  // Only that supervisor can sign it, so it would stop every other supervisor's Retry before the request.
+  confirmedBy: null,
 });
 
 const restartDelivery = (delivery: Delivery): Delivery => ({ ...delivery, state: 'queued', attempts: 0, error: null });

@@ -247,6 +247,18 @@ describe('a partial shipment', () => {
     expect(await listRowStates(device)).toEqual(['posted', 'posted']);
   });
 
+  test('that failed unsigned asks for approval when another supervisor retries it', async () => {
+    const { device, documentId } = await startPartialShipment(SUPERVISOR);
+    const otherSupervisor = { email: 'other@example.test', name: 'Other', password: 'other-password' };
+    await device.handheld.callApi('addUser', { body: { ...otherSupervisor, role: 'supervisor', locationCode: null } });
+    device.interceptNext('approve', respondWithError(403, 'forbidden'));
+    const { postingId } = await postDocument(device, documentId, 'self');
+    await device.signIn(otherSupervisor);
+    await device.handheld.queue.retryPosting(postingId);
+    await device.waitUntilIdle();
+    expect(await listRowStates(device)).toEqual(['awaitingApproval']);
+  });
+
   async function startAfterSupervisorLeft() {
     const warehouse = await startPartialShipment(SUPERVISOR);
     const { device, documentId } = warehouse;
