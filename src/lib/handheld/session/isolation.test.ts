@@ -48,6 +48,20 @@ describe('users and companies', () => {
     expect(warehouse.device.listRequests('post')).toEqual([]);
   });
 
+  test("another company's user does not inherit the chosen location", async () => {
+    const warehouse = await startWarehouse();
+    await warehouse.device.handheld.setPreferences({ locationCode: 'DEPOT' });
+    await signInToOtherCompany(warehouse);
+    expect(warehouse.device.status.locationCode).toBe('MAIN');
+  });
+
+  test('the chosen location stays for the next user of the same company', async () => {
+    const { device } = await startWarehouse();
+    await device.handheld.setPreferences({ locationCode: 'DEPOT' });
+    await device.signIn(SUPERVISOR);
+    expect(device.status.locationCode).toBe('DEPOT');
+  });
+
   test("another company's user sees neither postings nor entries", async () => {
     const warehouse = await startWithUnsentWork();
     const { device, getId } = warehouse;

@@ -105,7 +105,9 @@ export class SessionStore {
       await this.vault.write(DEVICE_KEY, JSON.stringify(device));
       this.device = device;
       await this.writeTokens({ serverUrl, userId: user.id, tokens });
-      await this.settings.updateSettings({ serverUrl, account, sessionExpired: false });
+      const previousSettings = this.settings.getSettings();
+      const locationCode = previousSettings.account?.company.id === company.id ? previousSettings.locationCode : null;
+      await this.settings.updateSettings({ serverUrl, account, locationCode, sessionExpired: false });
       return this.setSession({ serverUrl, tokens, account });
     });
   }
