@@ -1,3 +1,4 @@
+import { readBadgeCode } from '@dockbeam/core/barcode/own-codes';
 import type { Changes } from '@dockbeam/core/model/changes';
 import type { HandheldContext } from '../context';
 import type { Scope } from '../storage/scope';
@@ -21,8 +22,11 @@ export function createCatalogLookups(
   }
 
   return {
-    requestItemLookup: (code) =>
-      void runLookup(`code:${code}`, () => api.callForScope(scope, 'resolveItem', { query: { code, location } })),
+    requestItemLookup(code) {
+      // A badge code is a credential, and `code` goes into URLs that proxies and the ERP log.
+      if (readBadgeCode(code)) return;
+      void runLookup(`code:${code}`, () => api.callForScope(scope, 'resolveItem', { query: { code, location } }));
+    },
     requestStockRefresh: (item) =>
       void runLookup(`stock:${item}`, () => api.callForScope(scope, 'lotStock', { query: { item, location } })),
   };

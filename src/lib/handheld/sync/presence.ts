@@ -1,4 +1,5 @@
 import type { Colleague } from '@dockbeam/core/api/documents';
+import { isQueued } from '@dockbeam/core/posting/posting-state';
 import { dequal } from 'dequal';
 import type { HandheldContext } from '../context';
 import type { Scope } from '../storage/scope';
@@ -15,7 +16,7 @@ function groupNamesByDocument(colleagues: Colleague[]): Record<string, string[]>
 
 /** Reports which documents this user is working on, and receives the same of the other devices. */
 export function createPresence(context: HandheldContext) {
-  const { api, background, connectivity, events, location, sessions, settings, work } = context;
+  const { api, background, connectivity, events, location, postings, sessions, settings, work } = context;
   let reportedIds: string[] = [];
 
   function listActiveDocumentIds(scope: Scope) {
@@ -24,7 +25,13 @@ export function createPresence(context: HandheldContext) {
       .listWorkInScope(scope)
       .filter((documentWork) => documentWork.state.userId === userId && documentWork.hasOpenEntries())
       .map(({ documentId }) => documentId);
-    return [...new Set([...work.listWatchedDocumentIds(scope), ...startedIds])].slice(0, MAX_DOCUMENT_IDS).sort();
+    // The ERP still lists these goods as open, so a colleague would otherwise scan them again.
+    const stoppedIds = postings
+      .listOwnPostingsInScope(scope)
+      .filter(({ payload, delivery }) => payload.authorId === userId && !isQueued(delivery))
+      .map(({ payload }) => payload.documentId);
+    const documentIds = new Set([...work.listWatchedDocumentIds(scope), ...startedIds, ...stoppedIds]);
+    return [...documentIds].slice(0, MAX_DOCUMENT_IDS).sort();
   }
 
   const exchangePresence = background.createJob(async () => {

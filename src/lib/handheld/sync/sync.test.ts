@@ -191,12 +191,26 @@ describe('presence', () => {
     expect(device.status.colleagues).toEqual({});
   });
 
+  test('a colleague whose posting has failed is still shown', async () => {
+    const { device, addDevice, getId, postRejected } = await startWarehouse();
+    await postRejected(device, getId('PO-1'));
+    await device.advanceTime(15_000);
+    expect((await addDevice(SUPERVISOR)).status.colleagues).toEqual({ [getId('PO-1')]: [OPERATOR.name] });
+  });
+
   test('a colleague with unposted entries is shown while the document is not open', async () => {
     const { device, addDevice, getId } = await startWarehouse();
     await saveCapture(device, getId('PO-1'));
     await device.advanceTime(15_000);
     expect((await addDevice(SUPERVISOR)).status.colleagues).toEqual({ [getId('PO-1')]: [OPERATOR.name] });
   });
+});
+
+test('a badge is not sent to the server as an item code', async () => {
+  const { device } = await startWarehouse();
+  (await device.handheld.getWorkStore()).requestItemLookup(SUPERVISOR.badge);
+  await device.waitUntilIdle();
+  expect(device.listRequests('resolveItem')).toEqual([]);
 });
 
 describe('SSCC pool', () => {
