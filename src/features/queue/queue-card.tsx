@@ -82,9 +82,9 @@ export function QueueCard({ row, onOpenSheet }: QueueCardProps) {
           ))}
         </View>
       )}
-      {row.state === 'failed' && row.actions.length === 0 && (
+      {(row.state === 'failed' || row.state === 'unposted') && row.actions.length === 0 && (
         <Text variant="caption" tone="quiet">
-          {t('queue.askSupervisor')}
+          {t(`queue.askSupervisor.${row.state}`)}
         </Text>
       )}
     </Card>
@@ -93,7 +93,10 @@ export function QueueCard({ row, onOpenSheet }: QueueCardProps) {
 
 function StateNotice({ row }: { row: QueueRow }) {
   const { t } = useTranslation();
-  if (row.unpostedReason) return <Notice signal="warning" text={t(`queue.unposted.${row.unpostedReason}`)} />;
+  if (row.unpostedReason) {
+    const { locationCode } = row;
+    return <Notice signal="warning" text={t(`queue.unposted.${row.unpostedReason}`, { locationCode })} />;
+  }
   if (row.state === 'stale') return <Notice signal="warning" text={t('errors.staleDocument')} />;
   if (row.state === 'awaitingApproval') return <Notice signal="warning" text={t('errors.approvalRequired')} />;
   if (row.blocked) return <Notice signal="quiet" text={t('queue.blocked')} />;

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Icon } from '../../components/icon';
 import { Notice } from '../../components/notice';
-import type { Choice } from '../../components/picker-sheet';
+import { PickerSheet, type Choice } from '../../components/picker-sheet';
 import { QueryPickerSheet } from '../../components/query-picker-sheet';
-import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import type { Handheld } from '../../lib/handheld/types/handheld';
 import { useStatus } from '../../lib/status-slice';
@@ -20,7 +19,7 @@ export function LocationCapsule() {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const locationCode = useStatus((status) => status.locationCode);
-  const isAssigned = useStatus((status) => Boolean(status.account?.user.locationCode));
+  const assignedCode = useStatus((status) => status.account?.user.locationCode ?? null);
   const closeSheet = () => setIsSheetOpen(false);
 
   return (
@@ -36,13 +35,30 @@ export function LocationCapsule() {
         </Text>
         <Icon name="chevron-down" size={20} />
       </Pressable>
-      {isSheetOpen && isAssigned && (
-        <Sheet title={t('tasks.location.title')} onClose={closeSheet}>
-          <Notice signal="info" text={t('tasks.location.assigned', { locationCode })} />
-        </Sheet>
-      )}
-      {isSheetOpen && !isAssigned && <LocationPicker onClose={closeSheet} />}
+      {isSheetOpen && assignedCode !== null && <AssignedLocationSheet code={assignedCode} onClose={closeSheet} />}
+      {isSheetOpen && assignedCode === null && <LocationPicker onClose={closeSheet} />}
     </>
+  );
+}
+
+/** Opening a document from the queue can take the user to another location. This sheet is the way back. */
+function AssignedLocationSheet({ code, onClose }: { code: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const savePreferences = useSavePreferences();
+  const selectedCode = useStatus((status) => status.locationCode);
+  const deviceCode = useStatus((status) => status.preferences.locationCode);
+
+  return (
+    <PickerSheet
+      title={t('tasks.location.title')}
+      choices={[{ value: code, label: code, icon: 'warehouse' }]}
+      selected={selectedCode}
+      // Saving any `locationCode` ends the stay at the document's location.
+      onPick={() => savePreferences({ locationCode: deviceCode })}
+      onClose={onClose}
+    >
+      <Notice signal="info" text={t('tasks.location.assigned', { locationCode: code })} />
+    </PickerSheet>
   );
 }
 

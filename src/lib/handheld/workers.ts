@@ -66,7 +66,7 @@ export function startWorkers(context: HandheldContext) {
     const hasChanged = (key: keyof typeof conditions) => conditions[key] !== previous[key];
     const hasNewOwner = hasChanged('session') || hasChanged('scopeKey');
     if (hasChanged('session')) crashes.identify(conditions.account?.user.id ?? null);
-    if (hasNewOwner) events.emit('documents', 'catalog');
+    if (hasNewOwner) events.emit('documents', 'catalog', 'queue');
     if (hasChanged('session') || hasChanged('reconnectCount')) void outbox.flushOutbox();
     if (hasNewOwner || hasChanged('reconnectCount')) refreshAll();
     else if (hasChanged('account')) refreshAccountData();

@@ -24,13 +24,17 @@ export const queue: Translation['queue'] = {
   erpNumbers: 'ERP-Nr. {{numbers}}',
   showEntries: 'Einträge anzeigen',
   entriesTitle: 'Einträge zu {{number}}',
-  askSupervisor: 'Die Einträge bleiben erhalten. Die Lagerleitung kann die Buchung wiederholen, ändern oder verwerfen.',
+  askSupervisor: {
+    failed: 'Die Einträge bleiben erhalten. Die Lagerleitung kann die Buchung wiederholen, ändern oder verwerfen.',
+    unposted: 'Die Einträge bleiben erhalten. Die Lagerleitung kann sie auf diesem Gerät löschen.',
+  },
   blocked: 'Wartet auf eine frühere Buchung dieses Fertigungsauftrags, die zu klären ist.',
   attemptFailed: 'Versuch {{attempt}} kam nicht durch, der nächste folgt automatisch. {{reason}}',
   unposted: {
     documentClosed: 'Das ERP hat den Beleg geschlossen, bevor diese Einträge gebucht wurden.',
     lineClosed: 'Das ERP hat die Zeile geschlossen oder geändert, bevor diese Einträge gebucht wurden.',
     otherConnection: 'Diese Einträge wurden mit einer anderen Verbindung zu Business Central gescannt.',
+    otherLocation: 'Diese Einträge wurden am Lagerort {{locationCode}} gescannt und sind noch nicht gebucht.',
   },
   outcomes: {
     discarded: 'Buchung verworfen. {{number}} ist wieder in Arbeit.',

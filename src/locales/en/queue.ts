@@ -22,13 +22,17 @@ export const queue = {
   erpNumbers: 'ERP no. {{numbers}}',
   showEntries: 'Show entries',
   entriesTitle: 'Entries of {{number}}',
-  askSupervisor: 'The entries are kept. A supervisor can retry, edit or discard this posting.',
+  askSupervisor: {
+    failed: 'The entries are kept. A supervisor can retry, edit or discard this posting.',
+    unposted: 'The entries are kept. A supervisor can write them off on this handheld.',
+  },
   blocked: 'Waiting for an earlier posting of this production order that needs attention.',
   attemptFailed: 'Attempt {{attempt}} did not get through, and the next follows by itself. {{reason}}',
   unposted: {
     documentClosed: 'The ERP closed this document before these entries were posted.',
     lineClosed: 'The ERP closed or changed the line before these entries were posted.',
     otherConnection: 'These entries were scanned under another Business Central connection.',
+    otherLocation: 'These entries were scanned at location {{locationCode}} and are not posted yet.',
   },
   outcomes: {
     discarded: 'Posting discarded. {{number}} is in progress again.',

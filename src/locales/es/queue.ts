@@ -24,13 +24,17 @@ export const queue: Translation['queue'] = {
   erpNumbers: 'N.º ERP {{numbers}}',
   showEntries: 'Ver lecturas',
   entriesTitle: 'Lecturas de {{number}}',
-  askSupervisor: 'Las lecturas se conservan. Un supervisor puede reintentar, editar o descartar este registro.',
+  askSupervisor: {
+    failed: 'Las lecturas se conservan. Un supervisor puede reintentar, editar o descartar este registro.',
+    unposted: 'Las lecturas se conservan. Un supervisor puede eliminarlas en este terminal.',
+  },
   blocked: 'Espera a un registro anterior de esta orden de producción que está por resolver.',
   attemptFailed: 'El intento {{attempt}} ha fallado; el siguiente se hará automáticamente. {{reason}}',
   unposted: {
     documentClosed: 'El ERP cerró el documento antes de que se registraran estas lecturas.',
     lineClosed: 'El ERP cerró o cambió la línea antes de que se registraran estas lecturas.',
     otherConnection: 'Estas lecturas se hicieron con otra conexión de Business Central.',
+    otherLocation: 'Estas lecturas se hicieron en el almacén {{locationCode}} y aún no están registradas.',
   },
   outcomes: {
     discarded: 'Registro descartado. {{number}} vuelve a estar en curso.',

@@ -24,14 +24,17 @@ export const queue: Translation['queue'] = {
   erpNumbers: 'ERP-nr. {{numbers}}',
   showEntries: 'Registraties tonen',
   entriesTitle: 'Registraties van {{number}}',
-  askSupervisor:
-    'De registraties blijven bewaard. Een teamleider kan de boeking opnieuw proberen, wijzigen of verwerpen.',
+  askSupervisor: {
+    failed: 'De registraties blijven bewaard. Een teamleider kan de boeking opnieuw proberen, wijzigen of verwerpen.',
+    unposted: 'De registraties blijven bewaard. Een teamleider kan ze op deze handheld verwijderen.',
+  },
   blocked: 'Wacht op een eerdere boeking van deze productieorder waarvoor actie nodig is.',
   attemptFailed: 'Poging {{attempt}} is niet gelukt; de volgende start vanzelf. {{reason}}',
   unposted: {
     documentClosed: 'Het ERP sloot het document voordat deze registraties waren geboekt.',
     lineClosed: 'Het ERP sloot of wijzigde de regel voordat deze registraties waren geboekt.',
     otherConnection: 'Deze registraties zijn gescand via een andere verbinding met Business Central.',
+    otherLocation: 'Deze registraties zijn gescand op vestiging {{locationCode}} en zijn nog niet geboekt.',
   },
   outcomes: {
     discarded: 'Boeking verworpen. {{number}} staat weer op Bezig.',

@@ -70,26 +70,48 @@ function listOutboxItems(context: HandheldContext, user: User): QueueItem[] {
     .map((posting) => ({ source: 'outbox', row: createRow(posting), posting }));
 }
 
-function listWorkItems({ sessions, work: repository }: HandheldContext, user: User): QueueItem[] {
+/** Empty if there are no `entries`. */
+function createWorkItems(
+  work: DocumentWork,
+  entries: WorkEntry[],
+  fields: Pick<QueueRow, 'unpostedReason' | 'actions'>,
+): QueueItem[] {
+  const firstCapture = entries[0]?.capture;
+  if (!firstCapture) return [];
+  const row: QueueRow = {
+    ...ROW_DEFAULTS,
+    ...toPayloadFields(work.state.header),
+    ...fields,
+    id: firstCapture.id,
+    state: 'unposted',
+    authorName: work.state.userName,
+    entryCount: entries.length,
+    createdAt: firstCapture.scannedAt,
+  };
+  return [{ source: 'work', row, work, entries }];
+}
+
+/** The document lists cover only the current location, so the queue is the way back to these entries. */
+function listOtherLocationItems(work: DocumentWork, user: User): QueueItem[] {
+  if (user.role !== 'supervisor' && user.id !== work.state.userId) return [];
+  const { captures } = work.getOpenEntries();
+  const openEntries = [...work.entries.values()].filter(({ capture }) => captures.has(capture.id));
+  return createWorkItems(work, openEntries, { unpostedReason: 'otherLocation', actions: ['review'] });
+}
+
+function listWorkItems({ location, sessions, work: repository }: HandheldContext, user: User): QueueItem[] {
+  const actions = listActions('unposted', user);
+  const locationCode = location.getCode();
   return repository.listWork().flatMap((work): QueueItem[] => {
     if (!sessions.isCurrentCompany(work.scope)) return [];
-    const isCurrentConnection = sessions.isCurrentConnection(work.scope);
-    const entries = isCurrentConnection ? work.listOrphanedEntries() : [...work.entries.values()];
-    const firstCapture = entries[0]?.capture;
-    if (!firstCapture) return [];
-    const closedReason = work.getDocument() ? 'lineClosed' : 'documentClosed';
-    const row: QueueRow = {
-      ...ROW_DEFAULTS,
-      ...toPayloadFields(work.state.header),
-      id: firstCapture.id,
-      state: 'unposted',
-      authorName: work.state.userName,
-      entryCount: entries.length,
-      createdAt: firstCapture.scannedAt,
-      unpostedReason: isCurrentConnection ? closedReason : 'otherConnection',
-      actions: listActions('unposted', user),
-    };
-    return [{ source: 'work', row, work, entries }];
+    if (!sessions.isCurrentConnection(work.scope)) {
+      return createWorkItems(work, [...work.entries.values()], { unpostedReason: 'otherConnection', actions });
+    }
+    const unpostedReason = work.getDocument() ? 'lineClosed' : 'documentClosed';
+    return [
+      ...createWorkItems(work, work.listOrphanedEntries(), { unpostedReason, actions }),
+      ...(work.scope.locationCode === locationCode ? [] : listOtherLocationItems(work, user)),
+    ];
   });
 }
 

@@ -33,6 +33,15 @@ describe('withdraw', () => {
     expect(await readWork(device, getId('PO-1'))).toMatchObject({ readOnly: false, captures: [{ qty: '4' }] });
   });
 
+  test("goes to the posting's location", async () => {
+    const { device, getId } = await startWarehouse({ user: SUPERVISOR });
+    await device.setAirplaneMode(true);
+    const postingId = await captureAndPost(device, getId('PO-1'));
+    await device.handheld.setPreferences({ locationCode: 'DEPOT' });
+    await device.handheld.queue.withdrawPosting(postingId);
+    expect(await listQuantities(device, getId('PO-1'))).toEqual(['4']);
+  });
+
   test('is refused after the first send', async () => {
     const { device, getId } = await startWarehouse();
     device.interceptNext('post', dropRequest);
@@ -175,6 +184,35 @@ describe('unposted work', () => {
     await device.handheld.queue.writeOffEntries(row.id);
     expect(await listRows(device)).toEqual([]);
     expect(await listQuantities(device, documentId)).toEqual(['7']);
+  });
+});
+
+describe('entries at another location', () => {
+  async function startAfterLocationChange(user) {
+    const { device, getId } = await startWarehouse({ user });
+    await saveCapture(device, getId('PO-1'));
+    await device.handheld.setPreferences({ locationCode: 'DEPOT' });
+    await device.waitUntilIdle();
+    return { device, documentId: getId('PO-1') };
+  }
+
+  test.each([OPERATOR, SUPERVISOR])('that an operator made are listed for $email', async (user) => {
+    const { device } = await startAfterLocationChange(OPERATOR);
+    await device.signIn(user);
+    expect(await listRows(device)).toMatchObject([{ unpostedReason: 'otherLocation', actions: ['review'] }]);
+  });
+
+  test('are not listed for an operator who did not make them', async () => {
+    const { device } = await startAfterLocationChange(SUPERVISOR);
+    await device.signIn(OPERATOR);
+    expect(await listRows(device)).toEqual([]);
+  });
+
+  test('are opened from the queue, offline too', async () => {
+    const { device, documentId } = await startAfterLocationChange(OPERATOR);
+    await device.setAirplaneMode(true);
+    await device.handheld.queue.reviewPosting((await listRows(device))[0].id);
+    expect(await listQuantities(device, documentId)).toEqual(['4']);
   });
 });
 

@@ -11,7 +11,14 @@ import type { Approver } from '../types/documents';
 import type { Queue, QueueAction, QueueRow } from '../types/queue';
 import type { Workers } from '../workers';
 import { createServerItem, listLocalItems, requiresAction, ROW_DEFAULTS, type QueueItem } from './queue-items';
-import { copyServerPosting, reopenDocument, replacePosting, toLostVoidResult, voidPosting } from './voiding';
+import {
+  copyServerPosting,
+  reopenDocument,
+  replacePosting,
+  switchToDocumentLocation,
+  toLostVoidResult,
+  voidPosting,
+} from './voiding';
 
 const createNotAllowedError = (action: QueueAction) =>
   ApiError.refused('notAllowed', `The row does not allow action ${action}.`);
@@ -110,6 +117,7 @@ export function createQueue(context: HandheldContext, { outbox, reconciler }: Wo
     withdrawPosting: (rowId) =>
       runAction(rowId, 'withdraw', ['outbox'], async ({ posting }) => {
         if (!(await withdrawUnsentPosting(context, posting))) throw createNotAllowedError('withdraw');
+        await switchToDocumentLocation(context, posting.scope, posting.payload.documentId);
       }),
     retryPosting: (rowId) =>
       runAction(rowId, 'retry', ['outbox', 'server'], async (item) => {
@@ -122,9 +130,11 @@ export function createQueue(context: HandheldContext, { outbox, reconciler }: Wo
         return replacePosting(context, posting);
       }),
     reviewPosting: (rowId) =>
-      runAction(rowId, 'review', ['outbox'], async ({ posting }) => {
+      runAction(rowId, 'review', ['outbox', 'work'], async (item) => {
+        if (item.source === 'work') return reopenDocument(context, item.work.scope, item.row.documentId);
+        const { posting, row } = item;
         const wasUnsent = await withdrawUnsentPosting(context, posting);
-        return wasUnsent ? reopenDocument(context, posting) : replacePosting(context, posting);
+        return wasUnsent ? reopenDocument(context, posting.scope, row.documentId) : replacePosting(context, posting);
       }),
     discardPosting: (rowId) =>
       runAction(rowId, 'discard', ['outbox', 'server'], async (item) => {

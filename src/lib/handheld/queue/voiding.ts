@@ -54,14 +54,21 @@ export async function copyServerPosting(context: HandheldContext, summary: Posti
   });
 }
 
-/** For a posting whose entries are back in its document. */
-export async function reopenDocument(context: HandheldContext, { scope, payload }: Posting): Promise<ReopenResult> {
+export async function switchToDocumentLocation(context: HandheldContext, scope: Scope, documentId: string) {
   const { location, sessions, settings } = context;
-  const { documentId } = payload;
-  if (location.getScope()?.key !== scope.key) {
-    const userId = sessions.requireSession().account.user.id;
-    await settings.updateSettings({ editedDocument: { userId, scopeKey: scope.key, documentId } });
-  }
+  if (location.getScope()?.key === scope.key) return;
+  const userId = sessions.requireSession().account.user.id;
+  await settings.updateSettings({ editedDocument: { userId, scopeKey: scope.key, documentId } });
+}
+
+/** For a document whose entries are in no posting. */
+export async function reopenDocument(
+  context: HandheldContext,
+  scope: Scope,
+  documentId: string,
+): Promise<ReopenResult> {
+  const { settings } = context;
+  await switchToDocumentLocation(context, scope, documentId);
   const refetched = await tryRefetchDocument(context, scope, documentId);
   const work = context.work.getWork(scope, documentId);
   const changes = work ? findLineChanges(work, refetched?.postedEntries ?? [], settings.getSettings().deviceId) : [];
@@ -71,5 +78,5 @@ export async function reopenDocument(context: HandheldContext, { scope, payload 
 export async function replacePosting(context: HandheldContext, posting: Posting): Promise<ReopenResult> {
   const status = await voidPosting(context, posting, 'replaced');
   const hasWon = status.state === 'replaced' && status.deviceId === context.settings.getSettings().deviceId;
-  return hasWon ? reopenDocument(context, posting) : toLostVoidResult(status);
+  return hasWon ? reopenDocument(context, posting.scope, posting.payload.documentId) : toLostVoidResult(status);
 }

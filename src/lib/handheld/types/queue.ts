@@ -5,7 +5,7 @@ import type { Approver, LineChange } from './documents';
 
 export type QueueState = 'queued' | 'sending' | 'posted' | 'failed' | 'stale' | 'awaitingApproval' | 'unposted';
 export type QueueAction = 'withdraw' | 'retry' | 'edit' | 'discard' | 'approve' | 'review' | 'writeOff';
-type UnpostedReason = 'documentClosed' | 'lineClosed' | 'otherConnection';
+type UnpostedReason = 'documentClosed' | 'lineClosed' | 'otherConnection' | 'otherLocation';
 
 export interface QueueRow extends Pick<
   PostingPayload,
@@ -58,7 +58,7 @@ export interface Queue {
   retryPosting(rowId: string): Promise<void>;
   /** Another handheld's entries move to this one, which goes to the document's location if need be. */
   editPosting(rowId: string): Promise<ReopenResult>;
-  /** Returns a stale posting to its document. */
+  /** Returns a stale posting to its document, or goes to entries at another location. */
   reviewPosting(rowId: string): Promise<ReopenResult>;
   /** The entries go back to the document, on the handheld that made them. */
   discardPosting(rowId: string): Promise<{ outcome: 'discarded' } | Exclude<ReopenResult, { outcome: 'reopened' }>>;
