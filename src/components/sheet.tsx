@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from 'react-native';
@@ -30,6 +31,14 @@ export function Sheet(props: SheetProps) {
   const { forceFocus } = useScanner();
   // A focused field behind the sheet would keep the soft keyboard open. The sheet's own `autoFocus` runs after this.
   useLayoutEffect(forceFocus, [forceFocus]);
+
+  // A scan can open another screen, which the portal would keep covering.
+  const isFocused = useIsFocused();
+  const closeSheet = useEffectEvent(props.onClose);
+  useEffect(() => {
+    if (!isFocused) closeSheet();
+  }, [isFocused]);
+
   return (
     <Portal>
       <SheetSurface {...props} />

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native/pure';
 import { SUPERVISOR } from '../../dev/sample/accounts';
-import { findHeading, launchApp, openTab, pressButton, signIn } from './support/app-driver';
+import { findHeading, launchApp, openTab, pressButton, scanBarcode, signIn } from './support/app-driver';
 
 const SCREEN_TITLES = [
   'Connection Setup',
@@ -31,4 +31,13 @@ test('the set-up code is drawn with react-native-svg', async () => {
 
   const image = await screen.findByRole('img', { name: /^Set-up code/ });
   await waitFor(() => expect(image.findAllByType('RNSVGPath').length).toBeGreaterThan(0));
+});
+
+test('a sheet closes when a scan opens another screen', async () => {
+  await pressButton('Language');
+  await findHeading('Language');
+  scanBarcode('PO-1');
+
+  await screen.findByText('Scan bin', { includeHiddenElements: true });
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Language' })).toBeNull());
 });
