@@ -15,8 +15,9 @@ declare global {
 
 function recordTones() {
   window.playedTones = [];
-  HTMLAudioElement.prototype.play = async function () {
+  HTMLAudioElement.prototype.play = function () {
     window.playedTones.push(this.src.includes('/good.') ? 'good' : 'bad');
+    return HTMLMediaElement.prototype.play.call(this);
   };
 }
 

@@ -1,37 +1,43 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../components/text';
 import { formatAmount, joinFacts } from '../../lib/format';
+import type { WorkView } from '../../lib/work/types';
 import { describeTracking } from '../review/describe-tracking';
 import { PrintLabelButton } from './print-label-button';
 import { useWorkView } from './steps-slice';
 import { ToolbarButton } from './toolbar-button';
+import { ViewText } from './view-text';
 import { useWorkSession } from './work-session-context';
+
+function selectTitle({ lastEntry }: WorkView) {
+  const amounts = lastEntry.map(({ capture, line }) => formatAmount(capture.qty, line.uom));
+  return joinFacts(amounts.join(' + '), lastEntry[0]?.line.itemName);
+}
+
+function selectTracking({ lastEntry: [firstEntry] }: WorkView) {
+  if (!firstEntry) return null;
+  const { lotNo, expiryDate, palletId } = firstEntry.capture;
+  // A narrow screen has no room for all three, and the pallet identifies an entry better than its date.
+  return describeTracking(palletId ? { lotNo, palletId } : { lotNo, expiryDate });
+}
 
 export const LastEntry = memo(function LastEntry() {
   const { t } = useTranslation();
   const { submitInput } = useWorkSession();
-  const entries = useWorkView((view) => view.lastEntry);
-  const isOutput = useWorkView((view) => view.document.kind === 'output');
-  const undoEntry = useCallback(() => submitInput({ type: 'undo' }), [submitInput]);
-  const [firstEntry] = entries;
-  if (!firstEntry) return null;
+  const hasEntry = useWorkView((view) => view.lastEntry.length > 0);
+  const canUndo = useWorkView((view) => view.lastEntry[0]?.canDelete);
+  const outputEntry = useWorkView((view) => (view.document.kind === 'output' ? view.lastEntry[0] : undefined));
+  if (!hasEntry) return null;
 
-  const { lotNo, expiryDate, palletId } = firstEntry.capture;
-  const amounts = entries.map(({ capture, line }) => formatAmount(capture.qty, line.uom)).join(' + ');
   return (
     <View testID="last-entry" className="min-h-14 flex-row items-center rounded-card bg-surface-container pl-3 pr-1">
       <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
-          {joinFacts(amounts, firstEntry.line.itemName)}
-        </Text>
-        <Text variant="caption" tone="quiet" numberOfLines={2}>
-          {describeTracking({ lotNo, expiryDate, palletId }) || firstEntry.line.itemNo}
-        </Text>
+        <ViewText selectText={selectTitle} variant="label" numberOfLines={1} />
+        <ViewText selectText={selectTracking} variant="caption" tone="quiet" />
       </View>
-      {isOutput && <PrintLabelButton entry={firstEntry} />}
-      {firstEntry.canDelete && <ToolbarButton icon="undo" label={t('steps.undo')} onPress={undoEntry} />}
+      {outputEntry && <PrintLabelButton entry={outputEntry} />}
+      {canUndo && <ToolbarButton icon="undo" label={t('steps.undo')} onPress={() => submitInput({ type: 'undo' })} />}
     </View>
   );
 });

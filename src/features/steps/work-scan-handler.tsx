@@ -1,34 +1,33 @@
-import { useMemo } from 'react';
+import { useSyncExternalStore } from 'react';
 import { joinFacts } from '../../lib/format';
-import { i18n } from '../../lib/i18n';
-import type { Scan } from '../../lib/scan-input/scan';
+import type { Scan, ScanPrompt } from '../../lib/scan-input/scan';
 import { useScanner } from '../../lib/scan-input/scan-provider';
 import { useScans } from '../../lib/scan-input/use-scans';
 import type { WorkSession, WorkView } from '../../lib/work/types';
+import { describeTracking } from '../review/describe-tracking';
 import { describeFeedback, selectInstruction } from './describe-feedback';
 import { formatLineTotal } from './line-summary';
 import { useWorkView } from './steps-slice';
 import { useWorkSession } from './work-session-context';
 
-/** The camera overlay covers the line card, so it repeats the card's facts. */
-function selectLineDetail({ focus }: WorkView) {
-  if (!focus) return undefined;
+/** The camera overlay covers the screen, so it repeats the line, the instruction and the feedback. */
+function buildCameraPrompt(view: WorkView): ScanPrompt {
+  const { focus, feedback } = view;
+  if (!focus) return {};
   const { binCode, uom, itemName } = focus.line;
-  return joinFacts(binCode && `${i18n.t('steps.names.bin')} ${binCode}`, `${formatLineTotal(focus)} ${uom}`, itemName);
+  return {
+    instruction: selectInstruction(view),
+    detail: joinFacts(describeTracking({ binCode }), `${formatLineTotal(focus)} ${uom}`, itemName),
+    feedback: feedback && { tone: feedback.severity === 'success' ? 'good' : 'bad', text: describeFeedback(feedback) },
+  };
 }
 
 /** Forwards scans to `onInput`. A component rather than a hook, so that a scan does not re-render the whole screen. */
 export function WorkScanHandler({ onInput }: { onInput: WorkSession['submitInput'] }) {
   const session = useWorkSession();
-  const { closeCamera } = useScanner();
-  const instruction = useWorkView(selectInstruction);
-  const detail = useWorkView(selectLineDetail);
-  const feedback = useWorkView((view) => view.feedback);
-
-  const cameraFeedback = useMemo(() => {
-    if (!feedback) return null;
-    return { tone: feedback.severity === 'success' ? 'good' : 'bad', text: describeFeedback(feedback) } as const;
-  }, [feedback]);
+  const { source, closeCamera } = useScanner();
+  const isCameraOpen = useSyncExternalStore(source.addListener, () => source.getCameraPrompt() !== null);
+  const cameraView = useWorkView((view) => (isCameraOpen ? view : null));
 
   async function handleScan({ barcode, origin }: Scan) {
     const tone = await onInput(
@@ -40,6 +39,7 @@ export function WorkScanHandler({ onInput }: { onInput: WorkSession['submitInput
     return tone;
   }
 
-  useScans(handleScan, { instruction, detail, feedback: cameraFeedback, isExpected: session.acceptsBarcode });
+  const prompt = cameraView ? buildCameraPrompt(cameraView) : {};
+  useScans(handleScan, { ...prompt, isExpected: session.acceptsBarcode });
   return null;
 }

@@ -14,7 +14,7 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => ({
     execAsync: mockDevice.sql.exec,
-    runAsync: mockDevice.sql.run,
+    prepareAsync: async (sql) => ({ executeAsync: (params) => mockDevice.sql.run(sql, params) }),
     getAllAsync: mockDevice.sql.all,
   }),
 }));
