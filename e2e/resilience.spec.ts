@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { buildReceiptLabel, captureReceipt } from './support/scenarios';
 import { auditScreen } from './support/screen-audit';
+import { GTINS } from './support/warehouse';
 
 /** Makes every call to the SQLite worker fail until the returned function is called. */
 async function breakStorage(page) {
@@ -36,6 +37,17 @@ test('a failed write gives the bad tone and a message, and the scan can be repea
   await app.scanBarcodes(buildReceiptLabel(4));
   expect((await app.getTones()).at(-1)).toBe('good');
   await expect(app.getText('4/10')).toBeVisible();
+});
+
+test('a scan made while Post checks the document gets the bad tone', async ({ app, page }) => {
+  await captureReceipt(app);
+  // With timers paused and the request held, the stale check neither times out nor completes.
+  await page.evaluate(() => void (window.setTimeout = () => 0));
+  await page.route('**/documents/*', () => {});
+  await app.pressButton('Post');
+  await app.scanBarcodes(GTINS.A);
+
+  expect((await app.getTones()).at(-1)).toBe('bad');
 });
 
 test("a captive portal's HTML 200 does not mark a posting as posted", async ({ app, page, stack }) => {

@@ -1,16 +1,17 @@
 import { registerRootComponent } from 'expo';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { useRef, useState } from 'react';
 import { Text, TextInput, View } from 'react-native';
+import { openSqlite } from '../../src/lib/device/sqlite';
+import type { SqlDriver } from '../../src/lib/handheld/storage/sql-driver';
 
 /** The reference for the scan benchmark: one input, one insert, one text. `?request` adds one request per scan. */
-function FloorScreen({ database }: { database: SQLiteDatabase }) {
+function FloorScreen({ database }: { database: SqlDriver }) {
   const inputRef = useRef<TextInput>(null);
   const [lastScan, setLastScan] = useState('');
 
   async function saveScan(text: string) {
     if (location.search === '?request') await fetch('/health').then((response) => response.json());
-    await database.runAsync('INSERT INTO scans VALUES (?)', text);
+    await database.run('INSERT INTO scans VALUES (?)', [text]);
     setLastScan(text);
     inputRef.current?.clear();
   }
@@ -29,7 +30,7 @@ function FloorScreen({ database }: { database: SQLiteDatabase }) {
 }
 
 export async function startBenchmarkFloor() {
-  const database = await openDatabaseAsync('floor.db');
-  await database.execAsync('CREATE TABLE IF NOT EXISTS scans (text TEXT)');
+  const database = await openSqlite();
+  await database.exec('CREATE TABLE IF NOT EXISTS scans (text TEXT)');
   registerRootComponent(() => <FloorScreen database={database} />);
 }

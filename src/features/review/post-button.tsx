@@ -7,6 +7,7 @@ import { useSnackbar } from '../../components/snackbar';
 import type { Approver } from '../../lib/handheld/types/documents';
 import type { DocumentHeader } from '../../lib/handheld/types/work-store';
 import { useHandheld } from '../../lib/runtime';
+import { useScans } from '../../lib/scan-input/use-scans';
 import { useAction } from '../../lib/use-action';
 import { PostRefusalSheet, type PostRefusal } from './post-refusal-sheet';
 
@@ -15,9 +16,14 @@ export function PostButton({ document, disabled }: { document: DocumentHeader; d
   const { documents } = useHandheld();
   const showSnackbar = useSnackbar();
   const [refusal, setRefusal] = useState<PostRefusal | null>(null);
+  const [isPosting, setIsPosting] = useState(false);
+
+  // Post discards an entry in progress, so a scan accepted during its stale check would be lost.
+  useScans(() => 'bad', { enabled: isPosting, layer: 'sheet' });
 
   async function postDocument(approver?: Approver) {
-    const result = await documents.postDocument(document.id, approver);
+    setIsPosting(true);
+    const result = await documents.postDocument(document.id, approver).finally(() => setIsPosting(false));
     if (result.outcome === 'queued') {
       showSnackbar(t('review.queued', { number: document.number }));
       router.dismissTo({ pathname: '/flow/[kind]', params: { kind: document.kind } });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CameraButton } from '../../components/camera-button';
@@ -24,17 +24,24 @@ export function ReviewScreen() {
   const { t } = useTranslation();
   const session = useWorkSession();
   // Subscribes to the whole view, because any change to it can change the lines and entries.
-  const { document, access, entryCount, lineCount, openLineCount } = useWorkView((view) => view);
+  const { document, access, entryCount, lineCount, openLineCount, hasPartialEntry } = useWorkView((view) => view);
   const [entryToDelete, setEntryToDelete] = useState<EntryView | null>(null);
 
-  function returnToSteps() {
-    router.dismissTo({ pathname: '/work/[id]', params: { id: document.id } });
-  }
+  const returnToSteps = useCallback(
+    () => router.dismissTo({ pathname: '/work/[id]', params: { id: document.id } }),
+    [document.id],
+  );
+
+  // Post would discard an entry in progress, so it has to be finished or cleared first.
+  useEffect(() => {
+    if (hasPartialEntry) returnToSteps();
+  }, [hasPartialEntry, returnToSteps]);
 
   async function submitInput(input: WorkInput) {
     const tone = await session.submitInput(input);
-    const hasMoreToScan = tone === 'good' && !session.getView().isComplete;
-    if (hasMoreToScan || session.getView().hasPartialEntry || input.type === 'goToLine') returnToSteps();
+    const view = session.getView();
+    const hasMoreToScan = tone === 'good' && !view.isComplete && !view.hasPartialEntry;
+    if (hasMoreToScan || input.type === 'goToLine') returnToSteps();
     return tone;
   }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/card';
 import { ConfirmSheet } from '../../components/confirm-sheet';
+import { OfflineNotice } from '../../components/offline-notice';
 import { OptionGroup, OptionRow } from '../../components/option-row';
 import { Page, PageBody, PageHeader } from '../../components/page';
 import { RolePill } from '../../components/role-pill';
@@ -110,7 +111,9 @@ export function SettingsScreen() {
           confirmLabel={t('settings.signOut.action')}
           onConfirm={session.signOut}
           onClose={closeSheet}
-        />
+        >
+          <OfflineNotice text={t('settings.signOut.offline')} />
+        </ConfirmSheet>
       )}
     </Page>
   );

@@ -65,6 +65,7 @@ export const settings: Translation['settings'] = {
   server: 'Server',
   password: 'Passwort ändern',
   signOut: {
+    offline: 'Der Server ist nicht erreichbar. Solange kann sich niemand an diesem Gerät anmelden.',
     action: 'Abmelden',
     title: 'Abmelden?',
     message: 'Scans und wartende Buchungen bleiben auf diesem Gerät und werden nach der nächsten Anmeldung gesendet.',

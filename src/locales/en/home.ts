@@ -63,6 +63,7 @@ export const settings = {
   server: 'Server',
   password: 'Change password',
   signOut: {
+    offline: 'The server cannot be reached. Nobody can sign in on this handheld until it can.',
     action: 'Sign out',
     title: 'Sign out?',
     message: 'Scans and queued postings stay on this handheld, and are sent when the next colleague signs in.',

@@ -65,6 +65,7 @@ export const settings: Translation['settings'] = {
   server: 'Servidor',
   password: 'Cambiar contraseña',
   signOut: {
+    offline: 'No hay conexión con el servidor. Nadie podrá iniciar sesión aquí hasta que vuelva.',
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message:

@@ -65,6 +65,7 @@ export const settings: Translation['settings'] = {
   server: 'Server',
   password: 'Wachtwoord wijzigen',
   signOut: {
+    offline: 'De server is niet bereikbaar. Zolang dat zo is, kan niemand zich hier aanmelden.',
     action: 'Afmelden',
     title: 'Afmelden?',
     message:
