@@ -2,7 +2,6 @@ import type { Clock } from '@dockbeam/core/clock';
 
 export const SECOND_MS = 1_000;
 export const MINUTE_MS = 60 * SECOND_MS;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const addMs = (instant: Date, offsetMs: number) => new Date(instant.getTime() + offsetMs);
 

@@ -5,12 +5,12 @@ import type { CompanyData } from '../business-central/company-data';
 import type { BusinessCentralStandIn } from '../business-central/stand-in';
 import { OPERATOR, SUPERVISOR } from '../sample/accounts';
 import { createSampleCompany } from '../sample/company';
+import { readStateFile, writeStateFile } from '../state-file';
 import { registerCallFaults } from './call-faults';
 import type { CallFault, DevState, ErpPostingFault, ErpSwitches, LedgerRow, TokenExpiry } from './dev-api';
 import type { DevClock } from './dev-clock';
 import type { DevStore } from './dev-store';
 import { findSampleCompanyId, seedSampleCompany, type SeedOptions } from './seed';
-import { readStateFile, writeStateFile } from './state-file';
 import { registerTokenExpiry } from './token-expiry';
 
 /** The ERP's text while the `rejectPostings` switch is on. */

@@ -1,10 +1,8 @@
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
-import { deserialize, serialize } from 'node:v8';
 import type { ErpConnection } from '@dockbeam/core/model/account';
 import type { DocumentKind, WorkDocument } from '@dockbeam/core/model/document';
 import type { Item, ItemStock } from '@dockbeam/core/model/inventory';
 import { documentJson, itemJson, stockJson } from '../../server/business-central/wire';
+import { readStateFile, writeStateFile } from '../state-file';
 import { addRecords, buildCompanyState } from './build-company';
 import { checkReferences } from './build-documents';
 import type { CompanyData, CompanyRecords } from './company-data';
@@ -25,7 +23,7 @@ export class StandInCompany {
     data: CompanyData,
     private readonly stateFile?: string,
   ) {
-    this.state = stateFile && existsSync(stateFile) ? deserialize(readFileSync(stateFile)) : buildCompanyState(data);
+    this.state = readStateFile<CompanyState>(stateFile) ?? buildCompanyState(data);
     this.saveState();
   }
 
@@ -89,13 +87,8 @@ export class StandInCompany {
     this.saveState();
   }
 
-  /** Synchronous, so that no reply is sent before its posting is on disk. The rename makes the write atomic. */
   saveState() {
-    if (!this.stateFile) return;
-    const temporaryFile = `${this.stateFile}.tmp`;
-    mkdirSync(dirname(this.stateFile), { recursive: true });
-    writeFileSync(temporaryFile, serialize(this.state));
-    renameSync(temporaryFile, this.stateFile);
+    writeStateFile(this.stateFile, this.state);
   }
 
   private replaceLine(documentId: string, lineId: string, getReplacements: (line: LineRecord) => LineRecord[]) {

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import type { Barcode } from '@dockbeam/core/barcode/barcode';
 import { parseBarcode } from '@dockbeam/core/barcode/parse';
 import { localDate, parseTypedDate } from '@dockbeam/core/dates';
+import { parseJson } from '@dockbeam/core/json';
 
 const USAGE = `Usage: npm run -s scan -- [--today YYYY-MM-DD] < scans
 Reads one JSON string (a raw scan) per line, and prints its reading as one JSON object per line.`;
@@ -13,15 +14,6 @@ function toOutputRecord(barcode: Barcode) {
   // The corpus format holds quantities as numbers, and has no field for pounds.
   const { count, netWeightKg, netWeightLb: _pounds, ...texts } = barcode.fields;
   return { expect: { ...texts, count: count && Number(count), netWeightKg: netWeightKg && Number(netWeightKg) } };
-}
-
-function parseJsonString(line: string): string | null {
-  try {
-    const value: unknown = JSON.parse(line);
-    return typeof value === 'string' ? value : null;
-  } catch {
-    return null;
-  }
 }
 
 async function main() {
@@ -35,8 +27,8 @@ async function main() {
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     lineNumber++;
     if (line.trim() === '') continue;
-    const raw = parseJsonString(line.trim());
-    if (raw === null) {
+    const raw = parseJson(line.trim());
+    if (typeof raw !== 'string') {
       // A bad line still gets its output line, so that input and output stay aligned.
       const error = `Line ${lineNumber} is not a JSON string. Put the scan in double quotes, write GS as \\u001d, and save the file as UTF-8.`;
       console.error(error);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { Clock } from '@dockbeam/core/clock';
+import { DAY_MS } from '@dockbeam/core/dates';
 import { openHandheld } from '../../src/lib/handheld/open-handheld';
 import type { Handheld, HandheldOptions } from '../../src/lib/handheld/types/handheld';
 import { createMemoryVault } from '../handheld/memory-vault';
@@ -9,7 +10,7 @@ import { FaultyNetwork } from './faulty-network';
 import type { Simulation } from './simulation';
 
 const MAX_WRITES_UNTIL_FAULT = 40;
-const MAX_CLOCK_OFFSET_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_CLOCK_OFFSET_MS = 30 * DAY_MS;
 const NON_WRITING_STATEMENT = /^\s*(SELECT|PRAGMA|ROLLBACK)/;
 
 export class DiskFullError extends Error {}

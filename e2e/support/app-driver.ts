@@ -1,4 +1,5 @@
 import type { IsoDate } from '@dockbeam/core/dates';
+import { DAY_MS } from '@dockbeam/core/dates';
 import type { CDPSession, Page } from '@playwright/test';
 import { SWITCHES_KEY } from '../../dev/browser/device-switches';
 import { OPERATOR, type SampleAccount } from '../../dev/sample/accounts';
@@ -180,7 +181,7 @@ export class AppDriver {
         const switches = JSON.parse(localStorage.getItem(key) ?? '{}');
         localStorage.setItem(key, JSON.stringify({ ...switches, clockOffsetMs: switches.clockOffsetMs + offsetMs }));
       },
-      { key: SWITCHES_KEY, offsetMs: dayCount * 86_400_000 },
+      { key: SWITCHES_KEY, offsetMs: dayCount * DAY_MS },
     );
     await this.page.reload();
   }

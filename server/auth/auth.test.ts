@@ -1,7 +1,8 @@
+import { DAY_MS } from '@dockbeam/core/dates';
 import { describe, expect, test } from 'vitest';
 import { OPERATOR, SUPERVISOR } from '../../dev/sample/accounts';
 import { expectError, signIn, startTestServer, TestClient } from '../test/fixture';
-import { DAY_MS, MINUTE_MS } from '../time';
+import { MINUTE_MS } from '../time';
 
 const refreshTokens = ({ anonymous }, { refreshToken }) => anonymous.callRoute('refresh', { body: { refreshToken } });
 const getAccount = ({ url }, { accessToken }) => new TestClient(url, accessToken).callRoute('account');

@@ -1,11 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Tokens } from '@dockbeam/core/api/auth';
+import { DAY_MS } from '@dockbeam/core/dates';
 import * as field from '@dockbeam/core/model/fields';
 import type { Context } from '../context';
 import { hashText } from '../hash';
 import { ApiError } from '../http/api-error';
 import type { Stores } from '../store';
-import { addMs, DAY_MS } from '../time';
+import { addMs } from '../time';
 import type { UserRecord } from '../users/user-store';
 import { getUsersLockKey } from '../users/users';
 import type { SessionRecord } from './auth-stores';

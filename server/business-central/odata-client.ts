@@ -1,7 +1,8 @@
 import type { Clock } from '@dockbeam/core/clock';
+import { parseJson } from '@dockbeam/core/json';
 import { z } from 'zod';
 import { classifyErrorReply } from './error-replies';
-import { createUnreadableReplyFault, parseJson, parseReply } from './replies';
+import { createUnreadableReplyFault, parseReply } from './replies';
 import { RequestScheduler, type RequestClass } from './request-scheduler';
 import { RetryAfterTracker } from './retry-after';
 import type { TokenSource } from './tokens';

@@ -1,3 +1,4 @@
+import { parseJson } from '@dockbeam/core/json';
 import type { z } from 'zod';
 import { ErpFault } from '../erp/erp-fault';
 
@@ -5,15 +6,6 @@ import { ErpFault } from '../erp/erp-fault';
 export function createUnreadableReplyFault(fieldPath = ''): ErpFault {
   const position = fieldPath && ` (at ${fieldPath})`;
   return new ErpFault('unavailable', `Business Central sent a reply that Dockbeam cannot read${position}.`);
-}
-
-/** Returns undefined for invalid JSON, such as a proxy's HTML page. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 export function parseReply<Value>(schema: z.ZodType<Value>, reply: unknown): Value {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@dockbeam/core/dates';
 import type { Changes } from '@dockbeam/core/model/changes';
 import type { DocumentKind } from '@dockbeam/core/model/document';
 import type { Context } from '../context';
@@ -7,7 +8,7 @@ import { RawJson } from '../http/raw-json';
 import { getSnapshotLockKey, getVersionAt, readSnapshot, rebaseSnapshot, toChanges } from '../snapshots/records';
 import { refreshSnapshot } from '../snapshots/refresh';
 import type { PageLimits, PageSection, Snapshot, SnapshotScope } from '../snapshots/snapshot-store';
-import { addMs, DAY_MS } from '../time';
+import { addMs } from '../time';
 import { toAccount } from '../users/users';
 import { connectErp, resolveScope } from './location-scope';
 

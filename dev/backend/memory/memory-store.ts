@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import type { Stores } from '../../../server/store';
 import type { DevStore } from '../dev-store';
-import { readStateFile, writeStateFile } from '../state-file';
+import { readStateFile, writeStateFile } from '../../state-file';
 import { createCompanyStore, createSessionStore, createSignInFailureStore, createUserStore } from './account-stores';
 import { createPresenceStore, createSnapshotStore, createSsccStore } from './location-stores';
 import { createMovementStore, createPostingStore } from './posting-stores';

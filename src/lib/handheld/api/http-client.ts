@@ -1,6 +1,7 @@
 import { errorBodySchema } from '@dockbeam/core/api/errors';
 import { routes, type RouteName, type RouteRequest, type RouteResponse } from '@dockbeam/core/api/routes';
 import type { Clock } from '@dockbeam/core/clock';
+import { parseJson } from '@dockbeam/core/json';
 import { RECORD_TYPES } from '@dockbeam/core/model/changes';
 import { z } from 'zod';
 import type { Network } from '../../services';
@@ -45,14 +46,6 @@ const rejectOnAbort = (signal: AbortSignal) =>
   new Promise<never>((_, reject) =>
     signal.addEventListener('abort', () => reject(new Error('The request was aborted.'))),
   );
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
 
 /** Only a body in the contract's format counts: a captive portal's 200 is no success, and its 401 no expired session. */
 function parseResponse(name: RouteName, { ok, status }: Response, text: string): unknown {

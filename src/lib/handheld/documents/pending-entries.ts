@@ -1,13 +1,13 @@
+import type { PendingDocument } from '@dockbeam/core/warehouse/movements';
 import type { HandheldContext } from '../context';
 import { getPayloadHeader } from '../postings/payload';
 import type { Posting } from '../postings/posting-repository';
 import type { Scope } from '../storage/scope';
-import type { PendingEntries } from '../types/work-store';
 import { indexLines } from './lines';
 
-const postingEntries = new WeakMap<Posting, PendingEntries>();
+const postingEntries = new WeakMap<Posting, PendingDocument>();
 
-function getPostingEntries(posting: Posting): PendingEntries {
+function getPostingEntries(posting: Posting): PendingDocument {
   const { payload } = posting;
   const entries = postingEntries.get(posting) ?? {
     header: getPayloadHeader(payload),
@@ -19,7 +19,7 @@ function getPostingEntries(posting: Posting): PendingEntries {
   return entries;
 }
 
-export function listPendingEntries({ postings, work }: HandheldContext, scope: Scope): PendingEntries[] {
+export function listPendingEntries({ postings, work }: HandheldContext, scope: Scope): PendingDocument[] {
   const unposted = work.listWorkInScope(scope).map((documentWork) => {
     const { lines, captures } = documentWork.getOpenEntries();
     return { header: documentWork.state.header, inPosting: false, lines, captures };

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@dockbeam/core/dates';
 import { describe, expect, test } from 'vitest';
 import { OPERATOR, SUPERVISOR } from '../../../../dev/sample/accounts';
 import { dropRequest, dropResponse, neverRespond, respondWithError, respondWithHtml } from '../test/test-device';
@@ -10,7 +11,6 @@ import {
   startWarehouse,
 } from '../test/warehouse';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const respondUnavailable = respondWithError(503, 'erpUnavailable');
 
 describe('offline', () => {

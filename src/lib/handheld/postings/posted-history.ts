@@ -1,4 +1,5 @@
 import type { Clock } from '@dockbeam/core/clock';
+import { DAY_MS } from '@dockbeam/core/dates';
 import type { PostingPayload } from '@dockbeam/core/model/posting';
 import type { Connection, Database } from '../storage/database';
 import { getCompanyKey } from '../storage/scope';
@@ -7,7 +8,7 @@ import { getPayloadHeader, toPayloadFields } from './payload';
 import type { Posting } from './posting-repository';
 
 const MAX_ROW_COUNT = 200;
-const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 14 * DAY_MS;
 
 export const summarizePosting = ({ id, authorName, payload, delivery }: Posting) => ({
   ...toPayloadFields(getPayloadHeader(payload)),

@@ -1,6 +1,8 @@
-import type { DocLine, WorkDocument } from '@dockbeam/core/model/document';
+import type { WorksheetChange } from '@dockbeam/core/engine/worksheet';
+import type { WorkDocument } from '@dockbeam/core/model/document';
 import type { Capture, Short } from '@dockbeam/core/model/posting';
 import type { Catalog } from '@dockbeam/core/warehouse/catalog';
+import type { PendingDocument } from '@dockbeam/core/warehouse/movements';
 
 export type DocumentHeader = Pick<WorkDocument, 'id' | 'kind' | 'number' | 'partnerName' | 'locationCode'>;
 
@@ -16,26 +18,10 @@ export interface StoredWork {
   readOnly: boolean;
 }
 
-/** Stored whole or not at all. What is left out stays as it is. */
-export interface WorkChange {
+/** Stored atomically. An omitted field keeps its stored value. */
+export interface WorkChange extends WorksheetChange {
   /** Any JSON; null clears it. */
   draft?: unknown;
-  /** New captures, or new values for those with the same id. */
-  putCaptures?: readonly Capture[];
-  deleteCaptureIds?: readonly string[];
-  /** A line has at most one. */
-  putShorts?: readonly Short[];
-  deleteShortLineIds?: readonly string[];
-}
-
-/** One document's entries that the local copy of stock does not reflect yet. */
-export interface PendingEntries {
-  header: DocumentHeader;
-  /** Post has been pressed. */
-  inPosting: boolean;
-  /** By id, as the user saw them. */
-  lines: ReadonlyMap<string, DocLine>;
-  captures: ReadonlyMap<string, Capture>;
 }
 
 /** The storage under a work session, for one company, connection and location. */
@@ -49,7 +35,7 @@ export interface WorkStore {
   /** Tells when anything but `saveWork` changed what `readWork` gives. Colleagues see a watched document as being worked on. */
   watchDocument(documentId: string, listener: () => void): () => void;
   /** From memory, for every document at this location. Up to date as soon as `saveWork` resolves. */
-  getPendingEntries(): PendingEntries[];
+  getPendingEntries(): PendingDocument[];
   /** Takes a reserved SSCC out of the pool for good, or gives null when there is none. */
   allocateSscc(): Promise<string | null>;
   /** After a local miss: asks the server in the background and updates the catalog. */
