@@ -8,7 +8,7 @@ import { acceptChange, refuseInput, type Outcome } from './outcome';
 import { describeExpectedInput, getEntryBin, markStepsFilled } from './steps';
 import { getSuggestedQty } from './suggestion';
 
-export interface BinInput {
+interface BinInput {
   binCode: string;
   typed: boolean;
 }

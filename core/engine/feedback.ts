@@ -89,12 +89,12 @@ export type Confirmation =
   | { code: 'undone' };
 
 /** The input was accepted, or the document changed, and the user should take notice. */
-export type Warning =
+type Warning =
   | ({ code: 'earlierLotExists' } & EarlierLot)
   /** The ERP closed or replaced the line of the entry in progress. */
   | { code: 'lineChanged'; itemNo: string };
 
-export interface LineReference {
+interface LineReference {
   lineId: string;
   itemNo: string;
 }

@@ -9,9 +9,9 @@ export type PalletUse = PalletRecord['uses'][number];
 export type PalletLabel = Pick<PalletUse, 'documentId' | 'kind' | 'itemNo' | 'variantCode' | 'lotNo' | 'perUnit'>;
 
 /** `sameLabel`: this document already has the label. `otherOutput`: another Output document has the pallet. */
-export type PalletConflictReason = 'sameLabel' | 'otherOutput';
+type PalletConflictReason = 'sameLabel' | 'otherOutput';
 
-export interface PalletConflict extends Pick<PalletUse, 'documentNumber' | 'userName'> {
+interface PalletConflict extends Pick<PalletUse, 'documentNumber' | 'userName'> {
   palletId: string;
   reason: PalletConflictReason;
 }

@@ -2,7 +2,7 @@ import type { WorkDocument } from '../model/document';
 import { exceeds } from '../quantity';
 import { calculateLineTotals, type LineQuantity, type LineTotal } from './line-totals';
 
-export interface PartialShipment {
+interface PartialShipment {
   /** `mustShipComplete`: the ERP refuses it whoever approves. */
   outcome: 'needsApproval' | 'mustShipComplete';
   openLines: LineTotal[];

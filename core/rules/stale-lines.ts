@@ -1,8 +1,8 @@
 import type { DocLine, WorkDocument } from '../model/document';
 
-export type LineGoods = Pick<DocLine, 'itemNo' | 'variantCode' | 'uom' | 'qtyPerUom'>;
+type LineGoods = Pick<DocLine, 'itemNo' | 'variantCode' | 'uom' | 'qtyPerUom'>;
 
-export interface StaleLine {
+interface StaleLine {
   before: DocLine;
   /** Null once the ERP has closed the line. */
   after: DocLine | null;

@@ -151,7 +151,7 @@ export function createPendingDocument(
   };
 }
 
-export type StockValues = Partial<ItemStock['lots'][number]> & { itemNo?: string; binCode?: string };
+type StockValues = Partial<ItemStock['lots'][number]> & { itemNo?: string; binCode?: string };
 
 /** Both ledgers of an item whose lots and pallets the warehouse tracks too. `blocked` is the lot's. */
 export function createStock(itemNo: string, rows: StockValues[]): ItemStock {

@@ -3,7 +3,7 @@ import type { ItemStock } from '../model/inventory';
 import { greatest, least, sum, type Quantity } from '../quantity';
 
 /** A field that is null or left out matches every row. Codes are normalised. */
-export interface StockFilter {
+interface StockFilter {
   variantCode?: string | null;
   binCode?: string | null;
   lotNo?: string | null;

@@ -17,9 +17,9 @@ interface RecordValues {
 }
 
 /** `Changes` is assignable to this. */
-export type CatalogChanges = { [Type in RecordType]?: readonly Versioned<RecordValues[Type]>[] };
+type CatalogChanges = { [Type in RecordType]?: readonly Versioned<RecordValues[Type]>[] };
 
-export type Bin = LocationLayout['bins'][number];
+type Bin = LocationLayout['bins'][number];
 
 /** What a code identifies. An empty `variantCode` fits every variant; `uom` is null for the item number itself. */
 export interface ItemMatch {

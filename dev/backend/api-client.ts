@@ -8,7 +8,7 @@ interface RawRequest {
   body?: unknown;
 }
 
-export class ApiCallError extends Error {
+class ApiCallError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,

@@ -31,7 +31,7 @@ export interface LocationData {
   requiresWarehouseDocuments?: boolean;
 }
 
-export interface UnitData {
+interface UnitData {
   /** KG, G, T and LB are weights. */
   uom: string;
   qtyPerUom: number;
@@ -107,7 +107,7 @@ export interface OrderData extends HeaderData {
 }
 
 /** `binCode` is the bin that the component is consumed from, and that its pick fills. */
-export interface ComponentData extends LineData {
+interface ComponentData extends LineData {
   /** Puts the component on the order's pick, to be taken from this bin. */
   pickBinCode?: string;
   /** Business Central consumes it by itself, so it is not on the consumption document. */

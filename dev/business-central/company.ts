@@ -12,7 +12,7 @@ import { toCode } from './field-values';
 import { toItemJson, toStockJson } from './inventory-json';
 
 /** `qty` is the ordered quantity, which includes what is already posted. */
-export type LineChanges = Partial<Pick<LineRecord, 'qty' | 'itemNo' | 'variantCode' | 'uom' | 'binCode'>>;
+type LineChanges = Partial<Pick<LineRecord, 'qty' | 'itemNo' | 'variantCode' | 'uom' | 'binCode'>>;
 
 /** One company of the stand-in. Its methods do what an office user would do in Business Central's own pages. */
 export class StandInCompany {

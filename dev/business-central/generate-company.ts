@@ -13,7 +13,7 @@ const MAX_LINE_QTY = 48;
 const MAX_DAYS_UNTIL_DUE = 14;
 const LOT_SHELF_LIFE_DAYS = [180, 365];
 
-export interface GeneratorOptions {
+interface GeneratorOptions {
   seed: number;
   today: IsoDate;
   /** Each production order gives a pick, a consumption and an output document. */

@@ -4,7 +4,7 @@ import { joinKey, type CompanyState, type ItemRecord, type LocationRecord, type 
 import { EMPTY_DATE, toCode } from './field-values';
 
 type ItemJson = z.input<typeof itemJson>;
-export type StockJson = z.input<typeof stockJson>;
+type StockJson = z.input<typeof stockJson>;
 
 const WEIGHT_UNITS: Record<string, ItemJson['units'][number]['weight']> = { KG: 'kg', G: 'g', T: 't', LB: 'lb' };
 

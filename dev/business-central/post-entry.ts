@@ -19,7 +19,7 @@ const ENTRY_TYPES: Record<DocumentKind, LedgerEntry['entryType'][]> = {
 };
 const INBOUND_ENTRY_TYPES: LedgerEntry['entryType'][] = ['Purchase', 'Place', 'Output'];
 
-export interface EntryContext {
+interface EntryContext {
   transaction: StockTransaction;
   kind: DocumentKind;
   postingDate: string;

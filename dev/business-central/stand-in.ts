@@ -33,7 +33,7 @@ export interface StandInOptions {
 type Resource = EntitySet | 'companies' | 'token';
 
 /** The number of requests received for each resource, and the figures of the request limiter. */
-export type RequestCounts = Record<Resource | 'throttled' | 'peakConnections', number>;
+type RequestCounts = Record<Resource | 'throttled' | 'peakConnections', number>;
 
 interface InjectedFault {
   operation: Operation;

@@ -9,7 +9,7 @@ import {
 import { roundDecimal } from './field-values';
 import { DialogError } from './odata-error';
 
-export interface StockMovement extends StockQuantity {
+interface StockMovement extends StockQuantity {
   item: ItemRecord;
   locationCode: string;
   /** Blank at a location without bins. */

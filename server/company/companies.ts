@@ -5,7 +5,7 @@ import { ApiError } from '../http/api-error';
 import type { Store, Stores } from '../store';
 import { createUser, type NewUser } from '../users/users';
 
-export type Connection = NonNullable<Company['connection']>;
+type Connection = NonNullable<Company['connection']>;
 
 export async function requireCompany({ companies }: Stores, companyId: string): Promise<Company> {
   const company = await companies.get(companyId);

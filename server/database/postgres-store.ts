@@ -15,7 +15,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
 const IDLE_TIMEOUT_MS = 120_000;
 
-export interface PostgresStore extends Store {
+interface PostgresStore extends Store {
   close(): Promise<void>;
 }
 

@@ -24,7 +24,7 @@ import { getCurrentStep } from '../steps';
 import { getSuggestedQty } from '../suggestion';
 import { Worksheet } from '../worksheet';
 
-export interface Scenario extends CatalogValues, Pick<DocumentValues, 'kind' | 'lines'> {
+interface Scenario extends CatalogValues, Pick<DocumentValues, 'kind' | 'lines'> {
   settings?: Partial<CompanySettings>;
   captures?: Partial<Capture>[];
   pendingDocuments?: PendingDocument[];

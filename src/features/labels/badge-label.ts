@@ -1,7 +1,7 @@
 import { renderBarcodeSvg } from '../../lib/barcode-svg';
 import { buildLabelDocument, embedBarcode, escapeHtml, type LabelDocument } from './label-document';
 
-export interface Badge {
+interface Badge {
   companyName: string;
   userName: string;
   /** The badge code that the server issued. It is printed only as barcodes, never as text. */

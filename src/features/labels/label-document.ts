@@ -7,7 +7,7 @@ export interface LabelDocument {
   page: { width: number; height: number };
 }
 
-export interface SizeMm {
+interface SizeMm {
   width: number;
   height: number;
 }

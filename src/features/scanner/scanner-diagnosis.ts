@@ -19,7 +19,7 @@ export const TEST_TEXT = toElementString(TEST_ELEMENTS);
 const DIGITS_BEFORE_LOT = `01${GTIN}10`;
 const DIGITS_AFTER_LOT = `17${EXPIRY}`;
 
-export type ScannerProblem =
+type ScannerProblem =
   | { code: 'keyboardLayout' | 'capsLock' | 'lostSeparator' | 'wrongSeparator' }
   | { code: 'missingCharacters' | 'extraCharacters' | 'noPrefix' }
   | { code: 'standInNotSet'; separator: string };

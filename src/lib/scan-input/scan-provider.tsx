@@ -6,7 +6,7 @@ import { ScanSource } from './scan-source';
 import { useTones } from './use-tones';
 import { WedgeInput, type WedgeInputHandle } from './wedge/wedge-input';
 
-export interface Scanner extends WedgeInputHandle, Pick<ScanSource, 'openCamera' | 'closeCamera'> {
+interface Scanner extends WedgeInputHandle, Pick<ScanSource, 'openCamera' | 'closeCamera'> {
   source: ScanSource;
   playTone(tone: Tone): void;
 }

@@ -10,7 +10,7 @@ const NO_CONSUMER_TIMEOUT_MS = 1_500;
 /** Characters that a scanner can send instead of GS, because GS1 data cannot contain them. */
 export const STAND_IN_SEPARATORS = ['~', '|'] as const;
 
-export interface ScanSourceOptions {
+interface ScanSourceOptions {
   getToday(): IsoDate;
   playTone(tone: Tone): void;
   onError(error: unknown): void;

@@ -14,7 +14,7 @@ interface VisibleCode {
   cancelExpiry?(): void;
 }
 
-export interface DetectionFilterOptions {
+interface DetectionFilterOptions {
   parseText(text: string): Barcode;
   isExpected(barcode: Barcode): boolean;
   onScan(text: string): void;

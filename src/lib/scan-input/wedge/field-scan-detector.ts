@@ -15,7 +15,7 @@ const isScannerFormat = ({ text, symbology, reading }: Barcode) =>
   readBadgeCode(text) !== null ||
   readSetupCode(text) !== null;
 
-export interface FieldScanDetectorOptions {
+interface FieldScanDetectorOptions {
   parseText(text: string): Barcode;
   /** `typedText` is the field's text without the scan. */
   onScan(scanText: string, typedText: string): void;
