@@ -109,7 +109,7 @@ test.describe('with a connection', () => {
     await expect(operatorDevice.currentStep).toContainText('Scan item');
   });
 
-  test('the connection test names the cause and cure of each fault', async ({ app, stack }) => {
+  test('the connection test names the cause and resolution of each fault', async ({ app, stack }) => {
     const expectedTexts: [SetupFault, RegExp][] = [
       ['extensionMissing', /extension is not installed.*Upload it/],
       ['extensionTooOld', /is too old.*Upload the one/],

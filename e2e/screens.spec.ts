@@ -106,13 +106,13 @@ test('Line Steps fits a 4-inch screen with five finished steps and the keypad', 
   await auditScreen(page, 'steps-pallet');
   await app.scanBarcode(getSscc(1));
 
-  const essentials = [
+  const requiredElements = [
     app.lineCard,
     app.currentStep,
     app.getButton(/^Pallet /),
     app.getButton('0'),
     app.getButton('Finish'),
   ];
-  for (const element of essentials) await expect(element).toBeInViewport({ ratio: 0.99 });
+  for (const element of requiredElements) await expect(element).toBeInViewport({ ratio: 0.99 });
   await auditScreen(page, 'steps-quantity');
 });

@@ -68,14 +68,14 @@ export function listTargetLines(context: EngineContext, line: DocLine, entry: En
 
 /** Why `lines` do not take `qty` of the entry's lot. Quantities are in the unit of `line`. */
 export function describeExcess(context: EngineContext, line: DocLine, lines: DocLine[], qty: Quantity): Refusal {
-  const sumOver = (getQty: (target: DocLine) => Quantity) =>
+  const sumOverLines = (getQty: (target: DocLine) => Quantity) =>
     sum(lines.map((target) => convertQuantity(getQty(target), target, line)));
-  const remainingQty = sumOver((target) => getCapacity(context, target));
+  const remainingQty = sumOverLines((target) => getCapacity(context, target));
   const assignedLotNos = new Set(lines.flatMap(({ assignedLots }) => assignedLots.map(({ lotNo }) => lotNo)));
   if (assignedLotNos.size > 0 && !exceeds(qty, remainingQty)) {
     return { code: 'lotNotAssigned', lotNos: [...assignedLotNos].join(', ') };
   }
-  const limitQty = sumOver((target) => getLineLimit(context.kind, target, context.settings));
+  const limitQty = sumOverLines((target) => getLineLimit(context.kind, target, context.settings));
   return { code: 'overLimit', limitQty, remainingQty, uom: line.uom };
 }
 

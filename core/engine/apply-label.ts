@@ -15,10 +15,10 @@ import { isWholePalletScan, recordWholePallet, repeatsWholePallet } from './whol
 
 /** Where one code has several units, the line's own comes first. */
 function findMatch(line: DocLine, matches: readonly ItemMatch[]): ItemMatch | undefined {
-  const fitting = matches.filter(
+  const lineMatches = matches.filter(
     ({ itemNo, variantCode }) => itemNo === line.itemNo && (variantCode === '' || variantCode === line.variantCode),
   );
-  return fitting.find(({ uom }) => uom === line.uom) ?? fitting[0];
+  return lineMatches.find(({ uom }) => uom === line.uom) ?? lineMatches[0];
 }
 
 const listMatchingLines = ({ worksheet }: EngineContext, matches: readonly ItemMatch[]) =>

@@ -7,7 +7,7 @@ import { setEntry, type Draft } from './draft';
 import { findNextOpenLine, focusLine } from './focus';
 import { acceptChange, refuseInput, type Outcome } from './outcome';
 
-function leaveForLine(context: EngineContext, draft: Draft, line: DocLine): Draft {
+function moveFocusToLine(context: EngineContext, draft: Draft, line: DocLine): Draft {
   const moved = focusLine(context, draft, line);
   return setEntry(moved, moved.entry);
 }
@@ -15,7 +15,7 @@ function leaveForLine(context: EngineContext, draft: Draft, line: DocLine): Draf
 export function goToLine(context: EngineContext, draft: Draft, lineId: string): Outcome {
   const line = context.worksheet.getLine(lineId);
   if (!line) return refuseInput({ code: 'notApplicable' });
-  return acceptChange({ draft: draft.focus?.id === lineId ? draft : leaveForLine(context, draft, line) });
+  return acceptChange({ draft: draft.focus?.id === lineId ? draft : moveFocusToLine(context, draft, line) });
 }
 
 /** The line stays open, so the focus returns to it after the others. */
@@ -23,13 +23,13 @@ export function skipLine(context: EngineContext, draft: Draft, line: DocLine): O
   const nextLine = findNextOpenLine(context, line);
   if (!nextLine) return refuseInput({ code: 'noOtherOpenLine' });
   const skippedLineIds = [...new Set([...draft.skippedLineIds, line.id])];
-  return acceptChange({ draft: { ...leaveForLine(context, draft, nextLine), skippedLineIds } });
+  return acceptChange({ draft: { ...moveFocusToLine(context, draft, nextLine), skippedLineIds } });
 }
 
 export function reportShort(context: EngineContext, draft: Draft, line: DocLine, reason: ShortReason): Outcome {
   if (!exceeds(line.expectedQty, context.worksheet.getDoneQty(line))) return refuseInput({ code: 'notApplicable' });
   return acceptChange({
-    draft: leaveForLine(context, draft, findNextOpenLine(context, line) ?? line),
+    draft: moveFocusToLine(context, draft, findNextOpenLine(context, line) ?? line),
     putShorts: [{ lineId: line.id, reason, userId: context.user.id }],
   });
 }

@@ -14,16 +14,17 @@ import { startEngine } from './test/driver';
 
 const PALLETS = [1, 2, 3, 4, 5].map(createSscc);
 const LOTS = { L1: '2028-12-31', L2: '2027-06-30', OLD: '2026-12-31' };
-const rarely = (value, otherwise) => fc.oneof({ arbitrary: fc.constant(otherwise), weight: 3 }, fc.constant(value));
+const createBiasedArbitrary = (rareValue, commonValue) =>
+  fc.oneof({ arbitrary: fc.constant(commonValue), weight: 3 }, fc.constant(rareValue));
 
 const lineArbitrary = fc
   .record({
     goods: fc.constantFrom({}, {}, {}, { uom: 'BOX', qtyPerUom: '12' }, { itemNo: 'B' }, FLOUR_LINE),
     binCode: fc.constantFrom('B1', 'B1', 'B2', null),
     expectedQty: fc.constantFrom('2', '2.5', '10', '40'),
-    maxQty: rarely('3', null),
-    qtyPrecision: rarely('1', '0.00001'),
-    assignedLots: rarely([{ lotNo: 'L1', qty: '2' }], []),
+    maxQty: createBiasedArbitrary('3', null),
+    qtyPrecision: createBiasedArbitrary('1', '0.00001'),
+    assignedLots: createBiasedArbitrary([{ lotNo: 'L1', qty: '2' }], []),
     unsupported: fc.constantFrom(...Array(9).fill(null), 'serialTracked'),
   })
   .map(({ goods, ...line }) => ({ ...goods, ...line }));
@@ -38,11 +39,11 @@ const stockRowArbitrary = fc.record({
 
 const settingsArbitrary = fc.record({
   requireBin: fc.boolean(),
-  requireLot: rarely(true, false),
-  requireExpiry: rarely(true, false),
+  requireLot: createBiasedArbitrary(true, false),
+  requireExpiry: createBiasedArbitrary(true, false),
   overReceiptPct: fc.constantFrom(0, 15),
   productionTolerancePct: fc.constantFrom(0, 20),
-  perUnitScan: rarely(true, false),
+  perUnitScan: createBiasedArbitrary(true, false),
   anyLineOrder: fc.boolean(),
   allowOtherBin: fc.boolean(),
   palletOptional: fc.boolean(),
@@ -56,7 +57,7 @@ const scenarioArbitrary = fc
     kind: fc.constantFrom(...DOCUMENT_KINDS),
     hasBins: fc.boolean(),
     lotTracked: fc.boolean(),
-    palletTracked: rarely(true, false),
+    palletTracked: createBiasedArbitrary(true, false),
     lines: fc.array(lineArbitrary, { minLength: 1, maxLength: 4 }),
     stock: fc.array(stockRowArbitrary, { minLength: 4, maxLength: 10 }),
     settings: settingsArbitrary,

@@ -55,7 +55,7 @@ describe('a typed quantity', () => {
 });
 
 describe('a barcode is never a quantity', () => {
-  const HUGE_LINE = { lines: [{ expectedQty: '99999999999999' }] };
+  const LARGE_QTY_SCENARIO = { lines: [{ expectedQty: '99999999999999' }] };
 
   test.each(['4', 'A', GTIN.A])('the scan %s asks for the quantity', (code) => {
     expect(startAtQuantityStep().scanCodes(code).outcome).toMatchObject({
@@ -65,11 +65,11 @@ describe('a barcode is never a quantity', () => {
   });
 
   test.each([GTIN.A.slice(1), '12345678'])('%s in the quantity field records nothing', (text) => {
-    expect(startAtQuantityStep(HUGE_LINE).enterText(text).captures).toEqual([]);
+    expect(startAtQuantityStep(LARGE_QTY_SCENARIO).enterText(text).captures).toEqual([]);
   });
 
   test("another item's barcode in the quantity field is a wrong item", () => {
-    expect(startAtQuantityStep(HUGE_LINE).enterText(GTIN.B).feedback.code).toBe('wrongItem');
+    expect(startAtQuantityStep(LARGE_QTY_SCENARIO).enterText(GTIN.B).feedback.code).toBe('wrongItem');
   });
 });
 

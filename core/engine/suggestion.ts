@@ -40,7 +40,7 @@ const getLotRemainder = (context: EngineContext, line: DocLine, { lotNo }: Entry
   least(context.worksheet.getRemainingQty(line), getCapacity(context, line, lotNo));
 
 /** How much of `maxQty` the open lines that the entry may be split over still expect. */
-function getJointRemainder(context: EngineContext, line: DocLine, entry: Entry, maxQty: Quantity): Quantity {
+function getCombinedRemainder(context: EngineContext, line: DocLine, entry: Entry, maxQty: Quantity): Quantity {
   let remainingQty = '0';
   for (const target of listTargetLines(context, line, entry)) {
     if (target !== line && !context.worksheet.isOpen(target)) continue;
@@ -62,8 +62,8 @@ function suggestAvailableQty(context: EngineContext, line: DocLine, entry: Entry
   const maxQty = least(getEntryAvailability(context, line, entry), ...labelQuantities);
   const lineQty = least(maxQty, getLotRemainder(context, line, entry));
   if (labelQuantities.length === 0 || lineQty === maxQty) return lineQty;
-  const jointQty = getJointRemainder(context, line, entry, maxQty);
-  return jointQty === maxQty || entry.palletId ? jointQty : lineQty;
+  const combinedQty = getCombinedRemainder(context, line, entry, maxQty);
+  return combinedQty === maxQty || entry.palletId ? combinedQty : lineQty;
 }
 
 /** Pallets are often posted one by one, so the previous one may no longer be among the captures. */

@@ -39,9 +39,9 @@ export function repeatsWholePallet(context: EngineContext, draft: Draft, { item,
 function findLineForRow(context: EngineContext, focusedLine: DocLine, row: StockRow): DocLine | undefined {
   if (isRowOfLine(row, focusedLine)) return focusedLine;
   const lines = context.worksheet.findLinesByItem(row.itemNo).filter((line) => isRowOfLine(row, line));
-  const takesRow = (line: DocLine) =>
+  const acceptsRow = (line: DocLine) =>
     isPositive(getCapacity(context, line)) && !(row.binCode && checkBinChoice(context, line, row.binCode));
-  return lines.find(takesRow) ?? lines[0];
+  return lines.find(acceptsRow) ?? lines[0];
 }
 
 function checkRow(context: EngineContext, line: DocLine, entry: Entry, rows: StockRow[]): Refusal | null {

@@ -45,7 +45,7 @@ export function findPendingEntries(
  */
 export function toMovements(kind: DocumentKind, line: DocLine, capture: Capture, inPosting: boolean): Movement[] {
   if (!isOutbound(kind) && !inPosting) return [];
-  const brought: Movement = {
+  const inboundMovement: Movement = {
     variantCode: line.variantCode,
     binCode: capture.binCode,
     lotNo: line.lotTracked ? capture.lotNo : null,
@@ -53,9 +53,11 @@ export function toMovements(kind: DocumentKind, line: DocLine, capture: Capture,
     palletId: line.palletTracked ? capture.palletId : null,
     qty: times(capture.qty, line.qtyPerUom),
   };
-  if (!isOutbound(kind)) return [brought];
-  const taken = { ...brought, qty: minus('0', brought.qty) };
-  return inPosting && line.toBinCode ? [taken, { ...brought, binCode: line.toBinCode }] : [taken];
+  if (!isOutbound(kind)) return [inboundMovement];
+  const outboundMovement = { ...inboundMovement, qty: minus('0', inboundMovement.qty) };
+  return inPosting && line.toBinCode
+    ? [outboundMovement, { ...inboundMovement, binCode: line.toBinCode }]
+    : [outboundMovement];
 }
 
 export const listMovements = (entries: readonly PendingEntry[]) =>
@@ -64,9 +66,10 @@ export const listMovements = (entries: readonly PendingEntry[]) =>
 /** Appends the movements as signed rows, so readers must sum the rows of one key. */
 export function applyMovements(stock: ItemStock, movements: readonly Movement[]): ItemStock {
   if (movements.length === 0) return stock;
-  const binsTrack = (field: 'lotNo' | 'palletId') => stock.bins.length === 0 || stock.bins.some((row) => row[field]);
-  const binsTrackLots = binsTrack('lotNo');
-  const binsTrackPallets = binsTrack('palletId');
+  const isTrackedByBin = (field: 'lotNo' | 'palletId') =>
+    stock.bins.length === 0 || stock.bins.some((row) => row[field]);
+  const binsTrackLots = isTrackedByBin('lotNo');
+  const binsTrackPallets = isTrackedByBin('palletId');
 
   const bins = [...stock.bins];
   const lots = [...stock.lots];

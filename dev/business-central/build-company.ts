@@ -1,7 +1,7 @@
 import { buildOrder, buildProductionDocuments, checkReferences } from './build-documents';
 import type { CompanyData, CompanyRecords, ItemData, LocationData, StockData } from './company-data';
 import { getRecord, joinKey, type CompanyState, type ItemRecord, type LocationRecord } from './company-state';
-import { EMPTY_DATE, FINEST_PRECISION, toCode } from './field-values';
+import { EMPTY_DATE, DEFAULT_QTY_PRECISION, toCode } from './field-values';
 import { StockTransaction } from './stock-transaction';
 
 const DEFAULT_LOCATION_CODE = 'MAIN';
@@ -27,7 +27,7 @@ function buildItem(data: ItemData, defaultOverReceiptPct: number): ItemRecord {
     itemNo: toCode(data.itemNo),
     name: data.name ?? `Item ${data.itemNo}`,
     baseUom,
-    qtyPrecision: data.qtyPrecision ?? FINEST_PRECISION,
+    qtyPrecision: data.qtyPrecision ?? DEFAULT_QTY_PRECISION,
     gtin: data.gtin ?? '',
     units: [{ uom: baseUom, qtyPerUom: 1 }, ...otherUnits],
     references: data.references ?? [],

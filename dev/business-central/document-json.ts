@@ -8,7 +8,7 @@ import {
   type ItemRecord,
   type LineRecord,
 } from './company-state';
-import { addPercent, FINEST_PRECISION, roundDecimal, roundDown } from './field-values';
+import { addPercent, DEFAULT_QTY_PRECISION, roundDecimal, roundDown } from './field-values';
 
 export type DocumentJson = z.input<typeof documentJson>;
 export type LineJson = DocumentJson['lines'][number];
@@ -19,7 +19,7 @@ const getOutstandingQty = (line: LineRecord) => roundDecimal(line.qty - line.pos
 export const isLineOpen = (line: LineRecord) => getOutstandingQty(line) > 0;
 
 const getQtyPrecision = (line: LineRecord, item: ItemRecord) =>
-  line.uom === item.baseUom ? item.qtyPrecision : FINEST_PRECISION;
+  line.uom === item.baseUom ? item.qtyPrecision : DEFAULT_QTY_PRECISION;
 
 function getMaxQty(document: DocumentRecord, line: LineRecord, item: ItemRecord): number {
   if (line.pickedQty !== null) return roundDecimal(line.pickedQty - line.postedQty);

@@ -2,7 +2,7 @@
 
 const DECIMAL_SCALE = 100_000;
 
-export const FINEST_PRECISION = 0.00001;
+export const DEFAULT_QTY_PRECISION = 0.00001;
 export const EMPTY_DATE = '0001-01-01';
 
 export const roundDecimal = (value: number) => Math.round(value * DECIMAL_SCALE) / DECIMAL_SCALE;

@@ -31,6 +31,7 @@ test('a document of 5,000 lines lists no item twice', () => {
 
 test('every document can be posted in full, also with consumption before its pick', async () => {
   const { company, erp } = await startFixture(generateCompany({ ...OPTIONS, itemCount: 7 }));
-  for (const document of company.listDocuments().reverse()) await erp.post(createCompletePosting(company, document));
+  for (const document of company.listDocuments().reverse())
+    await erp.postDocument(createCompletePosting(company, document));
   expect(company.listDocuments()).toEqual([]);
 });

@@ -96,7 +96,9 @@ test('a lot on an item without tracking is rejected', async () => {
   const { erp, getDocument } = await startFixture();
   const document = getDocument('receive', 'PO-PLAIN');
   document.lines[0].lotTracked = true;
-  await expect(erp.post(createPosting(document, [{ lotNo: 'L1', qty: '1' }]))).rejects.toThrow('Item Tracking Code');
+  await expect(erp.postDocument(createPosting(document, [{ lotNo: 'L1', qty: '1' }]))).rejects.toThrow(
+    'Item Tracking Code',
+  );
 });
 
 test('a date for a lot that is known without one is rejected', async () => {
@@ -108,7 +110,7 @@ test('a date for a lot that is known without one is rejected', async () => {
 
 test('a posting date in a closed period is rejected', async () => {
   const { erp, createReceipt } = await startFixture({ ...TEST_COMPANY, allowPostingFrom: '2027-02-01' });
-  await expect(erp.post(createReceipt())).rejects.toThrow('not within your range of allowed posting dates');
+  await expect(erp.postDocument(createReceipt())).rejects.toThrow('not within your range of allowed posting dates');
 });
 
 test.each([
@@ -126,9 +128,11 @@ test.each([
 describe('limits', () => {
   test('the over-receipt tolerance applies to the ordered quantity', async () => {
     const { erp, createReceipt } = await startFixture({ ...TEST_COMPANY, overReceiptPct: 20 });
-    await erp.post(createReceipt('9'));
-    await expect(erp.post(createReceipt('4'))).rejects.toThrow('You cannot post more than 3 PCS of item PLAIN.');
-    expect(await erp.post(createReceipt('3'))).toMatchObject({ document: null });
+    await erp.postDocument(createReceipt('9'));
+    await expect(erp.postDocument(createReceipt('4'))).rejects.toThrow(
+      'You cannot post more than 3 PCS of item PLAIN.',
+    );
+    expect(await erp.postDocument(createReceipt('3'))).toMatchObject({ document: null });
   });
 
   test("the over-receipt maximum is rounded down to the line's precision", async () => {
@@ -237,13 +241,13 @@ describe('a posting is stale after', () => {
     const { company, erp, createReceipt } = await startFixture();
     const posting = createReceipt();
     changeDocument(company, posting.payload.documentId);
-    await expect(erp.post(posting)).rejects.toMatchObject({ kind: 'stale' });
+    await expect(erp.postDocument(posting)).rejects.toMatchObject({ kind: 'stale' });
   });
 
   test('another posting on the same line', async () => {
     const { erp, createReceipt } = await startFixture();
     const [first, second] = [createReceipt(), createReceipt()];
-    await erp.post(first);
-    await expect(erp.post(second)).rejects.toMatchObject({ kind: 'stale' });
+    await erp.postDocument(first);
+    await expect(erp.postDocument(second)).rejects.toMatchObject({ kind: 'stale' });
   });
 });

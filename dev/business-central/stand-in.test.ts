@@ -10,8 +10,11 @@ describe('faults', () => {
     const { standIn, erp, createReceipt } = await startFixture();
     standIn.injectFault('post', { type: 'reject', message: 'Vendor is blocked.' });
     await erp.listLocations();
-    await expect(erp.post(createReceipt())).rejects.toMatchObject({ kind: 'rejected', message: 'Vendor is blocked.' });
-    expect(await erp.post(createReceipt())).toMatchObject({ state: 'posted' });
+    await expect(erp.postDocument(createReceipt())).rejects.toMatchObject({
+      kind: 'rejected',
+      message: 'Vendor is blocked.',
+    });
+    expect(await erp.postDocument(createReceipt())).toMatchObject({ state: 'posted' });
   });
 
   test('chooseFault is told the operation of each request', async () => {
@@ -19,7 +22,7 @@ describe('faults', () => {
     const chooseFault = vi.fn(() => null);
     standIn.configure({ chooseFault });
     await erp.listLocations();
-    await erp.post(createReceipt());
+    await erp.postDocument(createReceipt());
     await erp.voidPosting(createReceipt().id, OPERATOR_EMAIL);
     expect(chooseFault.mock.calls.map(([operation]) => operation)).toEqual(['read', 'post', 'void']);
   });
@@ -28,18 +31,18 @@ describe('faults', () => {
     const { standIn, erp, createReceipt } = await startFixture();
     const posting = createReceipt();
     standIn.configure({ postingRejection: 'The period is closed.' });
-    await expect(erp.post(posting)).rejects.toThrow('The period is closed.');
-    await expect(erp.post(posting)).rejects.toThrow('The period is closed.');
+    await expect(erp.postDocument(posting)).rejects.toThrow('The period is closed.');
+    await expect(erp.postDocument(posting)).rejects.toThrow('The period is closed.');
     standIn.configure({ postingRejection: null });
-    expect(await erp.post(posting)).toMatchObject({ state: 'posted' });
+    expect(await erp.postDocument(posting)).toMatchObject({ state: 'posted' });
   });
 
   test('postingRejection does not apply to a replay', async () => {
     const { standIn, erp, createReceipt } = await startFixture();
     const posting = createReceipt();
-    await erp.post(posting);
+    await erp.postDocument(posting);
     standIn.configure({ postingRejection: 'The period is closed.' });
-    expect(await erp.post(posting)).toMatchObject({ state: 'posted' });
+    expect(await erp.postDocument(posting)).toMatchObject({ state: 'posted' });
   });
 
   test('requests beyond the rate limit are throttled until the window has moved on', async () => {
@@ -57,8 +60,8 @@ describe('switches for the soak', () => {
   test('without checkPostingId a replay is posted twice', async () => {
     const { company, erp, createReceipt } = await startFixture(TEST_COMPANY, { settings: { checkPostingId: false } });
     const posting = createReceipt();
-    await erp.post(posting);
-    await erp.post(posting);
+    await erp.postDocument(posting);
+    await erp.postDocument(posting);
     expect(company.getLedger()).toHaveLength(2);
   });
 
@@ -66,8 +69,8 @@ describe('switches for the soak', () => {
     const { company, erp, createReceipt } = await startFixture(TEST_COMPANY, { settings: { voidClaimsId: false } });
     const [original, replacement] = [createReceipt(), createReceipt()];
     await erp.voidPosting(original.id, OPERATOR_EMAIL);
-    await erp.post(replacement);
-    await erp.post(original);
+    await erp.postDocument(replacement);
+    await erp.postDocument(original);
     expect(company.getLedger()).toHaveLength(2);
   });
 });
@@ -83,17 +86,17 @@ describe('the state file', () => {
     const stateFile = createStateFilePath();
     const first = await startFixture(TEST_COMPANY, { stateFile });
     const posting = first.createReceipt();
-    const outcome = await first.erp.post(posting);
+    const outcome = await first.erp.postDocument(posting);
 
     const second = await startFixture({}, { stateFile });
-    expect(await second.erp.post(posting)).toEqual(outcome);
+    expect(await second.erp.postDocument(posting)).toEqual(outcome);
     expect(second.company.getLedger()).toEqual(first.company.getLedger());
   });
 
   test('is overwritten by a reset', async () => {
     const stateFile = createStateFilePath();
     const first = await startFixture(TEST_COMPANY, { stateFile });
-    await first.erp.post(first.createReceipt());
+    await first.erp.postDocument(first.createReceipt());
     first.company.reset(TEST_COMPANY);
 
     const second = await startFixture(TEST_COMPANY, { stateFile });

@@ -10,7 +10,7 @@ const startSample = () => startFixture(createSampleCompany(TODAY));
 
 test('the connection test finds no fault with the sample settings', async () => {
   const { erp } = await startSample();
-  expect(await erp.diagnose(SAMPLE_SETTINGS)).toEqual([]);
+  expect(await erp.testConnection(SAMPLE_SETTINGS)).toEqual([]);
 });
 
 test.each(DOCUMENT_KINDS)('the default location has at least three %s documents', async (kind) => {
@@ -22,7 +22,7 @@ test.each(DOCUMENT_KINDS)('the default location has at least three %s documents'
 test('every document except the one with a serial-tracked line can be posted in full', async () => {
   const { company, erp } = await startSample();
   const documents = company.listDocuments().filter(({ lines }) => lines.every((line) => !line.unsupported));
-  for (const document of documents) await erp.post(createCompletePosting(company, document));
+  for (const document of documents) await erp.postDocument(createCompletePosting(company, document));
   expect(company.listDocuments()).toMatchObject([{ number: 'PO-1005', lines: [{}, { unsupported: 'serialTracked' }] }]);
 });
 

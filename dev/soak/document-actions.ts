@@ -8,7 +8,7 @@ import type { Approver, PostResult } from '../../src/lib/handheld/types/document
 import type { LineView, WorkInput, WorkSession } from '../../src/lib/work/types';
 import { openWorkSession } from '../../src/lib/work/work-session';
 import { SUPERVISOR } from '../sample/accounts';
-import { EXPIRY_DATE, getGtin, LOT_NOS } from './office';
+import { EXPIRY_DATE, getGtin, LOT_NOS } from './erp-user-simulator';
 import { getApprover, signIn, type User } from './user';
 
 const SUPPLIER_GS1_PREFIX = '9529999';
@@ -84,10 +84,10 @@ async function withSession(user: User, documentId: string, task: (session: WorkS
 }
 
 async function pressPost({ handheld, simulation }: User, documentId: string, approver?: Approver): Promise<PostResult> {
-  const post = () => handheld.documents.postDocument(documentId, approver);
-  if (!simulation.faults.shouldInject('postPressedTwice')) return post();
-  const [result] = await Promise.all([post(), post()]);
-  return result.outcome === 'queued' ? post() : result;
+  const submitPost = () => handheld.documents.postDocument(documentId, approver);
+  if (!simulation.faults.shouldInject('postPressedTwice')) return submitPost();
+  const [result] = await Promise.all([submitPost(), submitPost()]);
+  return result.outcome === 'queued' ? submitPost() : result;
 }
 
 /** Answers what Post asks. If entries remain unposted, the user's next step returns to the document. */
@@ -104,12 +104,12 @@ export async function postDocument(user: User, documentId: string): Promise<void
 }
 
 export async function workOnDocument(user: User, documentId: string): Promise<void> {
-  const { faults, office, random } = user.simulation;
+  const { faults, erpUser, random } = user.simulation;
   await withSession(user, documentId, (session) => scanLines(user, session));
 
   const changeInErp = () => {
-    if (faults.shouldInject('erpQuantityChanged')) office.changeQuantity(documentId);
-    if (faults.shouldInject('erpLineClosed')) office.closeLine(documentId);
+    if (faults.shouldInject('erpQuantityChanged')) erpUser.changeQuantity(documentId);
+    if (faults.shouldInject('erpLineClosed')) erpUser.closeLine(documentId);
   };
   // Before Post the handheld finds the change. After it, only the ERP can.
   const changesBeforePost = random.getBoolean(0.5);

@@ -3,14 +3,14 @@ import type { RandomFault } from './faults';
 import { ERP_TIMEOUT_MS } from './server-cluster';
 import type { Simulation } from './simulation';
 
-const LATE_MS = ERP_TIMEOUT_MS + 200;
+const INJECTED_DELAY_MS = ERP_TIMEOUT_MS + 200;
 
 const REQUEST_FAULTS: [RandomFault, Fault][] = [
   ['erpRequestDropped', { type: 'dropRequest' }],
   ['erpResponseDropped', { type: 'dropReply' }],
   ['erpGatewayTimeout', { type: 'gatewayTimeout' }],
-  ['erpRequestLate', { type: 'delayRequest', delayMs: LATE_MS }],
-  ['erpResponseLate', { type: 'delayReply', delayMs: LATE_MS }],
+  ['erpRequestLate', { type: 'delayRequest', delayMs: INJECTED_DELAY_MS }],
+  ['erpResponseLate', { type: 'delayReply', delayMs: INJECTED_DELAY_MS }],
   ['erpLock', { type: 'lock' }],
   ['erp429', { type: 'throttle', retryAfterSeconds: 0 }],
   ['erp503', { type: 'outage' }],

@@ -6,7 +6,7 @@ import type { Simulation } from './simulation';
 
 const MAX_OFFLINE_MS = 60_000;
 /** Longer than a handheld's request timeout. */
-const LATE_MS = 12_000;
+const INJECTED_DELAY_MS = 12_000;
 /** A held request occupies one of the ERP's five slots. */
 const MAX_HOLDS_IN_ERP = 2;
 const POSTING_ACTION_PATH = /^\/postings\/([\w-]+)\/(void|retry)$/;
@@ -69,44 +69,46 @@ export class FaultyNetwork {
 
   private async sendWithFaults(request: ServerRequest): Promise<Response> {
     const { faults, heldPostings } = this.simulation;
-    const send = () => this.sendToServer(request);
+    const sendRequest = () => this.sendToServer(request);
     const postingId = request.headers['idempotency-key'];
-    if (postingId) return this.sendPosting(postingId, send);
-    if (request.path === routes.refresh.path) return this.sendRefresh(send);
+    if (postingId) return this.sendPosting(postingId, sendRequest);
+    if (request.path === routes.refresh.path) return this.sendRefresh(sendRequest);
 
     const actionPostingId = POSTING_ACTION_PATH.exec(request.path)?.[1];
     if (actionPostingId) {
       await heldPostings.startRace(actionPostingId);
-      if (faults.shouldInject('actionResponseDropped')) return send().then(dropConnection);
+      if (faults.shouldInject('actionResponseDropped')) return sendRequest().then(dropConnection);
     }
-    return this.sendAnyRequest(send);
+    return this.sendAnyRequest(sendRequest);
   }
 
-  private async sendRefresh(send: SendRequest): Promise<Response> {
-    if (this.simulation.faults.shouldInject('refreshResponseDropped')) return send().then(dropConnection);
-    const response = await this.sendAnyRequest(send);
+  private async sendRefresh(sendRequest: SendRequest): Promise<Response> {
+    if (this.simulation.faults.shouldInject('refreshResponseDropped')) return sendRequest().then(dropConnection);
+    const response = await this.sendAnyRequest(sendRequest);
     this.isAccessTokenExpired = false;
     return response;
   }
 
-  private async sendPosting(postingId: string, send: SendRequest): Promise<Response> {
+  private async sendPosting(postingId: string, sendRequest: SendRequest): Promise<Response> {
     const { faults, heldPostings } = this.simulation;
     const hold = heldPostings.getHold(postingId);
     if (hold) {
       if (++hold.requestCount <= MAX_ATTEMPTS) dropConnection();
-      return heldPostings.startRace(postingId).then(send);
+      return heldPostings.startRace(postingId).then(sendRequest);
     }
     if (faults.shouldInject('postingHeldBeforeServer')) {
-      return heldPostings.holdPosting(postingId, 'beforeServer').released.then(send);
+      return heldPostings.holdPosting(postingId, 'beforeServer').released.then(sendRequest);
     }
     if (heldPostings.countHolds('inErp') < MAX_HOLDS_IN_ERP && faults.shouldInject('postingHeldInErp')) {
       heldPostings.holdPosting(postingId, 'inErp');
-      return send();
+      return sendRequest();
     }
-    return faults.shouldInject('postingResponseDropped') ? send().then(dropConnection) : this.sendAnyRequest(send);
+    return faults.shouldInject('postingResponseDropped')
+      ? sendRequest().then(dropConnection)
+      : this.sendAnyRequest(sendRequest);
   }
 
-  private async sendAnyRequest(send: SendRequest): Promise<Response> {
+  private async sendAnyRequest(sendRequest: SendRequest): Promise<Response> {
     const { clock, faults } = this.simulation;
     if (faults.shouldInject('requestDropped')) dropConnection();
     if (faults.shouldInject('captivePortal')) return new Response('<html>Sign in to the Wi-Fi</html>');
@@ -114,10 +116,10 @@ export class FaultyNetwork {
     if (faults.shouldInject('proxy429')) {
       return Response.json({ code: 'tooManyRequests', message: 'Too many requests.' }, { status: 429 });
     }
-    if (faults.shouldInject('requestLate')) await clock.sleep(LATE_MS);
-    const response = await send();
+    if (faults.shouldInject('requestLate')) await clock.sleep(INJECTED_DELAY_MS);
+    const response = await sendRequest();
     if (faults.shouldInject('responseDropped')) dropConnection();
-    if (faults.shouldInject('responseLate')) await clock.sleep(LATE_MS);
+    if (faults.shouldInject('responseLate')) await clock.sleep(INJECTED_DELAY_MS);
     return response;
   }
 }

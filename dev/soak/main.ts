@@ -33,7 +33,7 @@ function printFindings(title: string, findings: unknown[]) {
 }
 
 function printResult(result: SoakResult) {
-  const { actionCounts, doubles, faultCounts, ledger, losses, stuckItems } = result;
+  const { actionCounts, duplicates, faultCounts, ledger, losses, stuckItems } = result;
   printCounts('Faults', faultCounts);
   printCounts('Queue actions', actionCounts);
   printCounts(
@@ -41,14 +41,14 @@ function printResult(result: SoakResult) {
     DOCUMENT_KINDS.map((kind) => [kind, ledger.filter((entry) => entry.kind === kind).length] as const),
   );
   printFindings('Lost', losses);
-  printFindings('Doubled', doubles);
+  printFindings('Doubled', duplicates);
   printFindings('Stuck', stuckItems);
   printFindings('Unexpected error', result.unexpectedErrors);
   const summary = {
     postings: result.postedCount,
     faults: [...faultCounts.values()].reduce((total, count) => total + count, 0),
     lost: losses.length,
-    doubled: doubles.length,
+    doubled: duplicates.length,
     stuck: stuckItems.length,
   };
   console.log(JSON.stringify(summary));
@@ -73,7 +73,7 @@ async function main() {
   });
   if (result.postedCount < postings) result.unexpectedErrors.push(`The run stalled at ${result.postedCount} postings.`);
   printResult(result);
-  const findings = [result.losses, result.doubles, result.stuckItems, result.unexpectedErrors];
+  const findings = [result.losses, result.duplicates, result.stuckItems, result.unexpectedErrors];
   process.exitCode = findings.some((list) => list.length > 0) ? 1 : 0;
 }
 

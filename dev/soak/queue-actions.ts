@@ -8,7 +8,7 @@ async function acceptReopened({ handheld }: User, result: ReopenResult) {
 /** Writes off only what the ERP has really closed, so that a wrong row ends as stuck and cannot hide a loss. */
 async function writeOffClosedWork({ handheld, simulation }: User, { id, documentId }: QueueRow) {
   const entries = await handheld.queue.listEntries(id);
-  if (entries.some(({ line }) => simulation.office.isLineOpen(documentId, line.id))) {
+  if (entries.some(({ line }) => simulation.erpUser.isLineOpen(documentId, line.id))) {
     return handheld.documents.refreshDocuments();
   }
   const bookings = entries.map(({ capture }) => ({ ...capture, documentId }));

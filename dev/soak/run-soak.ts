@@ -3,7 +3,7 @@ import { startBusinessCentral } from '../business-central/stand-in';
 import { createErpFaultChooser } from './erp-faults';
 import { Faults } from './faults';
 import { HeldPostings } from './held-postings';
-import { createSoakCompany, Office } from './office';
+import { createSoakCompany, ErpUserSimulator } from './erp-user-simulator';
 import { createRandom } from './random';
 import { ScanLog } from './scan-log';
 import { ServerCluster } from './server-cluster';
@@ -31,7 +31,7 @@ async function runWorkPhase(simulation: Simulation, devices: SimulatedDevice[], 
   let postedCount = 0;
   let deadline = simulation.clock.now().getTime() + STALL_TIMEOUT_MS;
   const progressTimer = setInterval(() => {
-    simulation.office.releaseOrders();
+    simulation.erpUser.releaseOrders();
     const currentCount = countPosted(simulation);
     if (currentCount === postedCount) return;
     postedCount = currentCount;
@@ -95,7 +95,7 @@ export async function runSoak(options: SoakOptions): Promise<SoakResult> {
     erp,
     unexpectedErrors,
     faults: new Faults(random),
-    office: new Office(erp.company, random),
+    erpUser: new ErpUserSimulator(erp.company, random),
     cluster: new ServerCluster(erp.url, random, (error) => unexpectedErrors.push(error)),
     heldPostings: new HeldPostings(clock, random),
     scanLog: new ScanLog(),
@@ -104,7 +104,7 @@ export async function runSoak(options: SoakOptions): Promise<SoakResult> {
   };
   const devices = Array.from({ length: DEVICE_COUNT }, () => new SimulatedDevice(simulation));
   try {
-    simulation.office.releaseOrders();
+    simulation.erpUser.releaseOrders();
     await simulation.cluster.start();
     erp.configure({ chooseFault: createErpFaultChooser(simulation) });
     await runWorkPhase(simulation, devices, options);

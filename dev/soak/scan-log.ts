@@ -43,13 +43,13 @@ export class ScanLog {
   }
 
   /** Describes each line and lot whose total in `ledger` is too low (lost) or too high (doubled). */
-  compareWithLedger(ledger: Booking[]): { losses: string[]; doubles: string[] } {
+  compareWithLedger(ledger: Booking[]): { losses: string[]; duplicates: string[] } {
     const ledgerTotals = sumByKey(ledger.map((booking) => ({ key: toKey(booking), qty: toQuantity(booking.qty) })));
     const confirmedTotals = sumByKey(this.changes.filter(({ state }) => state === 'confirmed'));
     const changesInDoubt = this.changes.filter(({ state }) => state === 'inDoubt');
 
     const losses: string[] = [];
-    const doubles: string[] = [];
+    const duplicates: string[] = [];
     for (const key of new Set([...confirmedTotals.keys(), ...ledgerTotals.keys()])) {
       const actual = ledgerTotals.get(key) ?? '0';
       const expected = confirmedTotals.get(key) ?? '0';
@@ -57,9 +57,9 @@ export class ScanLog {
         .filter((change) => change.key === key)
         .reduce((totals, { qty }) => totals.flatMap((total) => [total, plus(total, qty)]), [expected]);
       if (validTotals.includes(actual)) continue;
-      (exceeds(actual, expected) ? doubles : losses).push(`${key}: expected ${expected}, booked ${actual}`);
+      (exceeds(actual, expected) ? duplicates : losses).push(`${key}: expected ${expected}, booked ${actual}`);
     }
-    return { losses, doubles };
+    return { losses, duplicates };
   }
 
   private async recordChanges(bookings: Booking[], applyChanges: () => Promise<boolean>): Promise<void> {

@@ -12,7 +12,7 @@ const SERVER_COUNT = 2;
 /** The servers' clocks run this many times faster than real time, so that tokens and leases expire during a run. */
 const TIME_SCALE = 5;
 const REQUESTS_PER_MINUTE = 100_000;
-const HUNG_REQUEST_MS = 60_000;
+const REQUEST_TIMEOUT_MS = 60_000;
 
 /** In real time. */
 export const ERP_TIMEOUT_MS = 2_000;
@@ -64,9 +64,9 @@ export class ServerCluster {
     if (postingId) this.serversByPostingId.set(postingId, server);
 
     const description = `${options.method} ${options.path}`;
-    const outgoing = request(server.url, { ...options, timeout: HUNG_REQUEST_MS }).end(body);
+    const outgoing = request(server.url, { ...options, timeout: REQUEST_TIMEOUT_MS }).end(body);
     outgoing.on('timeout', () => {
-      this.reportError(`${description} was not answered within ${HUNG_REQUEST_MS} ms.`);
+      this.reportError(`${description} was not answered within ${REQUEST_TIMEOUT_MS} ms.`);
       outgoing.destroy();
     });
     // An error after the headers rejects `readText`; without a listener it would also end the process.

@@ -12,7 +12,7 @@ const MAX_REQUEST_AGE_MS = 5_000;
 export class SimulatedClock extends ManualClock {
   /** Oldest first. */
   private readonly trackedRequests = new Set<{ startMs: number }>();
-  private readonly ticker = setInterval(() => this.runTick(), REAL_TICK_MS);
+  private readonly tickTimer = setInterval(() => this.runTick(), REAL_TICK_MS);
 
   sleep(durationMs: number): Promise<void> {
     return new Promise((resolve) => this.after(durationMs, resolve));
@@ -30,7 +30,7 @@ export class SimulatedClock extends ManualClock {
   }
 
   stop(): void {
-    clearInterval(this.ticker);
+    clearInterval(this.tickTimer);
   }
 
   private runTick(): void {

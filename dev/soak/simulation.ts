@@ -1,7 +1,7 @@
 import type { BusinessCentralStandIn } from '../business-central/stand-in';
 import type { Faults } from './faults';
 import type { HeldPostings } from './held-postings';
-import type { Office } from './office';
+import type { ErpUserSimulator } from './erp-user-simulator';
 import type { Random } from './random';
 import type { ScanLog } from './scan-log';
 import type { ServerCluster } from './server-cluster';
@@ -13,7 +13,7 @@ export interface Simulation {
   random: Random;
   faults: Faults;
   erp: BusinessCentralStandIn;
-  office: Office;
+  erpUser: ErpUserSimulator;
   cluster: ServerCluster;
   heldPostings: HeldPostings;
   scanLog: ScanLog;

@@ -11,7 +11,7 @@ import { isSupervisor, signIn, type User } from './user';
 
 const MAX_QUEUED_COUNT = 3;
 const MAX_PAUSE_MS = 3_000;
-const SUPERVISOR_SHARE = 0.2;
+const SUPERVISOR_PROBABILITY = 0.2;
 const RECENT_DOCUMENT_COUNT = 50;
 
 const listDocuments = async ({ documents }: Handheld) =>
@@ -26,12 +26,12 @@ export async function listOutstandingWork(handheld: Handheld) {
 }
 
 /** A user normally avoids a document that a colleague has started since their list was current. */
-function pickDocument({ faults, office, random, startedDocumentIds }: Simulation, documents: DocumentSummary[]) {
+function pickDocument({ faults, erpUser, random, startedDocumentIds }: Simulation, documents: DocumentSummary[]) {
   const sharesDocument = faults.shouldInject('sameDocument');
   const recentIds = new Set(startedDocumentIds.slice(sharesDocument ? -10 : -RECENT_DOCUMENT_COUNT));
   return random.pickOne(
     documents.filter(
-      ({ id, status }) => status === 'open' && office.isDocumentOpen(id) && recentIds.has(id) === sharesDocument,
+      ({ id, status }) => status === 'open' && erpUser.isDocumentOpen(id) && recentIds.has(id) === sharesDocument,
     ),
   );
 }
@@ -64,12 +64,12 @@ async function pickRow({ handheld, simulation: { random } }: User) {
   );
 }
 
-async function doWork(user: User) {
+async function runUserAction(user: User) {
   const { handheld, simulation } = user;
   const { random } = simulation;
   const { account, queuedCount } = handheld.getStatus();
   const isShiftChange = random.getBoolean(0.01);
-  if (!account || isShiftChange) return signIn(user, random.getBoolean(SUPERVISOR_SHARE) ? SUPERVISOR : OPERATOR);
+  if (!account || isShiftChange) return signIn(user, random.getBoolean(SUPERVISOR_PROBABILITY) ? SUPERVISOR : OPERATOR);
 
   const row = random.getBoolean(0.3) && (await pickRow(user));
   if (row) return runRandomAction(user, row);
@@ -102,6 +102,7 @@ async function runStep<Result>(simulation: Simulation, device: SimulatedDevice, 
   }
 }
 
-export const runWorkStep = (simulation: Simulation, device: SimulatedDevice) => runStep(simulation, device, doWork);
+export const runWorkStep = (simulation: Simulation, device: SimulatedDevice) =>
+  runStep(simulation, device, runUserAction);
 export const runFinishStep = (simulation: Simulation, device: SimulatedDevice) =>
   runStep(simulation, device, finishWork);

@@ -23,7 +23,7 @@ test('a badge needs a device token', async () => {
 
 test("a badge does not work on another company's device", async () => {
   const server = await startTestServer();
-  const { deviceToken } = (await server.signInOutsider()).session;
+  const { deviceToken } = (await server.signInToOtherCompany()).session;
   await expectError(signInWithBadge(server, { deviceToken }), 'wrongBadgeOrPin');
 });
 

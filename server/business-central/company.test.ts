@@ -66,7 +66,7 @@ describe('reading', () => {
 describe('posting', () => {
   test('returns the posted numbers, the remainder and the new stock', async () => {
     const { erp, createReceipt } = await startFixture();
-    expect(await erp.post(createReceipt('4'))).toMatchObject({
+    expect(await erp.postDocument(createReceipt('4'))).toMatchObject({
       state: 'posted',
       erpNumbers: ['RCPT-100001'],
       document: { lines: [{ expectedQty: '6' }] },
@@ -76,14 +76,14 @@ describe('posting', () => {
 
   test("reaches only the connection's company, although a copy of it has the same document ids", async () => {
     const { standIn, gateway, createReceipt } = await startFixture(TEST_COMPANY, { secondData: TEST_COMPANY });
-    await gateway.connect(SECOND_COMPANY_CONNECTION).post(createReceipt());
+    await gateway.connect(SECOND_COMPANY_CONNECTION).postDocument(createReceipt());
     expect(standIn.secondCompany.getLedger()).toHaveLength(1);
     expect(standIn.company.getLedger()).toEqual([]);
   });
 
   test('returns no document when nothing is left open', async () => {
     const { erp, createReceipt } = await startFixture();
-    expect(await erp.post(createReceipt('10'))).toMatchObject({ state: 'posted', document: null });
+    expect(await erp.postDocument(createReceipt('10'))).toMatchObject({ state: 'posted', document: null });
   });
 
   test('records the lot, the expiry date, the posting date and the operator', async () => {
@@ -121,7 +121,7 @@ describe('posting', () => {
 
   test("truncates an e-mail address to the operator field's length", async () => {
     const { company, erp, createReceipt } = await startFixture();
-    await erp.post({ ...createReceipt(), operator: 'a'.repeat(254) });
+    await erp.postDocument({ ...createReceipt(), operator: 'a'.repeat(254) });
     expect(company.getPostings()[0].operator).toHaveLength(250);
   });
 });
@@ -130,7 +130,7 @@ describe('a posting id', () => {
   test('that is replayed returns the first outcome and posts nothing', async () => {
     const { company, erp, createReceipt } = await startFixture();
     const posting = createReceipt();
-    const [first, second] = await Promise.all([erp.post(posting), erp.post(posting)]);
+    const [first, second] = await Promise.all([erp.postDocument(posting), erp.postDocument(posting)]);
     expect(second).toEqual(first);
     expect(company.getLedger()).toHaveLength(1);
   });
@@ -138,22 +138,24 @@ describe('a posting id', () => {
   test('that is reused with another payload is refused', async () => {
     const { erp, createReceipt } = await startFixture();
     const posting = createReceipt('4');
-    await erp.post(posting);
-    await expect(erp.post({ ...createReceipt('1'), id: posting.id })).rejects.toMatchObject({ kind: 'idReused' });
+    await erp.postDocument(posting);
+    await expect(erp.postDocument({ ...createReceipt('1'), id: posting.id })).rejects.toMatchObject({
+      kind: 'idReused',
+    });
   });
 
   test('that is voided can never post', async () => {
     const { company, erp, createReceipt } = await startFixture();
     const posting = createReceipt();
     expect(await erp.voidPosting(posting.id, OPERATOR_EMAIL)).toEqual({ state: 'voided' });
-    expect(await erp.post(posting)).toEqual({ state: 'voided' });
+    expect(await erp.postDocument(posting)).toEqual({ state: 'voided' });
     expect(company.getLedger()).toEqual([]);
   });
 
   test('that is posted is reported as posted by a void', async () => {
     const { erp, createReceipt } = await startFixture();
     const posting = createReceipt();
-    const outcome = await erp.post(posting);
+    const outcome = await erp.postDocument(posting);
     expect(await erp.voidPosting(posting.id, OPERATOR_EMAIL)).toEqual(outcome);
   });
 
@@ -161,7 +163,7 @@ describe('a posting id', () => {
     const { standIn, erp, createReceipt } = await startFixture();
     const posting = createReceipt();
     standIn.injectFault('post', { type });
-    await expect(erp.post(posting)).rejects.toMatchObject({ kind: 'unavailable' });
+    await expect(erp.postDocument(posting)).rejects.toMatchObject({ kind: 'unavailable' });
     expect(await erp.findPosting(posting.id)).toMatchObject({ state: 'posted', erpNumbers: ['RCPT-100001'] });
   });
 
@@ -169,7 +171,7 @@ describe('a posting id', () => {
     const { standIn, erp, createReceipt } = await startFixture();
     const posting = createReceipt();
     standIn.injectFault('post', { type });
-    await expect(erp.post(posting)).rejects.toMatchObject({ kind: 'unavailable' });
+    await expect(erp.postDocument(posting)).rejects.toMatchObject({ kind: 'unavailable' });
     expect(await erp.findPosting(posting.id)).toBeNull();
   });
 
@@ -178,7 +180,7 @@ describe('a posting id', () => {
     const posting = createReceipt();
     const release = createDeferred();
     const triggered = standIn.injectFault('post', { type: 'delayRequest', until: release.promise });
-    const request = erp.post(posting);
+    const request = erp.postDocument(posting);
     await triggered;
     advanceTime(30_000);
     await expect(request).rejects.toMatchObject({ kind: 'unavailable' });

@@ -6,7 +6,7 @@ import { diagnoseConnection } from './diagnosis';
 import { toLocationContents } from './location-contents';
 import type { ODataClient } from './odata-client';
 import { toWirePayload } from './posting-payload';
-import { parseContent } from './replies';
+import { parseJsonField } from './replies';
 import type { RequestClass } from './request-scheduler';
 import { buildEntitySetPath, buildFilterQuery, type Filter } from './urls';
 import * as wire from './wire';
@@ -15,7 +15,7 @@ type RecordSet = Exclude<wire.EntitySet, 'setups' | 'postings'>;
 
 function toOutcome({ state, result }: wire.PostingRow): ErpOutcome {
   if (state === 'voided') return { state };
-  const { erpNumbers, document = null, stock } = parseContent(wire.resultJson, result);
+  const { erpNumbers, document = null, stock } = parseJsonField(wire.resultJson, result);
   return { state, erpNumbers, document, stock };
 }
 
@@ -51,7 +51,7 @@ export class BusinessCentralCompany implements Erp {
     return stock ?? { itemNo: filter.itemNo, bins: [], lots: [] };
   }
 
-  async post(posting: ErpPosting) {
+  async postDocument(posting: ErpPosting) {
     const { id, payloadHash, operator } = posting;
     return this.claimPostingId({
       id,
@@ -71,7 +71,7 @@ export class BusinessCentralCompany implements Erp {
     return this.claimPostingId({ id, state: 'voided', payloadHash: '', operator, payload: '' });
   }
 
-  diagnose(settings: CompanySettings) {
+  testConnection(settings: CompanySettings) {
     const readSetup = async () => (await this.readRows('setups', {}, z.unknown(), 'lookup'))[0];
     return diagnoseConnection({ readSetup, listLocations: () => this.listLocations() }, settings);
   }
@@ -84,7 +84,7 @@ export class BusinessCentralCompany implements Erp {
 
   private async readRecords<Set extends RecordSet, Value>(set: Set, filter: Filter<Set>, schema: z.ZodType<Value>) {
     const records = await this.readRows(set, filter, wire.recordRow, 'lookup');
-    return records.map((record) => parseContent(schema, record.recordJson));
+    return records.map((record) => parseJsonField(schema, record.recordJson));
   }
 
   private async readRows<Set extends wire.EntitySet, Row>(

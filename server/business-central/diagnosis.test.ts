@@ -8,7 +8,7 @@ async function runDiagnosis({ setupFault = null, connection = {}, settings = {},
   const { createGateway } = await startFixture({ ...TEST_COMPANY, ...data }, { settings: { setupFault } });
   const gateway = createGateway({ credentials: { ...STAND_IN_CREDENTIALS, ...credentials } });
   const erp = gateway.connect({ ...STAND_IN_CONNECTION, ...connection });
-  return erp.diagnose({ ...DEFAULT_SETTINGS, defaultLocation: 'MAIN', ...settings });
+  return erp.testConnection({ ...DEFAULT_SETTINGS, defaultLocation: 'MAIN', ...settings });
 }
 
 test.each([

@@ -5,7 +5,7 @@ const CORRELATION_ID = '  CorrelationId:  0b6a2d94-8c1b-4e57-b3a0-7d5e9c41f833.'
 const DEADLOCK = 'The activity was deadlocked with another user who was modifying the Item table.';
 const LOCK_TIMEOUT = 'A record in table Item is being updated in a transaction done by another session.';
 
-const classify = (status, code, message = 'The text.') =>
+const classifyODataError = (status, code, message = 'The text.') =>
   classifyErrorReply(status, { error: { code, message: message + CORRELATION_ID } }, 'Sandbox');
 
 test.each([
@@ -19,7 +19,7 @@ test.each([
   [400, 'Internal_RecordNotFound'],
   [404, 'Internal_RecordNotFound'],
 ])('%i %s is a rejection with the text but not the correlation id', (status, code) => {
-  expect(classify(status, code)).toMatchObject({ kind: 'rejected', message: 'The text.' });
+  expect(classifyODataError(status, code)).toMatchObject({ kind: 'rejected', message: 'The text.' });
 });
 
 test.each([
@@ -31,12 +31,12 @@ test.each([
   [404, 'Internal_CompanyNotFound', 'unknownCompany'],
   [404, 'NoEnvironment', 'unknownEnvironment'],
 ])('%i %s is the setup fault %s', (status, code, findingCode) => {
-  expect(classify(status, code)).toMatchObject({ kind: 'setup', advice: { finding: { code: findingCode } } });
+  expect(classifyODataError(status, code)).toMatchObject({ kind: 'setup', advice: { finding: { code: findingCode } } });
 });
 
 test('a permission error that AL code raises with status 400 is a setup fault', () => {
   const message = 'Sorry, the current permissions prevented the action. (TableData 39 Purchase Line Modify)';
-  expect(classify(400, 'Internal_ServerError', message).advice.finding).toMatchObject({
+  expect(classifyODataError(400, 'Internal_ServerError', message).advice.finding).toMatchObject({
     code: 'missingPermission',
     detail: message,
   });
@@ -58,7 +58,7 @@ test.each([
   [503, 'ServiceUnavailable', 'Service unavailable.'],
   [504, 'GatewayTimeout', 'Gateway timeout.'],
 ])('%i %s "%s" can be retried', (status, code, message) => {
-  expect(classify(status, code, message)).toMatchObject({ kind: 'unavailable', message });
+  expect(classifyODataError(status, code, message)).toMatchObject({ kind: 'unavailable', message });
 });
 
 test.each([400, 403, 404, 413, 502])('status %i without an OData error body is not a rejection', (status) => {
@@ -69,10 +69,12 @@ test.each([400, 403, 404, 413, 502])('status %i without an OData error body is n
 });
 
 test.each(['stale', 'partialNotApproved', 'idReused'])('the mark of %s becomes the kind of the fault', (kind) => {
-  const fault = classify(400, 'Application_DialogException', `[dockbeam:${kind}] The text.`);
+  const fault = classifyODataError(400, 'Application_DialogException', `[dockbeam:${kind}] The text.`);
   expect(fault).toMatchObject({ kind, message: 'The text.' });
 });
 
 test('a mark inside the text, such as in a lot number, is not interpreted', () => {
-  expect(classify(400, 'Application_DialogException', 'Lot [dockbeam:stale] is blocked.').kind).toBe('rejected');
+  expect(classifyODataError(400, 'Application_DialogException', 'Lot [dockbeam:stale] is blocked.').kind).toBe(
+    'rejected',
+  );
 });

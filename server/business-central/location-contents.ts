@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { z } from 'zod';
 import type { LocationContents } from '../erp/erp';
-import { parseContent } from './replies';
+import { parseJsonField } from './replies';
 import { binJson, documentJson, itemJson, locationJson, stockJson, type RecordRow } from './wire';
 
 /** A batch takes a few milliseconds to parse, so a large location does not block postings. */
@@ -13,7 +13,7 @@ export async function toLocationContents(records: RecordRow[]): Promise<Location
     let characterCount = 0;
     for (const { recordType, recordJson } of records) {
       if (recordType !== type) continue;
-      values.push(parseContent(schema, recordJson));
+      values.push(parseJsonField(schema, recordJson));
       characterCount += recordJson.length;
       if (characterCount < CHARACTERS_PER_BATCH) continue;
       characterCount = 0;

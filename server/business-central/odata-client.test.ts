@@ -86,6 +86,6 @@ describe('a 200 reply to a posting', () => {
   ])('leaves the outcome unknown if its body is %s', async (_, body) => {
     const { standIn, erp, createReceipt } = await startFixture();
     standIn.injectFault('post', { type: 'rawReply', status: 200, body });
-    await expect(erp.post(createReceipt())).rejects.toMatchObject(UNREADABLE);
+    await expect(erp.postDocument(createReceipt())).rejects.toMatchObject(UNREADABLE);
   });
 });

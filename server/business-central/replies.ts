@@ -15,5 +15,4 @@ export function parseReply<Value>(schema: z.ZodType<Value>, reply: unknown): Val
 }
 
 /** Parses the JSON that a row holds as text. */
-export const parseContent = <Value>(schema: z.ZodType<Value>, content: string) =>
-  parseReply(schema, parseJson(content));
+export const parseJsonField = <Value>(schema: z.ZodType<Value>, json: string) => parseReply(schema, parseJson(json));

@@ -30,7 +30,7 @@ test.each([
 test('during the pause a request fails with the remaining time and is not sent', async () => {
   const { standIn, erp, advanceTime, createReceipt } = await startAfterFault(createOutage('30'));
   advanceTime(29_000);
-  await expect(erp.post(createReceipt())).rejects.toMatchObject({
+  await expect(erp.postDocument(createReceipt())).rejects.toMatchObject({
     kind: 'unavailable',
     advice: { retryAfterMs: 1_000 },
   });
@@ -59,7 +59,7 @@ test('a posting that was already running succeeds during the pause', async () =>
   const { standIn, erp, createReceipt } = await startFixture();
   const release = createDeferred();
   const triggered = standIn.injectFault('post', { type: 'delayReply', until: release.promise });
-  const posting = erp.post(createReceipt());
+  const posting = erp.postDocument(createReceipt());
   await triggered;
   standIn.injectFault('read', createOutage('30'));
   await expect(erp.listLocations()).rejects.toThrow();

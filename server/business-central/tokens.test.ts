@@ -6,7 +6,7 @@ import { TEST_COMPANY } from '../../dev/business-central/test/test-company';
 test('one token serves every request and connection of a tenant', async () => {
   const { standIn, gateway, erp, createReceipt } = await startFixture();
   await erp.listLocations();
-  await erp.post(createReceipt());
+  await erp.postDocument(createReceipt());
   await gateway.connect(STAND_IN_CONNECTION).readLocation('MAIN');
   expect(standIn.getRequestCounts().token).toBe(1);
 });
@@ -30,7 +30,7 @@ test('a posting that meets a 401 is sent again with a new token', async () => {
   const { standIn, company, erp, createReceipt } = await startFixture();
   await erp.listLocations();
   standIn.expireTokens();
-  await erp.post(createReceipt());
+  await erp.postDocument(createReceipt());
   expect(standIn.getRequestCounts()).toMatchObject({ token: 2, postings: 2 });
   expect(company.getLedger()).toHaveLength(1);
 });

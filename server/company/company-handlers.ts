@@ -12,7 +12,7 @@ export const companyHandlers: Handlers<keyof typeof companyRoutes> = {
 
   async testConnection({ erp, company }, { body }) {
     const connection = body.connection ?? requireConnection(company);
-    const findings = await erp.connect(connection).diagnose(body.settings ?? company.settings);
+    const findings = await erp.connect(connection).testConnection(body.settings ?? company.settings);
     const connected = findings.length === 0;
     return {
       connected,

@@ -9,8 +9,8 @@ import type { Snapshot } from '../snapshots/snapshot-store';
 import type { UserRecord } from '../users/user-store';
 
 // Quantities and the dates that devices send are stored as text, so they are returned exactly as received.
-const instant = () => timestamp({ withTimezone: true, precision: 3 });
-const safeInteger = () => bigint({ mode: 'number' });
+const createTimestampColumn = () => timestamp({ withTimezone: true, precision: 3 });
+const createBigintColumn = () => bigint({ mode: 'number' });
 
 export const companies = pgTable('companies', {
   id: uuid().primaryKey(),
@@ -20,14 +20,14 @@ export const companies = pgTable('companies', {
   settings: json().$type<Company['settings']>().notNull(),
 });
 
-const companyReference = () =>
+const createCompanyIdColumn = () =>
   uuid()
     .notNull()
     .references(() => companies.id);
 
 export const users = pgTable('users', {
   id: uuid().primaryKey(),
-  companyId: companyReference(),
+  companyId: createCompanyIdColumn(),
   email: text().notNull().unique(),
   name: text().notNull(),
   role: text().$type<UserRecord['role']>().notNull(),
@@ -48,14 +48,14 @@ export const sessions = pgTable(
       .references(() => users.id),
     refreshTokenHash: text().notNull(),
     previousTokenHash: text(),
-    expiresAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index('sessions_by_user').on(table.userId)],
 );
 
 export const signInFailures = pgTable(
   'sign_in_failures',
-  { emailHash: text().notNull(), expiresAt: instant().notNull() },
+  { emailHash: text().notNull(), expiresAt: createTimestampColumn().notNull() },
   (table) => [index('sign_in_failures_by_email').on(table.emailHash)],
 );
 
@@ -64,13 +64,13 @@ export const snapshots = pgTable(
   {
     connectionId: uuid().notNull(),
     locationCode: text().notNull(),
-    version: safeInteger().notNull(),
-    floor: safeInteger().notNull(),
-    readAt: instant(),
-    lastStartedRefresh: safeInteger().notNull(),
-    lastFinishedRefresh: safeInteger().notNull(),
-    leasedAt: instant(),
-    failedAt: instant(),
+    version: createBigintColumn().notNull(),
+    floor: createBigintColumn().notNull(),
+    readAt: createTimestampColumn(),
+    lastStartedRefresh: createBigintColumn().notNull(),
+    lastFinishedRefresh: createBigintColumn().notNull(),
+    leasedAt: createTimestampColumn(),
+    failedAt: createTimestampColumn(),
     error: json().$type<Snapshot['error']>(),
   },
   (table) => [primaryKey({ name: 'snapshots_pkey', columns: [table.connectionId, table.locationCode] })],
@@ -83,7 +83,7 @@ export const snapshotRecords = pgTable(
     locationCode: text().notNull(),
     type: text().$type<RecordType>().notNull(),
     key: text().notNull(),
-    version: safeInteger().notNull(),
+    version: createBigintColumn().notNull(),
     hash: text(),
     size: integer().notNull(),
     value: json(),
@@ -108,20 +108,20 @@ export const presence = pgTable(
     locationCode: text().notNull(),
     userName: text().notNull(),
     documentIds: json().$type<string[]>().notNull(),
-    expiresAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [primaryKey({ name: 'presence_pkey', columns: [table.connectionId, table.deviceId] })],
 );
 
 export const ssccCounters = pgTable('sscc_counters', {
   gs1Prefix: text().primaryKey(),
-  nextSerial: safeInteger().notNull(),
+  nextSerial: createBigintColumn().notNull(),
 });
 
 export const postings = pgTable(
   'postings',
   {
-    companyId: companyReference(),
+    companyId: createCompanyIdColumn(),
     id: uuid().notNull(),
     state: text().$type<PostingRecord['state']>().notNull(),
     connectionId: uuid().notNull(),
@@ -142,9 +142,9 @@ export const postings = pgTable(
     palletIds: text().array().notNull(),
     shorts: json().$type<PostingRecord['shorts']>(),
     openAttemptCount: integer().notNull(),
-    sentAt: instant(),
-    checkedAt: instant(),
-    updatedAt: instant().notNull(),
+    sentAt: createTimestampColumn(),
+    checkedAt: createTimestampColumn(),
+    updatedAt: createTimestampColumn().notNull(),
     error: json().$type<PostingRecord['error']>(),
     isStale: boolean().notNull(),
     erpNumbers: json().$type<string[]>().notNull(),
@@ -164,7 +164,7 @@ export const postings = pgTable(
 export const postingVoids = pgTable(
   'posting_voids',
   {
-    companyId: companyReference(),
+    companyId: createCompanyIdColumn(),
     id: uuid().notNull(),
     state: text().$type<VoidRecord['state']>().notNull(),
     request: json().$type<VoidRecord['request']>().notNull(),
@@ -179,11 +179,11 @@ export const postingVoids = pgTable(
 export const movements = pgTable(
   'movements',
   {
-    sequence: safeInteger().primaryKey().generatedAlwaysAsIdentity(),
+    sequence: createBigintColumn().primaryKey().generatedAlwaysAsIdentity(),
     connectionId: uuid().notNull(),
     postingId: uuid().notNull(),
     postingDate: text().notNull(),
-    postedAt: instant().notNull(),
+    postedAt: createTimestampColumn().notNull(),
     erpNumbers: json().$type<string[]>().notNull(),
     documentId: text().notNull(),
     documentNumber: text().notNull(),

@@ -47,13 +47,13 @@ export interface Erp {
   findItems(code: string): Promise<Item[]>;
   readStock(locationCode: string, itemNo: string): Promise<ItemStock>;
   /** One request and one transaction. A replay returns the stored outcome. */
-  post(posting: ErpPosting): Promise<ErpOutcome>;
+  postDocument(posting: ErpPosting): Promise<ErpOutcome>;
   /** Null proves nothing: an earlier request may still commit. */
   findPosting(id: string): Promise<ErpOutcome | null>;
   /** Claims the id so that it can never post, or finds it posted. */
   voidPosting(id: string, operator: string): Promise<ErpOutcome>;
   /** Empty when all five flows can be posted under these settings. Reports faults instead of throwing them. */
-  diagnose(settings: CompanySettings): Promise<ConnectionFinding[]>;
+  testConnection(settings: CompanySettings): Promise<ConnectionFinding[]>;
 }
 
 export interface ErpGateway {

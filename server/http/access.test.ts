@@ -80,21 +80,26 @@ test.each([
 
 test("another company's supervisor reads none of the company's records", async () => {
   const server = await startTestServer();
-  const outsider = await server.signInOutsider();
-  const requests = { ...(await createSampleRequests(server)), saveCompany: { body: outsider.session.company } };
+  const otherCompanyClient = await server.signInToOtherCompany();
+  const requests = {
+    ...(await createSampleRequests(server)),
+    saveCompany: { body: otherCompanyClient.session.company },
+  };
   const companyValues = [server.operator.session.company.id, OPERATOR.name, SAMPLE_LOT, 'Oat Farm'];
-  const replies = (await callEveryRoute(outsider, requests)).filter(({ route }) => !PUBLIC_ROUTES.includes(route));
+  const replies = (await callEveryRoute(otherCompanyClient, requests)).filter(
+    ({ route }) => !PUBLIC_ROUTES.includes(route),
+  );
   expect(replies.filter(({ text }) => companyValues.some((value) => text.includes(value)))).toEqual([]);
 });
 
 test("another company's supervisor changes none of the company's records", async () => {
   const server = await startTestServer();
-  const outsider = await server.signInOutsider();
+  const otherCompanyClient = await server.signInToOtherCompany();
   const requests = await createSampleRequests(server);
   const readRecords = () =>
     Promise.all(['account', 'users', 'companyPostings'].map((name) => server.supervisor.callRoute(name)));
   const recordsBefore = await readRecords();
-  await callEveryRoute(outsider, requests);
+  await callEveryRoute(otherCompanyClient, requests);
   expect(await readRecords()).toEqual(recordsBefore);
   expect(server.erp.company.getPostings()).toHaveLength(1);
 });

@@ -62,7 +62,7 @@ describe('a pallet', () => {
 describe('SSCC reservation', () => {
   test('never repeats an SSCC across instances and companies', async () => {
     const server = await startTestServer();
-    const clients = [server.operator, (await server.startSecondInstance()).client, await server.signInOutsider()];
+    const clients = [server.operator, (await server.startSecondInstance()).client, await server.signInToOtherCompany()];
     const ssccs = (await Promise.all(clients.map((client) => reserveSsccs(client, 200)))).flat();
     expect(new Set(ssccs.filter(isSscc)).size).toBe(600);
   });

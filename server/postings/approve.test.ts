@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { OPERATOR, SUPERVISOR } from '../../dev/sample/accounts';
-import { expectError, OUTSIDER, startTestServer } from '../test/fixture';
+import { expectError, OTHER_COMPANY_SUPERVISOR, startTestServer } from '../test/fixture';
 
 async function approvePosting(client, { id, payload }, credentials?) {
   return { id, payload, ...(await client.callRoute('approve', { body: { postingId: id, payload, credentials } })) };
@@ -26,10 +26,10 @@ test.each([
   ['no credentials', undefined, 'forbidden'],
   ["an operator's credentials", OPERATOR, 'approverRefused'],
   ['a wrong password', { email: SUPERVISOR.email, password: 'wrong' }, 'approverRefused'],
-  ["another company's supervisor", OUTSIDER, 'approverRefused'],
+  ["another company's supervisor", OTHER_COMPANY_SUPERVISOR, 'approverRefused'],
 ])('an operator gets no approval with %s', async (_title, credentials, expectedCode) => {
-  const { operator, createPosting, signInOutsider } = await startTestServer();
-  await signInOutsider();
+  const { operator, createPosting, signInToOtherCompany } = await startTestServer();
+  await signInToOtherCompany();
   await expectError(approvePosting(operator, createPosting('ship', 'SO-1'), credentials), expectedCode);
 });
 

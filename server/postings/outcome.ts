@@ -76,7 +76,7 @@ export async function fetchOutcome(
   const erp = context.erp.connect(posting.connection);
   const outcome = await patchSnapshot(context, posting, {
     callErp: () => callErp(erp),
-    reread: () => findPostingInErp(erp, posting.id),
+    refetchRecords: () => findPostingInErp(erp, posting.id),
     toUpdates: (result): RecordUpdate[] =>
       result?.state === 'posted'
         ? [...result.stock.map(toStockUpdate), { type: 'documents', key: posting.documentId, value: result.document }]

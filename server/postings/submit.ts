@@ -52,7 +52,7 @@ async function postToErp(
 ): Promise<ApiError | null> {
   try {
     const outcome = await fetchOutcome(context, posting, (erp) =>
-      erp.post({
+      erp.postDocument({
         id: posting.id,
         payloadHash: posting.payloadHash,
         payload,

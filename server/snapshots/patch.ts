@@ -8,7 +8,7 @@ const MAX_READ_COUNT = 8;
 interface PatchSource<Result> {
   callErp(): Promise<Result>;
   /** Reads the same records again. Default: `callErp`. */
-  reread?(): Promise<Result>;
+  refetchRecords?(): Promise<Result>;
   toUpdates(result: Result): RecordUpdate[];
 }
 
@@ -44,7 +44,7 @@ async function applyUpdates(
 export async function patchSnapshot<Result>(
   context: Context,
   scope: SnapshotScope,
-  { callErp, reread = callErp, toUpdates }: PatchSource<Result>,
+  { callErp, refetchRecords = callErp, toUpdates }: PatchSource<Result>,
 ): Promise<Result> {
   const { version } = await readSnapshot(context.store, scope);
   const result = await callErp();
@@ -53,7 +53,7 @@ export async function patchSnapshot<Result>(
   for (let readCount = 1; conflictIds.size > 0; readCount++) {
     if (readCount === MAX_READ_COUNT) throw new ErpFault('unavailable', 'Business Central is busy with these items.');
     const snapshot = await readSnapshot(context.store, scope);
-    const updates = toUpdates(await reread()).filter((update) => conflictIds.has(formatRecordId(update)));
+    const updates = toUpdates(await refetchRecords()).filter((update) => conflictIds.has(formatRecordId(update)));
     conflictIds = await applyUpdates(context, scope, updates, snapshot.version);
   }
   return result;

@@ -13,7 +13,11 @@ import { createCompany, saveCompanySetup } from '../company/companies';
 import { TestClock } from './test-clock';
 import { TODAY, WAREHOUSE } from './warehouse';
 
-export const OUTSIDER = { email: 'outsider@other.test', name: 'Olga Outsider', password: 'another-company-1' };
+export const OTHER_COMPANY_SUPERVISOR = {
+  email: 'outsider@other.test',
+  name: 'Olga Outsider',
+  password: 'another-company-1',
+};
 
 /** Fails on a response that the contract refuses, or that has a field which the contract lacks. */
 export class TestClient extends ApiClient {
@@ -101,13 +105,13 @@ export async function startTestServer(options: StackOptions = {}) {
     },
 
     /** Another company's supervisor, connected to the stand-in's second company. */
-    async signInOutsider() {
-      const other = await createCompany(store, 'Other Company', OUTSIDER);
+    async signInToOtherCompany() {
+      const other = await createCompany(store, 'Other Company', OTHER_COMPANY_SUPERVISOR);
       await saveCompanySetup(store, other.company.id, {
         connection: SECOND_COMPANY_CONNECTION,
         settings: SAMPLE_SETTINGS,
       });
-      return signIn(url, OUTSIDER);
+      return signIn(url, OTHER_COMPANY_SUPERVISOR);
     },
   };
 }

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { colors, hues, type Hue } from '../theme/tokens';
 
-/** `share` runs from 0 to 1. A full bar turns green. */
-export function ProgressBar({ share, label, hue = 'blue' }: { share: number; label: string; hue?: Hue }) {
-  const percent = Math.min(100, Math.round(share * 100));
+/** `progress` is a ratio from 0 to 1. A full bar turns green. */
+export function ProgressBar({ progress, label, hue = 'blue' }: { progress: number; label: string; hue?: Hue }) {
+  const percent = Math.min(100, Math.round(progress * 100));
   return (
     <View
       accessible
@@ -16,7 +16,7 @@ export function ProgressBar({ share, label, hue = 'blue' }: { share: number; lab
     >
       <View
         className="h-full rounded-full"
-        style={{ width: `${percent}%`, backgroundColor: share >= 1 ? colors.success : hues[hue].strong }}
+        style={{ width: `${percent}%`, backgroundColor: progress >= 1 ? colors.success : hues[hue].strong }}
       />
     </View>
   );

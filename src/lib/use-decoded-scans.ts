@@ -6,19 +6,24 @@ import { useScans, type ScanOptions } from './scan-input/use-scans';
 
 interface DecodedScanOptions<Value> extends Pick<ScanOptions, 'layer' | 'instruction' | 'enabled'> {
   /** Returns null for a barcode that the caller cannot use. */
-  decode: (barcode: Barcode) => Value | null;
+  decodeBarcode: (barcode: Barcode) => Value | null;
   onDecode: (value: Value) => void;
   /** Returned as `scanError` from a rejected scan until the next accepted one. */
   errorMessage: string;
 }
 
 /** `useScans` for a screen that needs one value: an accepted scan closes the camera, any other reports an error. */
-export function useDecodedScans<Value>({ decode, onDecode, errorMessage, ...options }: DecodedScanOptions<Value>) {
+export function useDecodedScans<Value>({
+  decodeBarcode,
+  onDecode,
+  errorMessage,
+  ...options
+}: DecodedScanOptions<Value>) {
   const { closeCamera } = useScanner();
   const [feedback, setFeedback] = useState<{ tone: 'bad'; text: string } | null>(null);
 
   const handleScan: ScanHandler = ({ barcode }) => {
-    const value = decode(barcode);
+    const value = decodeBarcode(barcode);
     if (value === null) {
       setFeedback({ tone: 'bad', text: errorMessage });
       return 'bad';
@@ -28,7 +33,7 @@ export function useDecodedScans<Value>({ decode, onDecode, errorMessage, ...opti
     onDecode(value);
     return 'good';
   };
-  useScans(handleScan, { ...options, feedback, isExpected: (barcode) => decode(barcode) !== null });
+  useScans(handleScan, { ...options, feedback, isExpected: (barcode) => decodeBarcode(barcode) !== null });
 
   return { scanError: feedback?.text, clearScanError: () => setFeedback(null) };
 }

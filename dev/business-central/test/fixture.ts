@@ -62,7 +62,7 @@ export async function startFixture(data: CompanyData = TEST_COMPANY, options: Pa
   const { company } = standIn;
   const getDocument = (kind, number) => company.findDocument(company.getDocumentId(kind, number));
   const postEntries = (kind, number, entries, overrides = {}) =>
-    erp.post(createPosting(getDocument(kind, number), entries, overrides));
+    erp.postDocument(createPosting(getDocument(kind, number), entries, overrides));
   const createReceipt = (qty = '4') => createPosting(getDocument('receive', 'PO-PLAIN'), [{ qty }]);
   return { standIn, company, gateway, createGateway, erp, clock, advanceTime, getDocument, postEntries, createReceipt };
 }

@@ -74,12 +74,13 @@ function listOutboundLabels({ line, gtin, catalog, today }: LineContext): Sample
   return stock.lots.flatMap(({ lotNo, palletId, expiryDate, blocked, qty }) => {
     if (!lotNo || !isPositive(qty)) return [];
     const availableQty = getAvailableQty(stock, { binCode: line.binCode, lotNo, palletId });
-    const obstacle = (blocked && 'Blocked') || (expiryDate !== null && expiryDate < today && 'Expired');
-    const note = obstacle || `${availableQty} ${catalog.getItem(line.itemNo)?.baseUom} in ${line.binCode ?? 'stock'}`;
+    const unavailableReason = (blocked && 'Blocked') || (expiryDate !== null && expiryDate < today && 'Expired');
+    const note =
+      unavailableReason || `${availableQty} ${catalog.getItem(line.itemNo)?.baseUom} in ${line.binCode ?? 'stock'}`;
     const label = palletId
       ? createGs1Label(`Pallet …${palletId.slice(-4)}`, `Lot ${lotNo}: ${note}`, ['00', palletId])
       : createGs1Label(`Lot ${lotNo}`, note, ['01', gtin], ['10', lotNo]);
-    return obstacle || !isPositive(availableQty) ? markAsBad(label) : label;
+    return unavailableReason || !isPositive(availableQty) ? markAsBad(label) : label;
   });
 }
 

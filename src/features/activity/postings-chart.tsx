@@ -17,7 +17,7 @@ const AXIS_WIDTH = 70;
 const GRID_START_X = 50;
 const DEFAULT_BAR_WIDTH = 32;
 /** The part of `AXIS_WIDTH` that is empty even with four-digit labels. It is moved outside the card's padding. */
-const AXIS_OVERHANG = 16;
+const AXIS_OFFSET = 16;
 
 const CHART_CONFIG = {
   backgroundGradientFromOpacity: 0,
@@ -51,7 +51,7 @@ export function PostingsChart({ days }: { days: DailyCounts[] }) {
         accessible
         role="img"
         aria-label={t('activity.chart', { days: dayDescriptions.join(', ') })}
-        style={{ height: CHART_HEIGHT, marginLeft: -AXIS_OVERHANG }}
+        style={{ height: CHART_HEIGHT, marginLeft: -AXIS_OFFSET }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > AXIS_WIDTH && <DailyBars days={days} width={width} />}

@@ -12,7 +12,7 @@ export function DocumentProgress({ document: { kind, progress } }: { document: D
   return (
     <View className="flex-row items-center gap-3">
       <View aria-hidden className="flex-1">
-        <ProgressBar share={progress} hue={FLOW_LOOKS[kind].hue} label={t('documents.progress')} />
+        <ProgressBar progress={progress} hue={FLOW_LOOKS[kind].hue} label={t('documents.progress')} />
       </View>
       <Text variant="caption" tone="quiet">
         {t('documents.percent', { percent })}

@@ -30,7 +30,7 @@ export function RecallScreen() {
   const { scanError, clearScanError } = useDecodedScans({
     instruction: t('recall.instruction'),
     errorMessage: t('recall.noCode'),
-    decode: getScannedCode,
+    decodeBarcode: getScannedCode,
     onDecode: startSearch,
   });
 

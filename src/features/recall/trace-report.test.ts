@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildStep, buildTrace } from './test/build-trace';
-import { listTraceRows, summariseTrace, type Direction } from './trace-report';
+import { listTraceRows, summarizeTrace, type Direction } from './trace-report';
 
 // The traced lot MIX1 was made from OAT1 by order P1, and went into BAR1 through order P2.
 const TRACE = buildTrace({
@@ -20,7 +20,7 @@ const TRACE = buildTrace({
 });
 
 const getNamesByType = (direction: Direction) =>
-  Object.fromEntries(summariseTrace(TRACE, direction).map(({ type, names }) => [type, names]));
+  Object.fromEntries(summarizeTrace(TRACE, direction).map(({ type, names }) => [type, names]));
 
 test('the forward summary lists each downstream order, lot and customer once', () => {
   expect(getNamesByType('forward')).toEqual({

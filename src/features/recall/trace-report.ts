@@ -27,7 +27,7 @@ function buildGroup(
 }
 
 /** The distinct partners, orders and lots, in the order that `direction` reaches them. */
-export function summariseTrace(trace: Trace, direction: Direction): SummaryGroup[] {
+export function summarizeTrace(trace: Trace, direction: Direction): SummaryGroup[] {
   const steps = [...trace.own, ...trace[direction]];
   return direction === 'forward'
     ? [

@@ -15,7 +15,7 @@ import { useAction } from '../../lib/use-action';
 import { useServerQuery } from '../../lib/use-server-query';
 import { MovementCard } from './movement-card';
 import { buildTraceFile } from './trace-csv';
-import { DIRECTIONS, listTraceRows, summariseTrace, type Direction, type Trace } from './trace-report';
+import { DIRECTIONS, listTraceRows, summarizeTrace, type Direction, type Trace } from './trace-report';
 import { TraceSummary } from './trace-summary';
 
 const ALL_ITEMS = '';
@@ -74,7 +74,7 @@ function TraceList({ code, trace, itemPills }: { code: string; trace: Trace; ite
         />
       </View>
       {trace.truncated && <Notice signal="warning" text={t('recall.truncated')} />}
-      <TraceSummary groups={summariseTrace(trace, direction)} />
+      <TraceSummary groups={summarizeTrace(trace, direction)} />
       {trace.own.some((step) => step.palletId === code) && <Notice signal="info" text={t('recall.palletByLot')} />}
       <Notice signal="quiet" text={t('recall.coverage')} />
     </View>

@@ -47,7 +47,7 @@ function SupervisorCredentialsSheet({ title, message, children, onApprove, onClo
     layer: 'sheet',
     instruction: t('session.approval.scanBadge'),
     errorMessage: t('session.approval.notBadge'),
-    decode: (barcode) => readBadgeCode(barcode.text),
+    decodeBarcode: (barcode) => readBadgeCode(barcode.text),
     onDecode: (badge) => setStep({ name: 'pin', badge }),
   });
 

@@ -47,7 +47,7 @@ export function ServerScreen() {
     enabled: !candidate,
     instruction: t('session.server.scanCode'),
     errorMessage: t('session.server.notSetupCode'),
-    decode: (barcode) => readSetupCode(barcode.text),
+    decodeBarcode: (barcode) => readSetupCode(barcode.text),
     onDecode(scannedAddress) {
       setAddress(scannedAddress);
       void addressCheck.run(scannedAddress);

@@ -39,7 +39,7 @@ export function SignInScreen() {
   const { scanError } = useDecodedScans({
     instruction: t(acceptsBadges ? 'session.scanBadgeOrSetupCode' : 'session.server.scanCode'),
     errorMessage: t('session.notBadgeOrSetupCode'),
-    decode: decodeSignInScan,
+    decodeBarcode: decodeSignInScan,
     onDecode({ badge, address }) {
       setScannedBadge(badge);
       if (address) router.push({ pathname: '/server', params: { address } });

@@ -11,7 +11,7 @@ import { describeFinding } from './finding-list';
 export async function fetchErpChoices({ callApi }: Handheld, body: RouteRequest<'erpChoices'>['body']) {
   const { findings, ...choices } = await callApi('erpChoices', { body });
   if (findings.length === 0) return choices;
-  const sentences = findings.map(describeFinding).flatMap(({ cause, cure }) => [cause, cure]);
+  const sentences = findings.map(describeFinding).flatMap(({ cause, resolution }) => [cause, resolution]);
   throw ApiError.refused('connectionFinding', sentences.join(' '));
 }
 

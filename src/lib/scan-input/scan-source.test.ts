@@ -17,7 +17,7 @@ function addConsumer(source, { layer = 'screen', handleScan = vi.fn() } = {}) {
   return { consumer, handleScan, remove: source.addConsumer(consumer) };
 }
 
-const waitMs = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
+const waitForDelay = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
 
 describe('delivery', () => {
   test('starts each scan only after the previous one has settled', async () => {
@@ -26,7 +26,7 @@ describe('delivery', () => {
     addConsumer(source, {
       async handleScan({ received }) {
         events.push(`start ${received}`);
-        await waitMs(50);
+        await waitForDelay(50);
         events.push(`end ${received}`);
       },
     });
@@ -38,7 +38,7 @@ describe('delivery', () => {
 
   test('plays the good tone only after the handler has resolved', async () => {
     const { source, playTone } = createSource();
-    addConsumer(source, { handleScan: () => waitMs(50).then(() => 'good') });
+    addConsumer(source, { handleScan: () => waitForDelay(50).then(() => 'good') });
     source.pushScan('A', 'wedge');
     await vi.advanceTimersByTimeAsync(49);
     expect(playTone).not.toHaveBeenCalled();

@@ -88,60 +88,63 @@ export const setup: Translation['setup'] = {
   findings: {
     unreachable: {
       cause: 'Business Central hat nicht richtig geantwortet. {{detail}}',
-      cure: 'Den Internetzugang des Servers und den Dienststatus von Microsoft prüfen, dann erneut versuchen.',
+      resolution: 'Den Internetzugang des Servers und den Dienststatus von Microsoft prüfen, dann erneut versuchen.',
     },
     unknownTenant: {
       cause: 'Microsoft kennt keinen Tenant „{{detail}}“.',
-      cure: 'Die Tenant-ID (Mandanten-ID) aus der Übersicht im Microsoft Entra Admin Center kopieren.',
+      resolution: 'Die Tenant-ID (Mandanten-ID) aus der Übersicht im Microsoft Entra Admin Center kopieren.',
     },
     wrongSecret: {
       cause: 'Microsoft hat den geheimen Clientschlüssel des Servers abgelehnt.',
-      cure: 'Auf dem Server den Wert des Schlüssels eintragen, nicht seine ID, und den Server neu starten.',
+      resolution: 'Auf dem Server den Wert des Schlüssels eintragen, nicht seine ID, und den Server neu starten.',
     },
     expiredSecret: {
       cause: 'Der geheime Clientschlüssel des Servers ist abgelaufen.',
-      cure: 'In der App-Registrierung einen neuen erstellen, auf dem Server eintragen und den Server neu starten.',
+      resolution:
+        'In der App-Registrierung einen neuen erstellen, auf dem Server eintragen und den Server neu starten.',
     },
     noConsent: {
       cause: 'Dieser Tenant hat Dockbeam keinen Zugriff gewährt.',
-      cure: 'Die Administratorzustimmung für API.ReadWrite.All erteilen und die Client-ID in Business Central auf der Seite „Microsoft Entra-Anwendungen“ aktivieren.',
+      resolution:
+        'Die Administratorzustimmung für API.ReadWrite.All erteilen und die Client-ID in Business Central auf der Seite „Microsoft Entra-Anwendungen“ aktivieren.',
     },
     unknownEnvironment: {
       cause: 'Dieser Tenant hat keine Umgebung „{{detail}}“.',
-      cure: 'Den Namen aus dem Business Central Admin Center kopieren.',
+      resolution: 'Den Namen aus dem Business Central Admin Center kopieren.',
     },
     unknownCompany: {
       cause: 'Diesen Mandanten gibt es in der Umgebung nicht.',
-      cure: 'Den Mandanten aus der Liste wählen.',
+      resolution: 'Den Mandanten aus der Liste wählen.',
     },
     extensionMissing: {
       cause: 'Die Dockbeam-Erweiterung ist in dieser Umgebung nicht installiert.',
-      cure: 'Die Erweiterung im Business Central Admin Center hochladen.',
+      resolution: 'Die Erweiterung im Business Central Admin Center hochladen.',
     },
     extensionTooOld: {
       cause: 'Die Dockbeam-Erweiterung ({{detail}}) ist zu alt für diesen Server.',
-      cure: 'Die mit dem Server gelieferte Version hochladen.',
+      resolution: 'Die mit dem Server gelieferte Version hochladen.',
     },
     missingPermission: {
       cause: 'Dockbeam fehlt eine Berechtigung in Business Central ({{detail}}).',
-      cure: 'Die Berechtigungssätze auf der Seite „Microsoft Entra-Anwendungen“ zuweisen.',
+      resolution: 'Die Berechtigungssätze auf der Seite „Microsoft Entra-Anwendungen“ zuweisen.',
     },
     unknownLocation: {
       cause: 'Dieser Mandant hat keinen Lagerort „{{detail}}“.',
-      cure: 'Den Standardlagerort aus der Liste wählen.',
+      resolution: 'Den Standardlagerort aus der Liste wählen.',
     },
     unsupportedLocation: {
       cause:
         'Lagerort {{detail}} nutzt Lagereinlagerungen oder Lagerkommissionierungen, die Dockbeam nicht buchen kann.',
-      cure: 'Diese auf der Lagerortkarte ausschalten oder stattdessen Logistikbelege verwenden.',
+      resolution: 'Diese auf der Lagerortkarte ausschalten oder stattdessen Logistikbelege verwenden.',
     },
     postingPolicy: {
       cause: 'Business Central würde Buchungsfehler der Logistik verbergen.',
-      cure: 'In der Logistikeinrichtung für Wareneingang und Warenausgang die Buchungsmethode wählen, die beim ersten Buchungsfehler anhält und ihn anzeigt.',
+      resolution:
+        'In der Logistikeinrichtung für Wareneingang und Warenausgang die Buchungsmethode wählen, die beim ersten Buchungsfehler anhält und ihn anzeigt.',
     },
     noOverReceiptCode: {
       cause: 'Business Central hat keinen Eingangsüberschuss-Code für eine Toleranz von {{detail}}\u00a0%.',
-      cure: 'Einen Code ohne Genehmigungspflicht anlegen oder die Toleranz auf 0 setzen.',
+      resolution: 'Einen Code ohne Genehmigungspflicht anlegen oder die Toleranz auf 0 setzen.',
     },
   },
   addHandheld: {

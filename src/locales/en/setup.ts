@@ -84,56 +84,58 @@ export const setup = {
   findings: {
     unreachable: {
       cause: 'Business Central did not answer properly. {{detail}}',
-      cure: 'Check the server’s internet access and Microsoft’s service health, then try again.',
+      resolution: 'Check the server’s internet access and Microsoft’s service health, then try again.',
     },
     unknownTenant: {
       cause: 'Microsoft knows no tenant “{{detail}}”.',
-      cure: 'Copy the tenant ID from the overview in the Microsoft Entra admin center.',
+      resolution: 'Copy the tenant ID from the overview in the Microsoft Entra admin center.',
     },
     wrongSecret: {
       cause: 'Microsoft refused the server’s client secret.',
-      cure: 'Give the server the secret’s value, not its ID, and restart it.',
+      resolution: 'Give the server the secret’s value, not its ID, and restart it.',
     },
     expiredSecret: {
       cause: 'The server’s client secret has expired.',
-      cure: 'Create a new one in the app registration, give it to the server and restart it.',
+      resolution: 'Create a new one in the app registration, give it to the server and restart it.',
     },
     noConsent: {
       cause: 'This tenant has not given Dockbeam access.',
-      cure: 'Grant admin consent to API.ReadWrite.All, and enable the client ID on the Microsoft Entra Applications page in Business Central.',
+      resolution:
+        'Grant admin consent to API.ReadWrite.All, and enable the client ID on the Microsoft Entra Applications page in Business Central.',
     },
     unknownEnvironment: {
       cause: 'This tenant has no environment “{{detail}}”.',
-      cure: 'Copy its name from the Business Central admin center.',
+      resolution: 'Copy its name from the Business Central admin center.',
     },
-    unknownCompany: { cause: 'This environment has no such company.', cure: 'Pick the company from the list.' },
+    unknownCompany: { cause: 'This environment has no such company.', resolution: 'Pick the company from the list.' },
     extensionMissing: {
       cause: 'The Dockbeam extension is not installed in this environment.',
-      cure: 'Upload it in the Business Central admin center.',
+      resolution: 'Upload it in the Business Central admin center.',
     },
     extensionTooOld: {
       cause: 'The Dockbeam extension ({{detail}}) is too old for this server.',
-      cure: 'Upload the one that came with the server.',
+      resolution: 'Upload the one that came with the server.',
     },
     missingPermission: {
       cause: 'Dockbeam lacks a permission in Business Central ({{detail}}).',
-      cure: 'Assign its permission sets on the Microsoft Entra Applications page.',
+      resolution: 'Assign its permission sets on the Microsoft Entra Applications page.',
     },
     unknownLocation: {
       cause: 'This company has no location “{{detail}}”.',
-      cure: 'Pick the default location from the list.',
+      resolution: 'Pick the default location from the list.',
     },
     unsupportedLocation: {
       cause: 'Location {{detail}} uses inventory put-aways or inventory picks, which Dockbeam cannot post.',
-      cure: 'On its location card, switch them off or use warehouse documents instead.',
+      resolution: 'On its location card, switch them off or use warehouse documents instead.',
     },
     postingPolicy: {
       cause: 'Business Central would hide warehouse posting errors.',
-      cure: 'In Warehouse Setup, set the receipt and shipment posting policies to “Stop and show the first posting error”.',
+      resolution:
+        'In Warehouse Setup, set the receipt and shipment posting policies to “Stop and show the first posting error”.',
     },
     noOverReceiptCode: {
       cause: 'Business Central has no over-receipt code for a tolerance of {{detail}}%.',
-      cure: 'Add one that needs no approval, or set the tolerance to 0.',
+      resolution: 'Add one that needs no approval, or set the tolerance to 0.',
     },
   },
   addHandheld: {

@@ -88,56 +88,59 @@ export const setup: Translation['setup'] = {
   findings: {
     unreachable: {
       cause: 'Business Central no ha respondido correctamente. {{detail}}',
-      cure: 'Comprueba el acceso a internet del servidor y el estado del servicio de Microsoft, y reinténtalo.',
+      resolution: 'Comprueba el acceso a internet del servidor y el estado del servicio de Microsoft, y reinténtalo.',
     },
     unknownTenant: {
       cause: 'Microsoft no conoce el inquilino «{{detail}}».',
-      cure: 'Copia el id. de inquilino de la información general del centro de administración de Microsoft Entra.',
+      resolution:
+        'Copia el id. de inquilino de la información general del centro de administración de Microsoft Entra.',
     },
     wrongSecret: {
       cause: 'Microsoft ha rechazado el secreto de cliente del servidor.',
-      cure: 'Configura en el servidor el valor del secreto, no su id., y reinícialo.',
+      resolution: 'Configura en el servidor el valor del secreto, no su id., y reinícialo.',
     },
     expiredSecret: {
       cause: 'El secreto de cliente del servidor ha caducado.',
-      cure: 'Crea otro en el registro de la aplicación, configúralo en el servidor y reinícialo.',
+      resolution: 'Crea otro en el registro de la aplicación, configúralo en el servidor y reinícialo.',
     },
     noConsent: {
       cause: 'Este inquilino no ha dado acceso a Dockbeam.',
-      cure: 'Concede el consentimiento de administrador a API.ReadWrite.All y habilita el id. de cliente en la página Aplicaciones de Microsoft Entra de Business Central.',
+      resolution:
+        'Concede el consentimiento de administrador a API.ReadWrite.All y habilita el id. de cliente en la página Aplicaciones de Microsoft Entra de Business Central.',
     },
     unknownEnvironment: {
       cause: 'Este inquilino no tiene el entorno «{{detail}}».',
-      cure: 'Copia su nombre del centro de administración de Business Central.',
+      resolution: 'Copia su nombre del centro de administración de Business Central.',
     },
-    unknownCompany: { cause: 'Esa empresa no existe en este entorno.', cure: 'Elige la empresa de la lista.' },
+    unknownCompany: { cause: 'Esa empresa no existe en este entorno.', resolution: 'Elige la empresa de la lista.' },
     extensionMissing: {
       cause: 'La extensión Dockbeam no está instalada en este entorno.',
-      cure: 'Cárgala en el centro de administración de Business Central.',
+      resolution: 'Cárgala en el centro de administración de Business Central.',
     },
     extensionTooOld: {
       cause: 'La extensión Dockbeam ({{detail}}) es demasiado antigua para este servidor.',
-      cure: 'Carga la que venía con el servidor.',
+      resolution: 'Carga la que venía con el servidor.',
     },
     missingPermission: {
       cause: 'A Dockbeam le falta un permiso en Business Central ({{detail}}).',
-      cure: 'Asigna sus conjuntos de permisos en la página Aplicaciones de Microsoft Entra.',
+      resolution: 'Asigna sus conjuntos de permisos en la página Aplicaciones de Microsoft Entra.',
     },
     unknownLocation: {
       cause: 'Esta empresa no tiene el almacén «{{detail}}».',
-      cure: 'Elige el almacén por defecto de la lista.',
+      resolution: 'Elige el almacén por defecto de la lista.',
     },
     unsupportedLocation: {
       cause: 'El almacén {{detail}} usa ubicaciones o pickings de inventario, que Dockbeam no puede registrar.',
-      cure: 'En su ficha de almacén, desactívalos o usa documentos de almacén en su lugar.',
+      resolution: 'En su ficha de almacén, desactívalos o usa documentos de almacén en su lugar.',
     },
     postingPolicy: {
       cause: 'Business Central ocultaría los errores de registro de almacén.',
-      cure: 'En Configuración de almacén, elige para recepciones y envíos la directiva de registro que se detiene y muestra el primer error.',
+      resolution:
+        'En Configuración de almacén, elige para recepciones y envíos la directiva de registro que se detiene y muestra el primer error.',
     },
     noOverReceiptCode: {
       cause: 'Business Central no tiene un código de recepción en exceso para una tolerancia del {{detail}}\u00a0%.',
-      cure: 'Añade uno que no requiera aprobación o pon la tolerancia a 0.',
+      resolution: 'Añade uno que no requiera aprobación o pon la tolerancia a 0.',
     },
   },
   addHandheld: {

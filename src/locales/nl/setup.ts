@@ -88,56 +88,62 @@ export const setup: Translation['setup'] = {
   findings: {
     unreachable: {
       cause: 'Business Central gaf geen goed antwoord. {{detail}}',
-      cure: 'Controleer de internettoegang van de server en de servicestatus van Microsoft, en probeer het opnieuw.',
+      resolution:
+        'Controleer de internettoegang van de server en de servicestatus van Microsoft, en probeer het opnieuw.',
     },
     unknownTenant: {
       cause: 'Microsoft kent geen tenant ‘{{detail}}’.',
-      cure: 'Kopieer de tenant-id uit het overzicht in het Microsoft Entra-beheercentrum.',
+      resolution: 'Kopieer de tenant-id uit het overzicht in het Microsoft Entra-beheercentrum.',
     },
     wrongSecret: {
       cause: 'Microsoft heeft het clientgeheim van de server geweigerd.',
-      cure: 'Geef de server de waarde van het geheim, niet de id, en start hem opnieuw.',
+      resolution: 'Geef de server de waarde van het geheim, niet de id, en start hem opnieuw.',
     },
     expiredSecret: {
       cause: 'Het clientgeheim van de server is verlopen.',
-      cure: 'Maak een nieuw geheim in de app-registratie, geef het aan de server en start hem opnieuw.',
+      resolution: 'Maak een nieuw geheim in de app-registratie, geef het aan de server en start hem opnieuw.',
     },
     noConsent: {
       cause: 'Deze tenant heeft Dockbeam geen toegang gegeven.',
-      cure: 'Verleen beheerderstoestemming voor API.ReadWrite.All en schakel de client-id in op de pagina Microsoft Entra-toepassingen in Business Central.',
+      resolution:
+        'Verleen beheerderstoestemming voor API.ReadWrite.All en schakel de client-id in op de pagina Microsoft Entra-toepassingen in Business Central.',
     },
     unknownEnvironment: {
       cause: 'Deze tenant heeft geen omgeving ‘{{detail}}’.',
-      cure: 'Kopieer de naam uit het Business Central-beheercentrum.',
+      resolution: 'Kopieer de naam uit het Business Central-beheercentrum.',
     },
-    unknownCompany: { cause: 'Dit bedrijf bestaat niet in deze omgeving.', cure: 'Kies het bedrijf uit de lijst.' },
+    unknownCompany: {
+      cause: 'Dit bedrijf bestaat niet in deze omgeving.',
+      resolution: 'Kies het bedrijf uit de lijst.',
+    },
     extensionMissing: {
       cause: 'De Dockbeam-extensie is niet geïnstalleerd in deze omgeving.',
-      cure: 'Upload de extensie in het Business Central-beheercentrum.',
+      resolution: 'Upload de extensie in het Business Central-beheercentrum.',
     },
     extensionTooOld: {
       cause: 'De Dockbeam-extensie ({{detail}}) is te oud voor deze server.',
-      cure: 'Upload de versie die bij de server is geleverd.',
+      resolution: 'Upload de versie die bij de server is geleverd.',
     },
     missingPermission: {
       cause: 'Dockbeam mist een machtiging in Business Central ({{detail}}).',
-      cure: 'Wijs de machtigingensets toe op de pagina Microsoft Entra-toepassingen.',
+      resolution: 'Wijs de machtigingensets toe op de pagina Microsoft Entra-toepassingen.',
     },
     unknownLocation: {
       cause: 'Dit bedrijf heeft geen vestiging ‘{{detail}}’.',
-      cure: 'Kies de standaardvestiging uit de lijst.',
+      resolution: 'Kies de standaardvestiging uit de lijst.',
     },
     unsupportedLocation: {
       cause: 'Vestiging {{detail}} gebruikt voorraadopslag of voorraadpicks, die Dockbeam niet kan boeken.',
-      cure: 'Zet ze uit op de vestigingskaart, of gebruik in plaats daarvan magazijndocumenten.',
+      resolution: 'Zet ze uit op de vestigingskaart, of gebruik in plaats daarvan magazijndocumenten.',
     },
     postingPolicy: {
       cause: 'Business Central zou fouten bij magazijnboekingen verbergen.',
-      cure: 'Kies in Magazijninstellingen voor ontvangsten en verzendingen het boekingsbeleid dat stopt en de eerste boekingsfout toont.',
+      resolution:
+        'Kies in Magazijninstellingen voor ontvangsten en verzendingen het boekingsbeleid dat stopt en de eerste boekingsfout toont.',
     },
     noOverReceiptCode: {
       cause: 'Business Central heeft geen meerontvangstcode voor een tolerantie van {{detail}}%.',
-      cure: 'Voeg er een toe waarvoor geen goedkeuring nodig is, of zet de tolerantie op 0.',
+      resolution: 'Voeg er een toe waarvoor geen goedkeuring nodig is, of zet de tolerantie op 0.',
     },
   },
   addHandheld: {

@@ -16,7 +16,7 @@ import {
   reopenDocument,
   replacePosting,
   switchToDocumentLocation,
-  toLostVoidResult,
+  toVoidConflictResult,
   voidPosting,
 } from './voiding';
 
@@ -141,7 +141,7 @@ export function createQueue(context: HandheldContext, { outbox, reconciler }: Wo
         const status = await (item.source === 'server'
           ? requestDiscard(rowId, item.summary.connectionId)
           : voidPosting(context, item.posting, 'discarded'));
-        return status.state === 'discarded' ? { outcome: 'discarded' as const } : toLostVoidResult(status);
+        return status.state === 'discarded' ? { outcome: 'discarded' as const } : toVoidConflictResult(status);
       }),
     approvePosting: (rowId, approver) =>
       runAction(rowId, 'approve', ['outbox', 'server'], async (item) => {

@@ -26,7 +26,7 @@ export async function voidPosting(context: HandheldContext, posting: Posting, ou
 }
 
 /** The result of a void that did not end as this device asked. */
-export function toLostVoidResult(status: PostingStatus): Exclude<ReopenResult, { outcome: 'reopened' }> {
+export function toVoidConflictResult(status: PostingStatus): Exclude<ReopenResult, { outcome: 'reopened' }> {
   if (status.state === 'posted') return { outcome: 'posted' };
   if ('byName' in status) return { outcome: 'settledElsewhere', byName: status.byName };
   throw ApiError.refused('unavailable', `The void left posting ${status.id} in state ${status.state}.`);
@@ -77,6 +77,9 @@ export async function reopenDocument(
 
 export async function replacePosting(context: HandheldContext, posting: Posting): Promise<ReopenResult> {
   const status = await voidPosting(context, posting, 'replaced');
-  const hasWon = status.state === 'replaced' && status.deviceId === context.settings.getSettings().deviceId;
-  return hasWon ? reopenDocument(context, posting.scope, posting.payload.documentId) : toLostVoidResult(status);
+  const isReplacedByThisDevice =
+    status.state === 'replaced' && status.deviceId === context.settings.getSettings().deviceId;
+  return isReplacedByThisDevice
+    ? reopenDocument(context, posting.scope, posting.payload.documentId)
+    : toVoidConflictResult(status);
 }

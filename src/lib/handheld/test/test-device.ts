@@ -11,7 +11,7 @@ import type { Handheld } from '../types/handheld';
 
 export const TODAY = '2027-03-01';
 
-type Interceptor = (send: () => Promise<Response>) => Promise<Response> | Response;
+type Interceptor = (sendRequest: () => Promise<Response>) => Promise<Response> | Response;
 
 interface RecordedRequest {
   route: RouteName;
@@ -112,7 +112,7 @@ export class TestDevice {
   holdNextResponse(route: RouteName) {
     let release: () => void;
     const released = new Promise<void>((resolve) => (release = resolve));
-    this.interceptNext(route, async (send) => (await Promise.all([send(), released]))[0]);
+    this.interceptNext(route, async (sendRequest) => (await Promise.all([sendRequest(), released]))[0]);
     return async () => {
       release();
       await this.waitUntilIdle();
@@ -139,19 +139,19 @@ export class TestDevice {
     const url = new URL(address);
     const route = findRouteName(init.method, url.pathname);
     this.requests.push({ route, url, headers: init.headers as Record<string, string> });
-    const send = () =>
+    const sendRequest = () =>
       this.trackCall(async () => {
         const response = await fetch(url, init);
         return new Response(await response.text(), response);
       });
     const index = this.interceptors.findIndex((interceptor) => interceptor.route === route);
-    const response = index === -1 ? send() : this.interceptors.splice(index, 1)[0].intercept(send);
+    const response = index === -1 ? sendRequest() : this.interceptors.splice(index, 1)[0].intercept(sendRequest);
     return Promise.race([response, once(signal, 'abort').then(() => Promise.reject(signal.reason))]);
   }
 }
 
 export const dropRequest: Interceptor = () => Promise.reject(new TypeError('Network request failed'));
-export const dropResponse: Interceptor = (send) => send().then(() => dropRequest(send));
+export const dropResponse: Interceptor = (sendRequest) => sendRequest().then(() => dropRequest(sendRequest));
 export const neverRespond: Interceptor = () => new Promise(() => {});
 export const respondWithHtml = (status: number) => () => new Response('<html>Wi-Fi sign-in</html>', { status });
 export const respondWithError = (status: number, code: string) => () =>

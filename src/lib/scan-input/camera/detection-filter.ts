@@ -67,8 +67,8 @@ export class DetectionFilter {
     const { gtin } = target.barcode.fields;
     const packCodes = candidates.filter((code) => code === target || (gtin && code.barcode.fields.gtin === gtin));
     packCodes.forEach((code) => (code.state = 'emitted'));
-    const best = packCodes.reduce((a, b) => (countFields(b) > countFields(a) ? b : a), target);
-    this.options.onScan(best.barcode.raw);
+    const selectedCode = packCodes.reduce((a, b) => (countFields(b) > countFields(a) ? b : a), target);
+    this.options.onScan(selectedCode.barcode.raw);
   }
 
   /** While an emitted barcode is in view, a skipped one is a target only as an expected part of the same label. */

@@ -32,7 +32,7 @@ export function createSoakCompany(): CompanyData {
 }
 
 /** The ERP's own users: they release orders of all five flows, and change orders that are being worked on. */
-export class Office {
+export class ErpUserSimulator {
   private readonly openDocumentIds = new Set<string>();
   private orderCount = 0;
 
