@@ -10,7 +10,7 @@ describe('addPercentage', () => {
     expect(addPercentage('100', 15)).toBe('115');
   });
 
-  test('rounds down at the fifth place', () => {
+  test('rounds down at the fifth decimal place', () => {
     expect(addPercentage('0.00005', 19)).toBe('0.00005');
   });
 });

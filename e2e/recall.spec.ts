@@ -108,7 +108,7 @@ test.describe('a lot that was received, consumed and shipped as a finished lot',
     ]);
   });
 
-  test('can be told apart from another item with the same lot number', async ({ app, stack }) => {
+  test('can be distinguished from another item with the same lot number', async ({ app, stack }) => {
     const { postEntries } = await connectSupervisor(stack.url);
     await postEntries('receive', [{ ...RAW_LOT, lineId: '20000' }]);
     await traceTypedCode(app, RAW_LOT.lotNo);

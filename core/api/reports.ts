@@ -4,7 +4,7 @@ import * as field from '../model/fields';
 import { shortReasonSchema } from '../model/posting';
 import type { Route } from './route';
 
-/** A posted entry, with the document and the people around it. */
+/** A posted entry with its document, partner and user fields. */
 export const movementSchema = z.object({
   id: field.id,
   kind: documentKindSchema,

@@ -40,7 +40,7 @@ export function unwrapScan(raw: string): { aimPrefix: string; text: string } {
   return { aimPrefix: raw.slice(0, start), text: raw.slice(start, end) };
 }
 
-/** Reads a scan or typed code. It returns a result for every input and never throws; `today` determines the century of dates. */
+/** Parses a scan or a typed code. Never throws, whatever `raw` is. `today` determines the century of dates. */
 export function parseBarcode(raw: string, today: IsoDate): Barcode {
   const { aimPrefix, text } = unwrapScan(raw);
   const symbology = GS1_SYMBOLOGIES.get(aimPrefix) ?? SYMBOLOGY_BY_LETTER.get(aimPrefix.charAt(1)) ?? 'unknown';

@@ -26,7 +26,7 @@ function dropOversizedUnit(context: EngineContext, line: DocLine, previous: Entr
   return { ...entry, isUnitPending: !exceeds(unitQty, context.worksheet.getRemainingQty(line)) };
 }
 
-/** Refuses early what the quantity step would refuse, so that nobody scans the rest of a label in vain. */
+/** Runs the quantity step's checks early, so that the refusal comes before the rest of the label is scanned. */
 function checkCapacity(context: EngineContext, line: DocLine, entry: Entry, qty: Quantity | undefined): Refusal | null {
   if (!isPartialEntry(entry) || isPastDate(context, entry.expiryDate)) return null;
   if (qty) {

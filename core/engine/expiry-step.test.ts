@@ -75,7 +75,7 @@ describe('a past date', () => {
     expect(engine.captures).toMatchObject([{ lotNo: 'L1', expiryDate: '2028-12-31', typed: true }]);
   });
 
-  test('gives way to the label of another lot', () => {
+  test('is replaced by the label of another lot', () => {
     const engine = scanExpiredLabel().scanCodes(`(02)${GTIN.A}(17)281231(37)5(10)L2`);
     expect(engine.captures).toMatchObject([{ lotNo: 'L2', expiryDate: '2028-12-31', qty: '5' }]);
   });

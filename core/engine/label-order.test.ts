@@ -68,7 +68,7 @@ describe.each(Object.entries(LAYOUTS))('two pallets in a row, in every order of 
   });
 });
 
-test('the net weight wins over the count in every order', () => {
+test('the net weight overrides the count in every order', () => {
   const createLabel = (palletId, weight) => [`(02)${GTIN.FLOUR_BAG}(37)10`, `(3101)${weight}(10)L1`, `(00)${palletId}`];
   for (const labels of listScanOrders([createLabel(PALLET_1, '002485'), createLabel(PALLET_2, '002490')])) {
     const engine = startEngine({ lines: [{ ...FLOUR_LINE, expectedQty: '500' }] }).scanCodes(...labels.flat());

@@ -92,7 +92,7 @@ describe('a pallet label is recorded once per document', () => {
     expect(engine.scanCodes(createLabel('L1')).captures).toHaveLength(1);
   });
 
-  test('production may draw twice on a pallet whose stock the ERP tracks', () => {
+  test('production may take twice from a pallet whose stock the ERP tracks', () => {
     const engine = startEngine({
       kind: 'consumption',
       lines: [{ palletTracked: true }],

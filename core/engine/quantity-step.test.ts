@@ -219,7 +219,7 @@ describe('an item on two lines', () => {
     expect(captures.map(({ qty }) => qty)).toEqual(['10', '2']);
   });
 
-  test('a label that exceeds both names their joint limit', () => {
+  test('a label that exceeds both names their combined limit', () => {
     expect(startEngine({ lines }).scanCodes(`(02)${GTIN.A}(37)21`).feedback).toMatchObject({
       code: 'overLimit',
       limitQty: '20',

@@ -8,7 +8,7 @@ const listProductionOrders = ({ kind, lines }: Pick<PostingPayload, 'kind' | 'li
   PRODUCTION_KINDS.includes(kind) ? lines.map((line) => line.sourceNo) : [];
 
 /**
- * The queued postings that may be sent, given all `postings` in the order of Post. One that needs a person blocks the
+ * The queued postings that may be sent, given all `postings` in the order of Post. One that requires action blocks the
  * later ones of its production order, since consumption needs the stock that the pick moves, and those block in turn.
  * Only a pick blocks a pick: an edited pick is queued again behind the consumption that fails without it.
  */

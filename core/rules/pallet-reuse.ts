@@ -16,7 +16,7 @@ interface PalletConflict extends Pick<PalletUse, 'documentNumber' | 'userName'> 
   reason: PalletConflictReason;
 }
 
-/** Production draws on one pallet many times. Where the ERP tracks the pallet, its stock prevents double booking. */
+/** Production takes from one pallet repeatedly. Where the ERP tracks the pallet, its stock prevents double booking. */
 export const allowsRepeatedLabel = (kind: DocumentKind, line: DocLine) =>
   line.palletTracked && isOutbound(kind) && !FLOWS[kind].hasPalletStep;
 

@@ -35,7 +35,7 @@ describe('versions', () => {
     expect(['L1', 'L2'].map((lotNo) => catalog.findStockedItems('lotNo', lotNo))).toEqual([[], ['A']]);
   });
 
-  test('an older copy does not bring a removed record back', () => {
+  test('an older copy does not restore a removed record', () => {
     const catalog = createCatalog();
     putItem(catalog, 3, null);
     putItem(catalog, 2, ITEM_A);

@@ -19,7 +19,7 @@ export interface CallFault {
   status?: number;
 }
 
-/** `access`: the app refreshes its tokens and carries on. `session`: the refresh fails too, so Sign-in opens. */
+/** `access`: the app refreshes its tokens and continues. `session`: the refresh fails too, so Sign-in opens. */
 export type TokenExpiry = 'access' | 'session';
 
 /** Each stays on until it is switched off. */

@@ -76,7 +76,7 @@ describe('after a restart', () => {
   });
 });
 
-test('a store that holds a real company is left alone', async () => {
+test('a store that holds a real company is not modified', async () => {
   const store = createMemoryStore();
   await createCompany(store, 'Acme', { email: 'ada@example.com', name: 'Ada', password: randomUUID() });
   await expect(startStack({ store })).rejects.toThrow('real company "Acme"');

@@ -41,7 +41,7 @@ export interface StandInSettings {
   setupFault: SetupFault | null;
   /** Called for each API request that has no injected fault. */
   chooseFault: (operation: Operation, requestBody: string) => Fault | null;
-  // The next two switches let the soak show that it detects doubles. While either is false, the comparison of
+  // The next two switches let the soak show that it detects duplicates. While either is false, the comparison of
   // `expectedQty` is skipped too, because it would refuse the duplicate as stale.
   /** When false, a posting's id is neither looked up nor stored, so a replay is posted again. */
   checkPostingId: boolean;

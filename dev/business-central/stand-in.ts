@@ -32,7 +32,7 @@ export interface StandInOptions {
 
 type Resource = EntitySet | 'companies' | 'token';
 
-/** The number of requests received for each resource, and the figures of the request limiter. */
+/** The number of requests received for each resource, and the statistics of the request limiter. */
 type RequestCounts = Record<Resource | 'throttled' | 'peakConnections', number>;
 
 interface InjectedFault {

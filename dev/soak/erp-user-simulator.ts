@@ -10,7 +10,7 @@ const OPEN_DOCUMENT_COUNT = 200;
 const MAX_LINE_COUNT = 3;
 const MAX_LINE_QTY = 50;
 const BINS = { receiving: 'DOCK', storage: 'RACK', production: 'LINE', output: 'FINISHED' };
-/** So much that missing stock never stops a double booking in place of the mechanisms under test. */
+/** Large enough that the stock check never rejects a duplicate posting, which would mask a defect. */
 const STOCK_QTY = 10_000_000;
 
 export const LOT_NOS = ['LOT-A', 'LOT-B'];

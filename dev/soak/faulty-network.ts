@@ -17,7 +17,7 @@ function dropConnection(): never {
   throw new TypeError('The simulated network dropped the connection.');
 }
 
-/** One handheld's Wi-Fi and the proxy behind it. A request continues after its handheld has given up. */
+/** One handheld's Wi-Fi and the proxy behind it. A request continues after its handheld has aborted it. */
 export class FaultyNetwork {
   linkListener: (linked: boolean) => void = () => {};
   private linked = true;

@@ -25,7 +25,7 @@ function sumByKey(changes: Pick<Change, 'key' | 'qty'>[]): Map<string, Quantity>
 }
 
 /**
- * What the ledger must hold, from what the users saw and heard alone. Quantities are random to five decimal places, so
+ * What the ledger must hold, derived only from the results shown to users. Quantities are random to five decimal places, so
  * that a loss and a double do not cancel each other out.
  */
 export class ScanLog {

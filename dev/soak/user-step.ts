@@ -54,7 +54,7 @@ async function startDocument(user: User, documents: DocumentSummary[]) {
   await workOnDocument(user, document.id);
 }
 
-/** Mostly a row that needs a person, and sometimes a queued one to withdraw. */
+/** Mostly a row that requires user action, and sometimes a queued one to withdraw. */
 async function pickRow({ handheld, simulation: { random } }: User) {
   const includesQueued = random.getBoolean(0.05);
   if (handheld.getStatus().actionRequiredCount === 0 && !includesQueued) return undefined;

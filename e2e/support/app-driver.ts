@@ -1,5 +1,4 @@
-import type { IsoDate } from '@dockbeam/core/dates';
-import { DAY_MS } from '@dockbeam/core/dates';
+import { DAY_MS, type IsoDate } from '@dockbeam/core/dates';
 import type { CDPSession, Page } from '@playwright/test';
 import { SWITCHES_KEY } from '../../dev/browser/device-switches';
 import { OPERATOR, type SampleAccount } from '../../dev/sample/accounts';

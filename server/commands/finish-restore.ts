@@ -2,7 +2,7 @@ import type { Clock } from '@dockbeam/core/clock';
 import { getSnapshotLockKey, rebaseSnapshot } from '../snapshots/records';
 import type { Store } from '../store';
 
-/** Undoes what a restore takes back: ended sessions would work again, and reserved SSCCs would be issued twice. */
+/** Run after a restore. Otherwise ended sessions would work again, and reserved SSCCs would be issued twice. */
 export async function finishRestore(store: Store, clock: Clock, skippedSsccCount: number): Promise<void> {
   const companies = await store.companies.listAll();
   for (const company of companies) {

@@ -30,7 +30,7 @@ export async function runWithConnection<Result>(
   }
 }
 
-/** Applies the pending migrations in one transaction. Instances that start together take turns. */
+/** Applies the pending migrations in one transaction. A lock serialises instances that start together. */
 export function migrateDatabase(databaseUrl: string, migrationsDirectory = MIGRATIONS_DIRECTORY): Promise<void> {
   return runWithConnection(databaseUrl, async (client) => {
     await client.query("select pg_advisory_lock(hashtextextended('migrations', 0))");

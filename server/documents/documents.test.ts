@@ -50,7 +50,7 @@ describe('the document list', () => {
     expect(pages.flatMap((page) => page.items).at(-1).version).toBeLessThan(documents[0].version);
   });
 
-  test('starts over above a cursor that a restored database does not know', async () => {
+  test('restarts above a cursor that a restored database does not know', async () => {
     const { operator } = await startTestServer();
     const firstLoad = await operator.listDocuments();
     const since = firstLoad.cursor + 1_000;

@@ -72,7 +72,7 @@ describe('SSCC reservation', () => {
     await expectError(reserveSsccs(operator, 1), 'noGs1Prefix');
   });
 
-  test("hands out the prefix's last SSCCs and then refuses", async () => {
+  test("reserves the prefix's last SSCCs and then refuses", async () => {
     const gs1Prefix = '952123456789';
     const { operator, store } = await startTestServer({ settings: { gs1Prefix } });
     await store.ssccs.incrementCounter(gs1Prefix, ssccCapacity(gs1Prefix) - 3);

@@ -46,7 +46,7 @@ describe('a posting', () => {
     expect(erp.getRequestCounts().postings).toBe(0);
   });
 
-  test('is judged by its scan date', async () => {
+  test('is validated against its scan date', async () => {
     const { operator, createPosting } = await startTestServer();
     const posting = createPosting('receive', 'PO-1', [{ expiryDate: '2027-02-27', scanDate: '2027-02-27' }]);
     expect((await operator.sendPosting(posting)).state).toBe('posted');

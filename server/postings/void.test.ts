@@ -75,7 +75,7 @@ describe('a void', () => {
     });
   });
 
-  test('that was interrupted wins over a later retry', async () => {
+  test('that was interrupted takes precedence over a later retry', async () => {
     const { operator, supervisor, createPosting, erp } = await startTestServer();
     const posting = createPosting('receive', 'PO-1');
     void erp.injectFault('void', { type: 'dropRequest' });

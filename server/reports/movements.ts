@@ -14,7 +14,7 @@ export function toMovements(
 
   return payload.entries.map((entry) => {
     const line = linesById.get(entry.lineId);
-    if (!line) throw new Error(`Entry ${entry.id} refers to a lineId that is not in payload.lines`);
+    if (!line) throw new Error(`lineId=${entry.lineId} of entry ${entry.id} is not in payload.lines`);
     const { sourceNo, partnerName, itemNo, itemName, variantCode, uom } = line;
     return {
       ...entry,

@@ -58,7 +58,7 @@ describe('the trace', () => {
     expect(own).toMatchObject([{ partnerName: 'Oat Farm', erpNumbers, userName: SUPERVISOR.name }]);
   });
 
-  test('keeps apart items that share a lot number', async () => {
+  test('distinguishes items that share a lot number', async () => {
     const server = await startWithHistory();
     await postEntries(server, 'receive', 'PO-2', { lotNo: 'M1' });
     expect((await traceCode(server, { code: 'O1' })).forward.join()).not.toContain('PO-2');

@@ -37,7 +37,7 @@ export async function readSnapshot(stores: Stores, { connectionId, locationCode 
   );
 }
 
-/** Versions keep pace with the time in microseconds, so a database restored from a backup never reissues one. */
+/** Versions are at least the time in microseconds, so a database restored from a backup never reissues one. */
 export const getVersionAt = (instant: Date) => instant.getTime() * 1_000;
 
 const getNextVersion = (clock: Clock, version: number) => Math.max(version + 1, getVersionAt(clock.now()));

@@ -96,7 +96,7 @@ codeunit 73415 "Dockbeam Order Tracking"
             until TempDifference.Next() = 0;
     end;
 
-    /// <summary>Where a lot was assigned with no package or another one, the scanned package takes its place.</summary>
+    /// <summary>Where a lot was assigned with no package or another one, the scanned package replaces it.</summary>
     local procedure ReleaseUnscannedPackages(var TempMissingLot: Record "Dockbeam Lot Quantity" temporary; var TempChangeSpecification: Record "Tracking Specification" temporary)
     var
         TempUnscannedLot: Record "Dockbeam Lot Quantity" temporary;

@@ -3,7 +3,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useCallback, useEffect } from 'react';
 import type { Tone } from './scan';
 
-/** A device with no speaker or motor still scans: the screen shows every result too. */
+/** Audio and haptics errors are not fatal, because the screen also shows every result. */
 const ignoreError = () => {};
 
 /** A short high beep for a good scan; two low buzzes and a vibration for a bad one. */

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@dockbeam/core/api/errors';
 
-/** Refusals that the handheld makes by itself. */
+/** Error codes that the handheld raises without a server response. */
 type LocalErrorCode =
   /** Not a web address. */
   | 'invalidAddress'

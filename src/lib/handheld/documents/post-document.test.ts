@@ -117,7 +117,7 @@ describe('stale data', () => {
     });
   });
 
-  test('an accepted change lets the next Post through', async () => {
+  test('an accepted change does not block the next Post', async () => {
     const { device, documentId, company, listBookedQuantities } = await startWithEntry();
     company.changeLine(documentId, FIRST_LINE, { qty: 8 });
     await device.handheld.documents.acceptChanges(documentId, (await postDocument(device, documentId)).changes);

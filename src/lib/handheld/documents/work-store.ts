@@ -15,7 +15,7 @@ import { listPendingEntries } from './pending-entries';
 
 function createEntry(document: WorkDocument, capture: Capture, previous: WorkEntry | undefined): WorkEntry {
   const line = findLine(document, capture.lineId);
-  if (!line) throw new Error(`The document has no line for capture ${capture.id}.`);
+  if (!line) throw new Error(`lineId=${capture.lineId} of capture ${capture.id} is not in document.lines`);
   // Amending an entry must not hide a change of its line from the stale check.
   const keepsPreviousLine = previous?.line.id === line.id && isLineStale(previous.line, line);
   return { capture, line: keepsPreviousLine ? previous.line : line };

@@ -168,7 +168,7 @@ describe('exactly once', () => {
     expect(listBookedQuantities()).toEqual([4]);
   });
 
-  test('a failed posting that reaches the ERP late becomes posted without anyone acting', async () => {
+  test('a failed posting that reaches the ERP late becomes posted without user action', async () => {
     const { device, getId } = await startWarehouse();
     let deliverLateRequest;
     device.interceptNext('post', (send) => {
@@ -186,7 +186,7 @@ describe('exactly once', () => {
 });
 
 describe('order', () => {
-  test('a posting in backoff holds back the later ones', async () => {
+  test('a posting in backoff blocks the later ones', async () => {
     const { device, getId } = await startWarehouse();
     device.interceptNext('post', respondUnavailable);
     await captureAndPost(device, getId('PO-1'));
@@ -194,7 +194,7 @@ describe('order', () => {
     expect(await listRowStates(device)).toEqual(['queued', 'queued']);
   });
 
-  test('a failed posting holds back only those of its production order', async () => {
+  test('a failed posting blocks only those of its production order', async () => {
     const { device, getId, postRejected } = await startWarehouse();
     await postRejected(device, getId('MO-1', 'consumption'));
     await captureAndPost(device, getId('MO-1', 'output'));

@@ -23,7 +23,7 @@ export function listPayloadEntries({ lines, entries }: PostingPayload): QueueEnt
   const linesById = indexLines(lines);
   return entries.map((capture) => {
     const line = linesById.get(capture.lineId);
-    if (!line) throw new Error(`The payload has no line for entry ${capture.id}.`);
+    if (!line) throw new Error(`lineId=${capture.lineId} of entry ${capture.id} is not in payload.lines`);
     return { capture, line };
   });
 }

@@ -8,7 +8,7 @@ import type { SettingsRepository } from '../storage/settings-repository';
 export interface Posting {
   readonly id: string;
   readonly scope: Scope;
-  /** What this device offers when it voids the posting for Edit. Finding it in the outcome proves that it won. */
+  /** Sent with this device's void for Edit. An outcome with the same id proves that this void was the first. */
   readonly replacementId: string;
   readonly authorName: string;
   readonly payload: PostingPayload;

@@ -88,7 +88,7 @@ describe('delta sync', () => {
     expect(await readWork(device, documentId)).toBeNull();
   });
 
-  test('a document whose closure the server has forgotten is dropped below the floor', async () => {
+  test('a document whose tombstone the server has deleted is dropped below the floor', async () => {
     const { device, company, getId, addDevice, store } = await startWarehouse();
     company.closeDocument(getId('PO-2'));
     await (await addDevice(SUPERVISOR)).handheld.documents.refreshDocuments();

@@ -44,16 +44,16 @@ export interface Documents {
   listByKind(kind: DocumentKind): Promise<DocumentSummary[]>;
   countByKind(): Promise<Record<DocumentKind, number>>;
   getSummary(documentId: string): Promise<DocumentSummary | null>;
-  /** A production order's number names up to three documents. Case and outer spaces do not matter. */
+  /** A production order's `number` matches up to three documents. Ignores case and outer whitespace. */
   findByNumber(number: string): Promise<DocumentSummary[]>;
   findByItem(itemNo: string): Promise<DocumentSummary[]>;
   /** The unfinished document that was scanned last on this handheld. */
   findResumable(): Promise<DocumentSummary | null>;
-  /** Pull-to-refresh: has the server read the ERP now. Never rejects; see `online` and `sync.fault`. */
+  /** Pull-to-refresh: makes the server bypass its snapshot. Never rejects; see `online` and `sync.fault`. */
   refreshDocuments(): Promise<void>;
   /** Refreshes now and every 15 s, until the returned function is called. */
   startPolling(): () => void;
-  /** Waits at most 2 s for the stale check. A second press gets the first one's posting. */
+  /** Waits at most 2 s for the stale check. A repeated call returns the first call's posting. */
   postDocument(documentId: string, approver?: Approver): Promise<PostResult>;
   /** Entries of a line that has closed, or now has another item or unit, stay in Queue as unposted work. */
   acceptChanges(documentId: string, changes: LineChange[]): Promise<void>;

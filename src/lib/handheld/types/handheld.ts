@@ -23,7 +23,7 @@ export interface ServerCheck {
   url: string;
   /** To show before switching. */
   host: string;
-  /** Documents with unposted work that would stay behind with the present server. */
+  /** Documents with unposted work that is stored under the current server. */
   unpostedDocumentCount: number;
 }
 
@@ -36,7 +36,7 @@ export interface Session {
   changePassword(currentPassword: string, newPassword: string): Promise<void>;
   /** Saves Connection Setup, which takes effect here at once. */
   saveCompany(setup: RouteRequest<'saveCompany'>['body']): Promise<Company>;
-  /** Takes an address as people type it, and makes sure that a Dockbeam server answers there. */
+  /** Normalises a typed `address` and verifies that a Dockbeam server responds at it. */
   checkServer(address: string): Promise<ServerCheck>;
   /** Signs out, unless the address is the present one. Tokens and work stay with the server that they came from. */
   switchServer(url: string): Promise<void>;
@@ -53,7 +53,7 @@ export interface Handheld {
   /** The current location's, once its catalog is in memory. Null without a user, a connection or a location. */
   getWorkStore(): Promise<WorkStore | null>;
   setPreferences(change: Partial<Preferences>): Promise<void>;
-  /** Sends what waits and refreshes. */
+  /** Flushes the outbox and refreshes the local data. */
   handleForeground(): void;
   /** Stops timers and requests, and waits for the write in progress. The caller closes the SQL connection. */
   close(): Promise<void>;

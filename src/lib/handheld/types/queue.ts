@@ -23,7 +23,7 @@ export interface QueueRow extends Pick<
   attempts: number;
   /** Why it failed, or why the last attempt of a queued one did. */
   error: ErrorBody | null;
-  /** Queued behind a posting of the same production order that needs a person. */
+  /** Queued behind a posting of the same production order that requires user action. */
   blocked: boolean;
   /** Set on `unposted` rows. */
   unpostedReason: UnpostedReason | null;
@@ -47,22 +47,22 @@ export type ReopenResult =
 
 /** Its topic is `queue`. Actions take a row's id, and those that need the server reject with `ApiError`. */
 export interface Queue {
-  /** First what needs a person, then what waits, then the posted history, newest first. */
+  /** Rows that require user action, then pending rows, then the posted history, newest first. */
   listRows(): Promise<QueueRow[]>;
   listEntries(rowId: string): Promise<QueueEntry[]>;
-  /** Asks the server about failed postings, which also happens by itself. Never rejects. */
+  /** Fetches the status of failed postings, as the heartbeat also does. Never rejects. */
   refreshQueue(): Promise<void>;
   /** Returns a posting that was never sent to its document. */
   withdrawPosting(rowId: string): Promise<void>;
-  /** The row shows what comes of it. */
+  /** The outcome is reported in the row's `state` and `error`. */
   retryPosting(rowId: string): Promise<void>;
-  /** Another handheld's entries move to this one, which goes to the document's location if need be. */
+  /** Another handheld's entries move to this one, which switches to the document's location if it differs. */
   editPosting(rowId: string): Promise<ReopenResult>;
   /** Returns a stale posting to its document, or goes to entries at another location. */
   reviewPosting(rowId: string): Promise<ReopenResult>;
   /** The entries go back to the document, on the handheld that made them. */
   discardPosting(rowId: string): Promise<{ outcome: 'discarded' } | Exclude<ReopenResult, { outcome: 'reopened' }>>;
   approvePosting(rowId: string, approver: Approver): Promise<void>;
-  /** Deletes unposted work for good. */
+  /** Permanently deletes the row's unposted entries. */
   writeOffEntries(rowId: string): Promise<void>;
 }

@@ -37,7 +37,7 @@ export interface HandheldStatus {
   sync: SyncStatus;
   /** Postings that are queued or being sent: the banner's number. */
   queuedCount: number;
-  /** Queue rows that wait for a person: the tab's badge. */
+  /** Queue rows that require user action, shown as the tab's badge. */
   actionRequiredCount: number;
   /** By document id, the names of those working on it on other handhelds. */
   colleagues: Record<string, string[]>;

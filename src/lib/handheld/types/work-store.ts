@@ -32,11 +32,11 @@ export interface WorkStore {
   readWork(documentId: string): Promise<StoredWork | null>;
   /** One SQL statement, ahead of background work. Pass the document that the user sees: its lines are kept too. */
   saveWork(document: WorkDocument, change: WorkChange): Promise<void>;
-  /** Tells when anything but `saveWork` changed what `readWork` gives. Colleagues see a watched document as being worked on. */
+  /** Calls `listener` on any change to the stored work except by `saveWork`, and reports presence on `documentId`. */
   watchDocument(documentId: string, listener: () => void): () => void;
   /** From memory, for every document at this location. Up to date as soon as `saveWork` resolves. */
   getPendingEntries(): PendingDocument[];
-  /** Takes a reserved SSCC out of the pool for good, or gives null when there is none. */
+  /** Permanently removes an SSCC from the reserved pool and returns it. Null if the pool is empty. */
   allocateSscc(): Promise<string | null>;
   /** After a local miss: asks the server in the background and updates the catalog. */
   requestItemLookup(code: string): void;

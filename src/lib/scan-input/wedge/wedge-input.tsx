@@ -87,7 +87,7 @@ export function WedgeInput({ source, label, ref, children }: WedgeInputProps) {
   // Spread as an object because React Native has these two events and its TypeScript definitions do not.
   const keyHandlers = {
     onKeyDownCapture: ({ nativeEvent: { key } }: NativeSyntheticEvent<Key>) => {
-      // A scanner's Tab suffix is no navigation.
+      // A scanner's Tab suffix must not start keyboard navigation.
       if (key === 'Tab') isTabNavigating.current = !reader.current?.isReceiving();
       else if (/^\S$/.test(key)) isTabNavigating.current = false;
       restoreFocus();

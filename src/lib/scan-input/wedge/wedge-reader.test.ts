@@ -40,7 +40,7 @@ describe('a scanner with an Enter suffix', () => {
     expect(input.getTexts()).toEqual(Array(200).fill('9521234543213'));
   });
 
-  test('keeps scans apart wherever the next one falls relative to the clear', () => {
+  test('separates scans wherever the next one falls relative to the clear', () => {
     const scan = fc.record({ text: fc.stringMatching(/^[01A]{3,40}$/), pauseMs: fc.integer({ min: 0, max: 700 }) });
     const property = fc.property(fc.array(scan, { maxLength: 30 }), fc.integer({ min: 0, max: 80 }), (scans, delay) => {
       const input = createFakeInput({ clearDelayMs: delay });
