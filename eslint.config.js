@@ -29,8 +29,8 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // Playwright's fixtures call a function named `use`, which is no React hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures call a function named `use`, which is not a React hook, and must destructure their argument.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   {
     // Chromium and Node have these, and Hermes, the phone's JavaScript engine, does not.
     files: ['{app,core,src}/**'],

@@ -86,7 +86,7 @@ test('a render error shows the recovery screen and keeps the queue', async ({ ap
   await queueReceiptOffline(app);
   await app.openTab('Tasks');
   // The document list calls String.prototype.normalize during render.
-  await page.evaluate(() => void (String.prototype.normalize = null));
+  await page.evaluate(() => delete String.prototype.normalize);
   await app.pressButton(/^Ship, /);
   await expect(app.getText('This screen ran into a problem')).toBeVisible();
   await auditScreen(page, 'recovery');
