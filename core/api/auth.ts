@@ -8,7 +8,7 @@ export const tokenSchema = field.code(2_000);
 const password = z.string().min(1).max(LIMITS.passwordLength.max);
 
 export const passwordCredentialsSchema = z.object({ email: emailSchema, password });
-export const badgeCredentialsSchema = z.object({ badge: field.code(100), pin: pinSchema });
+const badgeCredentialsSchema = z.object({ badge: field.code(100), pin: pinSchema });
 export const credentialsSchema = z.union([passwordCredentialsSchema, badgeCredentialsSchema]);
 export type Credentials = z.infer<typeof credentialsSchema>;
 
@@ -26,7 +26,7 @@ const signedInSchema = z.object({
 });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
-export const doneSchema = z.object({ done: z.literal(true) });
+const doneSchema = z.object({ done: z.literal(true) });
 
 export const authRoutes = {
   login: {

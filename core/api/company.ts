@@ -3,7 +3,7 @@ import { companySchema, companySettingsSchema, erpConnectionSchema } from '../mo
 import { locationSchema } from '../model/inventory';
 import type { Route } from './route';
 
-export const connectionFindingSchema = z.object({
+const connectionFindingSchema = z.object({
   code: z.enum([
     'unreachable',
     'unknownTenant',

@@ -17,7 +17,7 @@ const postedSchema = z.object({
 });
 
 /** What the server knows of a posting. `posted`, `discarded` and `replaced` are final. */
-export const postingStatusSchema = z.discriminatedUnion('state', [
+const postingStatusSchema = z.discriminatedUnion('state', [
   /** Never received, or its outcome in the ERP is not known yet. */
   z.object({ id: field.id, state: z.literal('unknown') }),
   z.object({ id: field.id, state: z.literal('failed'), error: errorBodySchema }),

@@ -1,4 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
+import PQueue from 'p-queue';
 import type { Context } from '../context';
 import { hashText } from '../hash';
 import { ApiError } from '../http/api-error';
@@ -8,8 +9,11 @@ import type { UserRecord } from '../users/user-store';
 const MAX_FAILURES = 10;
 const FAILURE_WINDOW_MS = 5 * MINUTE_MS;
 
+/** Leaves half of Node's thread pool to compression, so a burst of sign-ins does not delay other responses. */
+const hashQueue = new PQueue({ concurrency: 2 });
+
 /** Argon2id with the library's defaults: 19 MiB and two passes. */
-export const hashPassword = (password: string) => hash(password);
+export const hashPassword = (password: string) => hashQueue.add(() => hash(password));
 
 async function checkThrottle({ store, clock }: Context, emailHash: string): Promise<void> {
   if ((await store.signInFailures.countUnexpired(emailHash, clock.now())) < MAX_FAILURES) return;
@@ -17,7 +21,7 @@ async function checkThrottle({ store, clock }: Context, emailHash: string): Prom
 }
 
 async function matchesPassword(user: UserRecord | null, password: string): Promise<boolean> {
-  if (user) return verify(user.passwordHash, password);
+  if (user) return hashQueue.add(() => verify(user.passwordHash, password));
   // Takes as long as a verification, so the response time does not reveal that the account is unknown.
   await hashPassword(password);
   return false;
