@@ -19,7 +19,7 @@ export interface StockOption {
   /** In the line's unit. */
   qty: Quantity;
   /** Why it cannot be taken, or null if it can. `otherBin`: the line does not accept this bin. */
-  obstacle: 'blocked' | 'expired' | 'otherBin' | null;
+  restriction: 'blocked' | 'expired' | 'otherBin' | null;
 }
 
 /** What the entry can take, in the line's unit. A lot or pallet that the ERP does not track does not narrow it. */
@@ -48,7 +48,7 @@ export function findKnownLot(context: EngineContext, line: DocLine, lotNo: strin
   return lot;
 }
 
-function findObstacle(context: EngineContext, line: DocLine, row: StockRow): StockOption['obstacle'] {
+function findRestriction(context: EngineContext, line: DocLine, row: StockRow): StockOption['restriction'] {
   if (row.blocked || (row.binCode && context.catalog.getBin(row.binCode)?.outboundBlocked)) return 'blocked';
   if (isPastDate(context, row.expiryDate)) return 'expired';
   if (row.binCode === null) return null;
@@ -64,7 +64,7 @@ export function listStockOptions(context: EngineContext, line: DocLine): StockOp
     lotNo: row.lotNo,
     expiryDate: row.expiryDate,
     qty: convertBaseQuantity(row.qty, line),
-    obstacle: findObstacle(context, line, row),
+    restriction: findRestriction(context, line, row),
   }));
 }
 
@@ -73,7 +73,7 @@ export const listUsableLots = (context: EngineContext, line: DocLine, binCode: s
   listStockOptions(context, line).filter(
     (option) =>
       option.lotNo !== null &&
-      option.obstacle === null &&
+      option.restriction === null &&
       (binCode === null || option.binCode === binCode) &&
       !exceeds(line.qtyPrecision, option.qty),
   );

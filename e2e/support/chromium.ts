@@ -8,11 +8,25 @@ export const VIEWPORTS = {
 
 export const CONTEXT_OPTIONS = { viewport: VIEWPORTS.phone, locale: 'en-GB', timezoneId: 'UTC' };
 
+const DISABLED_FEATURES = [
+  // Preloading the address bar's pages costs a second of CPU for every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This flag replaces Playwright's own list, so the entries that matter here are repeated.
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function getLaunchOptions(extraArgs: string[] = []) {
   const command = process.env.CHROMIUM_PATH ?? 'chromium';
   const executablePath = which.sync(command, { nothrow: true });
   if (!executablePath) {
     throw new Error(`Executable "${command}" not found. Install Chromium, or set CHROMIUM_PATH to its executable.`);
   }
-  return { executablePath, args: ['--disable-gpu', ...extraArgs] };
+  return { executablePath, args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`, ...extraArgs] };
 }

@@ -69,9 +69,9 @@ function StockCard({ row, showItem }: { row: LookupRow; showItem: boolean }) {
           {row.isUpperBound ? t('lookup.upTo', { amount }) : amount}
         </Text>
       </View>
-      {row.blocked && <StatusPill signal="bad" icon="cancel" label={t('steps.obstacles.blocked')} />}
+      {row.blocked && <StatusPill signal="bad" icon="cancel" label={t('steps.restrictions.blocked')} />}
       {row.expiryDate !== null && row.expiryDate < today && (
-        <StatusPill signal="bad" icon="calendar-alert" label={t('steps.obstacles.expired')} />
+        <StatusPill signal="bad" icon="calendar-alert" label={t('steps.restrictions.expired')} />
       )}
     </Card>
   );

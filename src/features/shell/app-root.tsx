@@ -8,7 +8,7 @@ import { BlankSlate } from '../../components/blank-slate';
 import { RuntimeContext } from '../../lib/runtime';
 import type { DeviceServices } from '../../lib/services';
 import { colors } from '../../theme/tokens';
-import { boot } from './boot';
+import { initializeApp } from './initialize-app';
 import { CrashGuard } from './crash-guard';
 
 interface AppRootProps {
@@ -22,10 +22,10 @@ const restart = () => void reloadAppAsync();
 /** Keeps the splash up until the database is open, then provides the running app to its screens. */
 export function AppRoot({ services, Frame, children }: AppRootProps) {
   const { t } = useTranslation();
-  const [app, setApp] = useState<Awaited<ReturnType<typeof boot>> | 'failed'>();
+  const [app, setApp] = useState<Awaited<ReturnType<typeof initializeApp>> | 'failed'>();
 
   useEffect(() => {
-    boot(services)
+    initializeApp(services)
       .then(setApp, (error: Error) => {
         services.crashes.reportCrash(error);
         setApp('failed');

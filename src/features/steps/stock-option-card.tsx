@@ -21,7 +21,9 @@ export function StockOptionCard({ option, uom, onPress }: StockOptionCardProps) 
         <TrackingFields tracking={option} />
         <Text variant="title">{formatAmount(option.qty, uom)}</Text>
       </View>
-      {option.obstacle && <StatusPill signal="warning" icon="cancel" label={t(`steps.obstacles.${option.obstacle}`)} />}
+      {option.restriction && (
+        <StatusPill signal="warning" icon="cancel" label={t(`steps.restrictions.${option.restriction}`)} />
+      )}
     </Card>
   );
 }

@@ -131,7 +131,7 @@ describe('queries', () => {
 
   test('listStockOptions gives all stock of the item, with why it cannot be taken', async () => {
     const { session } = await openTestSession(PICK);
-    expect(session.listStockOptions().map(({ obstacle }) => obstacle)).toEqual([
+    expect(session.listStockOptions().map(({ restriction }) => restriction)).toEqual([
       'expired',
       'blocked',
       'otherBin',

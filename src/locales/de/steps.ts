@@ -52,7 +52,7 @@ export const steps: Translation['steps'] = {
     expired: 'Abgelaufen',
     other: 'Sonstiges',
   },
-  obstacles: { blocked: 'Gesperrt', expired: 'Abgelaufen', otherBin: 'Nicht der Platz der Zeile' },
+  restrictions: { blocked: 'Gesperrt', expired: 'Abgelaufen', otherBin: 'Nicht der Platz der Zeile' },
   problem: {
     title: 'Problem?',
     skip: { title: 'Zeile überspringen', description: 'Später erledigen' },

@@ -50,7 +50,7 @@ export const steps = {
     expired: 'Expired',
     other: 'Other',
   },
-  obstacles: { blocked: 'Blocked', expired: 'Expired', otherBin: 'Not this line’s bin' },
+  restrictions: { blocked: 'Blocked', expired: 'Expired', otherBin: 'Not this line’s bin' },
   problem: {
     title: 'Problem?',
     skip: { title: 'Skip this line', description: 'Come back to it later' },

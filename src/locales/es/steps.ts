@@ -52,7 +52,7 @@ export const steps: Translation['steps'] = {
     expired: 'Caducado',
     other: 'Otro',
   },
-  obstacles: { blocked: 'Bloqueado', expired: 'Caducado', otherBin: 'Ubicación distinta' },
+  restrictions: { blocked: 'Bloqueado', expired: 'Caducado', otherBin: 'Ubicación distinta' },
   problem: {
     title: '¿Problema?',
     skip: { title: 'Saltar esta línea', description: 'Volver a ella más tarde' },

@@ -52,7 +52,7 @@ export const steps: Translation['steps'] = {
     expired: 'Verlopen',
     other: 'Anders',
   },
-  obstacles: { blocked: 'Geblokkeerd', expired: 'Verlopen', otherBin: 'Afwijkende locatie' },
+  restrictions: { blocked: 'Geblokkeerd', expired: 'Verlopen', otherBin: 'Afwijkende locatie' },
   problem: {
     title: 'Probleem?',
     skip: { title: 'Regel overslaan', description: 'Later afmaken' },

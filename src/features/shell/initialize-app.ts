@@ -13,13 +13,13 @@ import { fontFiles } from '../../theme/font-files';
 import { lookupSlice } from '../lookup/lookup-slice';
 import { stepsSlice } from '../steps/steps-slice';
 
-function applyLanguage(chosen: string | null) {
-  const language = [chosen, ...getLocales().map((locale) => locale.languageCode)].find(isLanguage) ?? 'en';
+function applyLanguage(preferredLanguage: string | null) {
+  const language = [preferredLanguage, ...getLocales().map((locale) => locale.languageCode)].find(isLanguage) ?? 'en';
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }
 
-/** Opens what lives as long as the app does. The outbox runs from here on, whatever the screens do. */
-export async function boot(services: DeviceServices) {
+/** Creates the handheld and the Redux store, once per process. The outbox then runs independently of any screen. */
+export async function initializeApp(services: DeviceServices) {
   const [handheld] = await Promise.all([
     openSqlite().then((sql) => openHandheld({ services, sql, generateId: randomUUID })),
     loadFonts(fontFiles),
