@@ -20,6 +20,7 @@ function getGtin(itemNo: string) {
 
 async function saveScreen(app: AppDriver, imageName: string) {
   await app.getText(/was added to the queue$/).waitFor({ state: 'hidden' });
+  await app.page.mouse.move(0, 0);
   await saveScreenshot(app.page, path.join(OUTPUT_DIRECTORY, `${imageName}.png`));
 }
 

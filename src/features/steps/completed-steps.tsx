@@ -10,7 +10,7 @@ import { useWorkView } from './steps-slice';
 import { useWorkSession } from './work-session-context';
 
 const SSCC_SUFFIX_LENGTH = 5;
-const MAX_DENSE_STEP_COUNT = 4;
+const MAX_COMPACT_STEP_COUNT = 3;
 
 function formatStepValue(step: Step, value: string) {
   if (step === 'expiry') return formatDate(value);
@@ -25,9 +25,10 @@ export const CompletedSteps = memo(function CompletedSteps({ isCompact }: { isCo
   let completedSteps = steps.filter(({ state }) => state === 'done');
   if (completedSteps.length === 0) return null;
 
-  // Above the keypad, a compact screen has room for a single row. The line card already shows the item.
+  // Above the keypad, a compact screen has room for a single row.
   const isDense = isCompact && hasKeypad;
-  if (isDense && completedSteps.length > MAX_DENSE_STEP_COUNT) {
+  if (isCompact && completedSteps.length > MAX_COMPACT_STEP_COUNT) {
+    // The line card already shows the item.
     completedSteps = completedSteps.filter(({ step }) => step !== 'item');
   }
   const regularSize = perUnit ? 'large' : 'regular';

@@ -15,6 +15,8 @@ import { StepFeedback } from './step-feedback';
 import { StepPanel } from './step-panel';
 import { useWorkView } from './steps-slice';
 
+const COMPACT_VALUE_VARIANTS = { quantity: 'headlineLarge', expiry: 'headline' } as const;
+
 interface KeypadPanelProps {
   step: KeypadStep;
   isCompact: boolean;
@@ -54,7 +56,11 @@ function KeypadForm({ step, isCompact, onInput }: KeypadPanelProps) {
           <Text role="heading" aria-live="polite" variant={isCompact ? 'label' : 'headlineLarge'} className="shrink">
             {t(`steps.instructions.${step}`)}
           </Text>
-          <Text variant={isCompact ? 'headlineLarge' : 'displayLarge'} tone={display.tone}>
+          <Text
+            variant={isCompact ? COMPACT_VALUE_VARIANTS[step] : 'displayLarge'}
+            tone={display.tone}
+            className="shrink-0"
+          >
             {display.text}
           </Text>
         </View>

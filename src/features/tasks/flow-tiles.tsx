@@ -1,7 +1,7 @@
 import type { DocumentKind } from '@dockbeam/core/model/document';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/card';
 import { FLOW_LOOKS } from '../../components/flow-look';
 import { IconSquare } from '../../components/icon';
@@ -12,10 +12,14 @@ import { useQuery } from '../../lib/use-query';
 
 const TILE_ROWS: DocumentKind[][] = [['receive', 'prodPick'], ['consumption', 'output'], ['ship']];
 
+/** Scaled with the text size, so that large text gets one column instead of a label broken mid-word. */
+const MIN_TILE_WIDTH = 136;
+
 const loadCounts = (handheld: Handheld) => handheld.documents.countByKind();
 
 export function FlowTiles() {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const hasData = useStatus((status) => status.sync.dataAsOf !== null);
   const { data: counts } = useQuery(loadCounts, 'documents');
 
@@ -23,23 +27,24 @@ export function FlowTiles() {
     const name = t(`flows.${kind}`);
     const count = hasData ? counts?.[kind] : undefined;
     return (
-      <Card
-        key={kind}
-        label={count === undefined ? name : t('tasks.tileLabel', { name, openCount: count })}
-        onPress={() => router.push({ pathname: '/flow/[kind]', params: { kind } })}
-        className="flex-1 gap-2 p-3"
-      >
-        <View className="flex-row flex-wrap items-center justify-between">
-          <IconSquare {...FLOW_LOOKS[kind]} size={48} />
-          <Text variant="display">{count ?? '–'}</Text>
-        </View>
-        <Text variant="title">{name}</Text>
-      </Card>
+      <View key={kind} className="grow basis-[8.5rem]" style={{ minWidth: MIN_TILE_WIDTH * fontScale }}>
+        <Card
+          label={count === undefined ? name : t('tasks.tileLabel', { name, openCount: count })}
+          onPress={() => router.push({ pathname: '/flow/[kind]', params: { kind } })}
+          className="grow gap-2 p-3"
+        >
+          <View className="flex-row flex-wrap items-center justify-between">
+            <IconSquare {...FLOW_LOOKS[kind]} size={48} />
+            <Text variant="display">{count ?? '–'}</Text>
+          </View>
+          <Text variant="title">{name}</Text>
+        </Card>
+      </View>
     );
   }
 
   return TILE_ROWS.map((kinds) => (
-    <View key={kinds[0]} className="flex-row gap-3">
+    <View key={kinds[0]} className="flex-row flex-wrap gap-3">
       {kinds.map(renderTile)}
     </View>
   ));
