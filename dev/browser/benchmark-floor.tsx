@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { useRef, useState } from 'react';
 import { Text, TextInput, View } from 'react-native';
 import { openSqlite } from '../../src/lib/device/sqlite';
+import { Database } from '../../src/lib/handheld/storage/database';
 import type { SqlDriver } from '../../src/lib/handheld/storage/sql-driver';
 
 /** The reference for the scan benchmark: one input, one insert, one text. `?request` adds one request per scan. */
@@ -31,6 +32,8 @@ function FloorScreen({ database }: { database: SqlDriver }) {
 
 export async function startBenchmarkFloor() {
   const database = await openSqlite();
+  // Applies the app's journal and durability settings.
+  await Database.open(database);
   await database.exec('CREATE TABLE IF NOT EXISTS scans (text TEXT)');
   registerRootComponent(() => <FloorScreen database={database} />);
 }

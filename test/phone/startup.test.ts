@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native/pure';
 import { colors, fonts } from '../../src/theme/tokens';
-import { findButton, findHeading, launchApp, pressButton } from './support/app-driver';
+import { findButton, findHeading, launchApp, openHandheld, pressButton, remountApp } from './support/app-driver';
 import { device, readAllRows, testHost } from './support/device';
 
 // A build with no settings: no server address and no Firebase service files.
@@ -34,4 +34,10 @@ test('NativeWind applies the theme to native views', () => {
     fontFamily: fonts.semibold,
     fontSize: 20,
   });
+});
+
+test('remounting the root does not start a second outbox', async () => {
+  await remountApp();
+
+  expect(openHandheld.mock.results).toHaveLength(1);
 });

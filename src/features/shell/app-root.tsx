@@ -6,48 +6,43 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { BlankSlate } from '../../components/blank-slate';
 import { RuntimeContext } from '../../lib/runtime';
-import type { DeviceServices } from '../../lib/services';
 import { colors } from '../../theme/tokens';
-import { initializeApp } from './initialize-app';
+import type { InitializedApp } from './initialize-app';
 import { CrashGuard } from './crash-guard';
 
 interface AppRootProps {
-  services: DeviceServices;
+  /** Resolves to null if the database could not be opened. */
+  initialization: Promise<InitializedApp | null>;
   Frame: ComponentType<{ children: ReactNode }>;
   children: ReactNode;
 }
 
-const restart = () => void reloadAppAsync();
+const restartApp = () => void reloadAppAsync();
 
 /** Keeps the splash up until the database is open, then provides the running app to its screens. */
-export function AppRoot({ services, Frame, children }: AppRootProps) {
+export function AppRoot({ initialization, Frame, children }: AppRootProps) {
   const { t } = useTranslation();
-  const [app, setApp] = useState<Awaited<ReturnType<typeof initializeApp>> | 'failed'>();
+  const [app, setApp] = useState<InitializedApp | null>();
 
   useEffect(() => {
-    initializeApp(services)
-      .then(setApp, (error: Error) => {
-        services.crashes.reportCrash(error);
-        setApp('failed');
-      })
-      .finally(hideSplash);
-  }, [services]);
+    void initialization.then(setApp).finally(hideSplash);
+  }, [initialization]);
 
-  if (!app) return null;
+  if (app === undefined) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
-      {app === 'failed' ? (
+      {app === null ? (
         <BlankSlate
           icon="database-alert"
           title={t('shell.noStorage.title')}
           sentence={t('shell.noStorage.sentence')}
-          action={{ label: t('common.tryAgain'), onPress: restart }}
+          action={{ label: t('common.tryAgain'), onPress: restartApp }}
         />
       ) : (
         <RuntimeContext value={app.runtime}>
           <Provider store={app.store}>
             <Frame>
-              <CrashGuard onRecover={restart}>{children}</CrashGuard>
+              <CrashGuard onRecover={restartApp}>{children}</CrashGuard>
             </Frame>
           </Provider>
         </RuntimeContext>

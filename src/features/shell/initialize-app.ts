@@ -37,3 +37,5 @@ export async function initializeApp(services: DeviceServices) {
 
   return { store, runtime: { services, handheld } };
 }
+
+export type InitializedApp = Awaited<ReturnType<typeof initializeApp>>;

@@ -14,6 +14,7 @@ import { STEP_ICONS } from './step-icons';
 import { selectHasError, StepPanel } from './step-panel';
 import { useWorkView } from './steps-slice';
 import { ToolbarButton } from './toolbar-button';
+import { ViewText } from './view-text';
 
 interface ScanPanelProps {
   isCompact: boolean;
@@ -56,8 +57,9 @@ export function ScanPanel({ isCompact, onInput, onManualEntry }: ScanPanelProps)
 const selectCanChangeLot = ({ perUnit, steps }: WorkView) =>
   perUnit && steps.some(({ step, state }) => step === 'lot' && state === 'done');
 
-function selectPendingStepNames({ steps }: WorkView) {
-  return joinFacts(...steps.map(({ step, state }) => state === 'pending' && i18n.t(`steps.names.${step}`)));
+function selectPendingStepsText({ steps }: WorkView) {
+  const stepNames = joinFacts(...steps.map(({ step, state }) => state === 'pending' && i18n.t(`steps.names.${step}`)));
+  return stepNames && i18n.t('steps.nextSteps', { stepNames });
 }
 
 const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<ScanPanelProps, 'isCompact'>) {
@@ -65,7 +67,6 @@ const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<S
   const step = useWorkView((view) => view.currentStep);
   const canIssueSscc = useWorkView((view) => view.canIssueSscc);
   const canChangeLot = useWorkView(selectCanChangeLot);
-  const pendingStepNames = useWorkView(selectPendingStepNames);
 
   function renderMainAction() {
     if (step === 'pallet' && canIssueSscc) {
@@ -74,11 +75,7 @@ const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<S
     if (canChangeLot) {
       return <Button look="tinted" label={t('steps.changeLot')} onPress={() => onInput({ type: 'changeLot' })} />;
     }
-    return (
-      <Text variant="caption" tone="quiet" className="pl-2">
-        {pendingStepNames && t('steps.nextSteps', { stepNames: pendingStepNames })}
-      </Text>
-    );
+    return <ViewText selectText={selectPendingStepsText} variant="caption" tone="quiet" className="pl-2" />;
   }
 
   return (

@@ -5,6 +5,9 @@ export const DATABASE_NAME = 'dockbeam.db';
 
 export async function openSqlite(): Promise<SqlDriver> {
   const database = await openDatabaseAsync(DATABASE_NAME);
+  // This is the only connection. Keeping the lock saves locking and the shared-memory index on every commit.
+  await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+
   // A prepared statement makes a scan's write one native call instead of three. The app has a fixed set of statements.
   const preparedStatements = new Map<string, SQLiteStatement>();
 

@@ -6,6 +6,7 @@ import { OPERATOR } from '../../../dev/sample/accounts';
 import { buildLabel } from '../../../e2e/support/labels';
 import { EXPIRY_DATE, GTINS, TODAY } from '../../../e2e/support/warehouse';
 import * as handheldModule from '../../../src/lib/handheld/open-handheld';
+import * as startAppModule from '../../../src/start-app';
 import { systemClock } from '../../../src/lib/system-clock';
 import { device, resetDevice, testHost } from './device';
 
@@ -19,7 +20,8 @@ const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
 // NativeWind reports with console.log that a changed class remounted a component.
 const consoleLog = jest.spyOn(console, 'log').mockImplementation();
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-const openHandheld = jest.spyOn(handheldModule, 'openHandheld');
+const startApp = jest.spyOn(startAppModule, 'startApp');
+export const openHandheld = jest.spyOn(handheldModule, 'openHandheld');
 
 const clockOffsetMs = new Date(`${TODAY}T09:00`).getTime() - Date.now();
 jest.spyOn(systemClock, 'now').mockImplementation(() => new Date(Date.now() + clockOffsetMs));
@@ -41,10 +43,22 @@ afterEach(async () => {
   expect(consoleOutput.filter(([message]) => !SLOW_MACHINE_WARNING.test(message))).toEqual([]);
 });
 
-/** Mounts the root component that index.ts registers. The first call in a test file evaluates index.ts. */
+/** Starts the app as a new process would. The first call in a test file evaluates index.ts. */
 export async function launchApp({ serverUrl = testHost.stack.url } = {}) {
   process.env.EXPO_PUBLIC_SERVER_URL = serverUrl;
-  jest.requireActual('../../../index');
+  const [entryArguments] = startApp.mock.calls;
+  if (entryArguments) startAppModule.startApp(...entryArguments);
+  else jest.requireActual('../../../index');
+  await mountRootComponent();
+}
+
+/** Android does this when it recreates the activity without restarting the process. */
+export async function remountApp() {
+  cleanup();
+  await mountRootComponent();
+}
+
+async function mountRootComponent() {
   const [, getRootComponent] = registerComponent.mock.calls.findLast(([appKey]) => appKey === 'main');
   render(createElement(getRootComponent()));
   // The first render loads the screens, which can take longer than a query's timeout.
