@@ -31,6 +31,8 @@ export const documentRoutes = {
       since: z.coerce.number().int().min(0).optional(),
       /** Pull-to-refresh: read the ERP now rather than serve the snapshot. */
       fresh: z.literal('true').optional(),
+      /** Follows a response with `more`. It is served from the snapshot, whatever its age. */
+      continuation: z.literal('true').optional(),
     }),
     response: changesSchema.extend({
       /** The `since` of the next call, which follows at once while `more` is true. */

@@ -38,7 +38,10 @@ export const listDocuments: Handler<'documents'> = async (context, { query }) =>
   const { kind, since = 0 } = query;
   const scope = resolveScope(context, query.location);
 
-  let snapshot = await refreshSnapshot(context, connectErp(context), scope, { force: query.fresh === 'true' });
+  // A long first load would otherwise wait for a whole ERP read each time the snapshot expires.
+  let snapshot = query.continuation
+    ? await readSnapshot(store, scope)
+    : await refreshSnapshot(context, connectErp(context), scope, { force: query.fresh === 'true' });
   const { readAt, error } = snapshot;
   if (!readAt) {
     throw new ApiError(error?.code ?? 'erpUnavailable', error?.message ?? 'Business Central has not answered yet.');

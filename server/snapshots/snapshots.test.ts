@@ -37,6 +37,14 @@ describe('a refresh', () => {
     expect(countLocationReads(server)).toBe(expectedCount);
   });
 
+  test('is not started by the request for a further page', async () => {
+    const server = await startTestServer();
+    await server.operator.listDocuments();
+    server.clock.advanceTime(SNAPSHOT_MAX_AGE_MS);
+    await server.operator.listDocuments({ continuation: 'true' });
+    expect(countLocationReads(server)).toBe(1);
+  });
+
   test('takes over the lease of an instance that crashed', async () => {
     const server = await startTestServer();
     await server.operator.listDocuments();

@@ -16,7 +16,7 @@ const ROUTE_TIMEOUTS_MS: Partial<Record<RouteName, number>> = {
 };
 
 const RESPONSE_SCHEMA_OVERRIDES: Partial<Record<RouteName, z.ZodType>> = {
-  // Validating every line of a page would block scans. The server has validated it against the same schema.
+  // Validating every line of a page would block scans. The server validated the records when it read them.
   documents: routes.documents.response.extend(
     Object.fromEntries(RECORD_TYPES.map((type) => [type, z.custom(Array.isArray)])),
   ),

@@ -40,6 +40,7 @@ export function createDocumentSync({ api, background, clock, events, location, r
             location: scope.locationCode,
             since: cursor || undefined,
             fresh: fresh && pageNumber === 1 ? 'true' : undefined,
+            continuation: pageNumber > 1 ? 'true' : undefined,
           },
         });
         const dataAsOf = new Date(clock.now().getTime() - page.ageMs).toISOString();
