@@ -51,6 +51,16 @@ test('Undo removes the last entry', async ({ app }) => {
   await expect(app.getText('4/48')).toBeVisible();
 });
 
+test('digits typed for a cleared entry do not carry over to the next', async ({ app }) => {
+  const label = buildLabel({ gtin: GTINS.A, lotNo: 'L1', expiryDate: EXPIRY_DATE });
+  await app.scanBarcodes(label);
+  await app.pressButton('7');
+  await app.pressButton('Clear entry');
+  await app.scanBarcodes(label);
+
+  await expect(app.getText('48 PCS')).toBeVisible();
+});
+
 test('pressing a finished step reopens it', async ({ app }) => {
   await app.scanBarcodes(GTINS.A, 'L1');
   await app.pressButton('Lot L1, change');

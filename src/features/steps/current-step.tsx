@@ -13,12 +13,12 @@ interface CurrentStepProps {
 }
 
 export const CurrentStep = memo(function CurrentStep({ isCompact, onInput, onManualEntry }: CurrentStepProps) {
-  const keypadStep = useWorkView(selectKeypadStep);
-  if (keypadStep) return <KeypadPanel step={keypadStep} isCompact={isCompact} onInput={onInput} />;
+  const expectsScan = useWorkView((view) => selectKeypadStep(view) === null);
   return (
     <>
-      <ScanPanel isCompact={isCompact} onInput={onInput} onManualEntry={onManualEntry} />
-      <LastEntry />
+      {expectsScan && <ScanPanel isCompact={isCompact} onInput={onInput} onManualEntry={onManualEntry} />}
+      {expectsScan && <LastEntry />}
+      <KeypadPanel isCompact={isCompact} onInput={onInput} />
     </>
   );
 });

@@ -1,48 +1,37 @@
-import { parseTypedDate } from '@dockbeam/core/dates';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Keypad } from '../../components/keypad';
-import { Text, type TextTone } from '../../components/text';
-import { decimalMark, formatDate, formatQuantity } from '../../lib/format';
+import { decimalMark } from '../../lib/format';
 import { useScanner } from '../../lib/scan-input/scan-provider';
 import { useTypedText } from '../../lib/scan-input/use-typed-text';
-import { useToday } from '../../lib/use-today';
-import type { WorkInput } from '../../lib/work/types';
-import { appendKey, type KeypadStep } from './keypad-step';
+import type { WorkInput, WorkView } from '../../lib/work/types';
+import { KeypadDisplay } from './keypad-display';
+import { appendKey, selectKeypadStep } from './keypad-step';
 import { StepFeedback } from './step-feedback';
 import { StepPanel } from './step-panel';
 import { useWorkView } from './steps-slice';
 
-const COMPACT_VALUE_VARIANTS = { quantity: 'headlineLarge', expiry: 'headline' } as const;
-
-interface KeypadPanelProps {
-  step: KeypadStep;
-  isCompact: boolean;
-  onInput: (input: WorkInput) => void;
+/** Identifies the value that is being typed. Null while the keypad is hidden. */
+function selectFieldKey(view: WorkView) {
+  const step = selectKeypadStep(view);
+  return step && `${step}/${view.focus?.line.id}/${view.entryCount}`;
 }
 
-/** The current step when it is entered on the keypad. */
-export function KeypadPanel(props: KeypadPanelProps) {
-  // Digits typed for one entry must not carry over when a scan moves on to another.
-  const entryKey = useWorkView((view) => `${props.step}/${view.focus?.line.id}/${view.entryCount}`);
-  return <KeypadForm key={entryKey} {...props} />;
-}
-
-function KeypadForm({ step, isCompact, onInput }: KeypadPanelProps) {
+/** The current step when it is entered on the keypad. At other steps the keys stay mounted, to appear without delay. */
+export function KeypadPanel({ isCompact, onInput }: { isCompact: boolean; onInput: (input: WorkInput) => void }) {
   const { t } = useTranslation();
-  const { clearTypedText: clearHardwareText } = useScanner();
-  const hardwareText = useTypedText();
-  const [keypadText, setKeypadText] = useState('');
-  const typedText = hardwareText || keypadText;
+  const step = useWorkView(selectKeypadStep);
   const hasSuggestion = useWorkView((view) => view.suggestedQty !== null);
-  const display = useKeypadDisplay(step, typedText);
+  const [typedText, setTypedText] = useKeypadText(useWorkView(selectFieldKey));
 
-  function setTypedText(text: string) {
-    clearHardwareText();
-    setKeypadText(text);
-  }
+  const keyLayout = step ?? 'quantity';
+  const handleKey = useCallback(
+    (key: string) => setTypedText(appendKey(keyLayout, typedText, key)),
+    [keyLayout, typedText, setTypedText],
+  );
+  const handleErase = useCallback(() => setTypedText(typedText.slice(0, -1)), [typedText, setTypedText]);
 
   function submitValue() {
     onInput(typedText === '' ? { type: 'acceptSuggestion' } : { type: 'enterText', text: typedText });
@@ -51,28 +40,15 @@ function KeypadForm({ step, isCompact, onInput }: KeypadPanelProps) {
 
   return (
     <>
-      <StepPanel isCompact={isCompact}>
-        <View className={`items-center ${isCompact ? 'flex-row justify-between gap-2 px-1' : 'gap-1'}`}>
-          <Text role="heading" aria-live="polite" variant={isCompact ? 'label' : 'headlineLarge'} className="shrink">
-            {t(`steps.instructions.${step}`)}
-          </Text>
-          <Text
-            variant={isCompact ? COMPACT_VALUE_VARIANTS[step] : 'displayLarge'}
-            tone={display.tone}
-            className="shrink-0"
-          >
-            {display.text}
-          </Text>
-        </View>
-        <StepFeedback isCompact={isCompact} onInput={onInput} />
-      </StepPanel>
-      <View className="flex-row gap-1">
+      {step && (
+        <StepPanel isCompact={isCompact}>
+          <KeypadDisplay step={step} typedText={typedText} isCompact={isCompact} />
+          <StepFeedback isCompact={isCompact} onInput={onInput} />
+        </StepPanel>
+      )}
+      <View className={step ? 'flex-row gap-1' : 'hidden'}>
         <View className="flex-1">
-          <Keypad
-            onKey={(key) => setTypedText(appendKey(step, typedText, key))}
-            onErase={() => setTypedText(typedText.slice(0, -1))}
-            mark={step === 'quantity' ? decimalMark() : undefined}
-          />
+          <Keypad onKey={handleKey} onErase={handleErase} mark={keyLayout === 'quantity' ? decimalMark() : undefined} />
         </View>
         <Button
           label={t('steps.confirm')}
@@ -85,22 +61,23 @@ function KeypadForm({ step, isCompact, onInput }: KeypadPanelProps) {
   );
 }
 
-function useKeypadDisplay(step: KeypadStep, typedText: string): { text: string; tone: TextTone } {
-  const { t } = useTranslation();
-  const today = useToday();
-  const uom = useWorkView((view) => view.focus?.line.uom ?? '');
-  const suggestedQty = useWorkView((view) => view.suggestedQty);
-  const rejectedDate = useWorkView((view) => view.steps.find(({ state }) => state === 'rejected')?.value);
+/** The text typed on the screen or on hardware keys. It is cleared when `fieldKey` changes. */
+function useKeypadText(fieldKey: string | null) {
+  const { clearTypedText: clearHardwareText } = useScanner();
+  const hardwareText = useTypedText();
+  const [keypadText, setKeypadText] = useState('');
+  const [previousFieldKey, setPreviousFieldKey] = useState(fieldKey);
+  if (fieldKey !== previousFieldKey) {
+    setPreviousFieldKey(fieldKey);
+    setKeypadText('');
+  }
 
-  if (step === 'quantity') {
-    if (typedText !== '') return { text: `${typedText} ${uom}`, tone: 'plain' };
-    if (suggestedQty !== null) return { text: `${formatQuantity(suggestedQty)} ${uom}`, tone: 'info' };
-    return { text: `– ${uom}`, tone: 'quiet' };
-  }
-  if (typedText !== '') {
-    const date = parseTypedDate(typedText, today);
-    return { text: date ? formatDate(date) : typedText, tone: 'plain' };
-  }
-  if (rejectedDate) return { text: formatDate(rejectedDate), tone: 'bad' };
-  return { text: t('steps.datePlaceholder'), tone: 'quiet' };
+  const setText = useCallback(
+    (text: string) => {
+      clearHardwareText();
+      setKeypadText(text);
+    },
+    [clearHardwareText],
+  );
+  return [hardwareText || keypadText, setText] as const;
 }
