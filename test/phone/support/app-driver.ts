@@ -1,4 +1,4 @@
-import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { act, cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { createElement } from 'react';
 import { AppRegistry, DeviceEventEmitter } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
@@ -54,7 +54,7 @@ export async function launchApp({ serverUrl = testHost.stack.url } = {}) {
 
 /** Android does this when it recreates the activity without restarting the process. */
 export async function remountApp() {
-  cleanup();
+  await cleanupAsync();
   await mountRootComponent();
 }
 
@@ -67,7 +67,7 @@ async function mountRootComponent() {
 
 /** Keeps the database and the secure store. */
 export async function terminateApp() {
-  cleanup();
+  await cleanupAsync();
   for (const { value: handheld } of openHandheld.mock.results.splice(0)) await (await handheld).close();
 }
 
