@@ -33,7 +33,8 @@ async function issuePalletOffline(app, documentNumber) {
   await app.scanBarcodes('FG-01', buildLabel(PRODUCT));
   await app.pressButton('New pallet number');
   await app.enterOnKeypad('20');
-  return app.getText(/^\d{18}$/).textContent();
+  const entryText = await app.getByTestId('review-entry').textContent();
+  return entryText.match(/Pallet (\d{18})/)[1];
 }
 
 async function postOutputPallet(app) {

@@ -12,14 +12,14 @@ const EMPTY_CELL = '–';
 export function EntryCells({ capture, uom }: { capture: Capture; uom: string }) {
   const { t } = useTranslation();
   const { binCode, lotNo, expiryDate, palletId, qty, typed } = capture;
-  const details = joinFacts(describeTracking({ binCode, palletId }), typed && t('review.typed'));
+  const details = joinFacts(describeTracking({ palletId }), describeTracking({ binCode }), typed && t('review.typed'));
   return (
     <View className="gap-1">
       <View className="flex-row gap-2">
-        <View className="flex-[3]">
+        <View className="flex-[2]">
           <LabeledValue label={t('steps.names.lot')} value={lotNo ?? EMPTY_CELL} />
         </View>
-        <View className="flex-[4]">
+        <View className="flex-[3]">
           <LabeledValue label={t('steps.names.expiry')} value={expiryDate ? formatDate(expiryDate) : EMPTY_CELL} />
         </View>
         <View className="min-w-16 max-w-[40%]">
