@@ -4,8 +4,8 @@ import type { LocationContents } from '../erp/erp';
 import { parseJsonField } from './replies';
 import { binJson, documentJson, itemJson, locationJson, stockJson, type RecordRow } from './wire';
 
-/** Parsed in well under a millisecond, because a concurrent posting waits for one batch per database round trip. */
-const CHARACTERS_PER_BATCH = 10_000;
+/** A batch takes a few milliseconds to parse, so a large location does not block postings. */
+const CHARACTERS_PER_BATCH = 250_000;
 
 export async function toLocationContents(records: RecordRow[]): Promise<LocationContents | null> {
   async function parseRecords<Value>(type: RecordRow['recordType'], schema: z.ZodType<Value>): Promise<Value[]> {

@@ -19,8 +19,8 @@ export const MAX_PALLET_RECORDS = 10_000;
 /** Tombstones are dropped once they outnumber both this and the live records. */
 export const MIN_TOMBSTONES_TO_COMPACT = 1_000;
 
-/** Hashed in well under a millisecond, because a concurrent posting waits for one turn per database round trip. */
-const JSON_LENGTH_PER_TURN = 10_000;
+/** Takes about a millisecond to hash. */
+const JSON_LENGTH_PER_TURN = 100_000;
 
 /** Documents come last, so that a new document reaches a handheld after its items and stock. */
 const toUpdates = ({ layout, items, stock, documents }: LocationContents): RecordUpdate[] => [
