@@ -1,5 +1,6 @@
 import type { PostingPayload } from '@dockbeam/core/model/posting';
-import { greatest, minus, plus } from '@dockbeam/core/quantity';
+import { subtractToZero } from '@dockbeam/core/quantity';
+import { calculateLineTotals } from '@dockbeam/core/rules/line-totals';
 import { stringify } from 'safe-stable-stringify';
 import { requireConnection } from '../company/companies';
 import type { CallerContext } from '../context';
@@ -27,14 +28,13 @@ export const createOtherConnectionError = () =>
 
 function toShortRecords(payload: PostingPayload, getUserName: (userId: string) => string): ShortRecord[] | null {
   if (payload.shorts.length === 0) return null;
-  const capturedQtys = new Map<string, string>();
-  for (const { lineId, qty } of payload.entries) capturedQtys.set(lineId, plus(capturedQtys.get(lineId) ?? '0', qty));
   const shortsByLine = new Map(payload.shorts.map((short) => [short.lineId, short]));
 
-  return payload.lines.flatMap(({ id, itemNo, itemName, uom, expectedQty }) => {
+  return calculateLineTotals(payload.lines, payload.entries).flatMap(({ line, capturedQty }) => {
+    const { id, itemNo, itemName, uom, expectedQty } = line;
     const short = shortsByLine.get(id);
     if (!short) return [];
-    const missingQty = greatest(minus(expectedQty, capturedQtys.get(id) ?? '0'), '0');
+    const missingQty = subtractToZero(expectedQty, capturedQty);
     return { itemNo, itemName, uom, missingQty, reason: short.reason, userName: getUserName(short.userId) };
   });
 }
