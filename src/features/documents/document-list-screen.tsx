@@ -29,6 +29,7 @@ import { DocumentCard } from './document-card';
 import { DOCUMENT_FILTERS, matchesFilter, type DocumentFilter } from './document-filters';
 import { openDocument } from './open-document';
 import { useDocumentListScans } from './use-document-list-scans';
+import { useLoadState } from './use-load-state';
 
 const getSearchText = (document: DocumentSummary) => `${document.number} ${document.partnerName}`;
 
@@ -140,10 +141,10 @@ function DocumentList({ kind }: { kind: DocumentKind }) {
 
 function NoDocuments({ isRefreshing, onRefresh }: { isRefreshing: boolean; onRefresh: () => void }) {
   const { t } = useTranslation();
-  const hasData = useStatus((status) => status.sync.dataAsOf !== null);
-  const canSync = useStatus((status) => status.online && status.sync.fault === null);
-  if (!hasData && canSync) return <Waiting />;
+  const loadState = useLoadState();
+  if (loadState === 'loading') return <Waiting />;
 
+  const hasData = loadState === 'loaded';
   const textKey = hasData ? 'documents.empty' : 'documents.notLoaded';
   return (
     <BlankSlate

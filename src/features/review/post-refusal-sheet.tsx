@@ -12,7 +12,7 @@ import { formatAmount } from '../../lib/format';
 import type { Approver, PostResult } from '../../lib/handheld/types/documents';
 import type { DocumentHeader } from '../../lib/handheld/types/work-store';
 import { ApproverSheet } from '../session/approver-sheet';
-import { formatLineTotal } from '../steps/line-summary';
+import { formatLineTotalWithUnit } from '../steps/line-summary';
 import { ChangesSheet } from './changes-sheet';
 
 export type PostRefusal = Exclude<PostResult, { outcome: 'queued' | 'nothingToPost' }>;
@@ -124,7 +124,7 @@ function OpenLines({ lineTotals }: { lineTotals: LineTotal[] }) {
             {line.itemName}
           </Text>
           <Text variant="title" tone="warning">
-            {`${formatLineTotal({ line, doneQty: capturedQty })} ${line.uom}`}
+            {formatLineTotalWithUnit({ line, doneQty: capturedQty })}
           </Text>
         </Card>
       )}

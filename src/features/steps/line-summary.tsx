@@ -4,6 +4,7 @@ import { StatusPill, type StatusLook } from '../../components/status-pill';
 import { Text } from '../../components/text';
 import { formatQuantity, joinFacts } from '../../lib/format';
 import type { LineStatus, LineView } from '../../lib/work/types';
+import { describeTracking } from '../review/describe-tracking';
 
 const STATUS_STYLES: Record<LineStatus, StatusLook> = {
   open: { signal: 'quiet', icon: 'circle-outline' },
@@ -20,6 +21,10 @@ export function formatLineTotal({ doneQty, line }: Pick<LineView, 'doneQty' | 'l
   return `${formatQuantity(doneQty)}/${formatQuantity(line.expectedQty)}`;
 }
 
+export function formatLineTotalWithUnit(lineView: Pick<LineView, 'doneQty' | 'line'>) {
+  return `${formatLineTotal(lineView)} ${lineView.line.uom}`;
+}
+
 /** A line's item, status and total, as listed in the Lines sheet and in Review. */
 export function LineSummary({ lineView }: { lineView: LineView }) {
   const { t } = useTranslation();
@@ -33,12 +38,12 @@ export function LineSummary({ lineView }: { lineView: LineView }) {
           t('steps.lineNumber', { position: index + 1 }),
           line.itemNo,
           line.variantCode,
-          line.binCode && `${t('steps.names.bin')} ${line.binCode}`,
+          describeTracking({ binCode: line.binCode }),
         )}
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <StatusPill {...STATUS_STYLES[status]} label={statusLabel} />
-        <Text variant="titleLarge">{`${formatLineTotal(lineView)} ${line.uom}`}</Text>
+        <Text variant="titleLarge">{formatLineTotalWithUnit(lineView)}</Text>
       </View>
       {line.unsupported && (
         <Text variant="bodySmall" tone="quiet">

@@ -9,7 +9,7 @@ import { Text } from '../../components/text';
 import { TruncatedList } from '../../components/truncated-list';
 import type { WorkInput } from '../../lib/work/types';
 import { DataAge } from '../lookup/data-age';
-import { formatLineTotal } from './line-summary';
+import { formatLineTotalWithUnit } from './line-summary';
 import { useWorkView } from './steps-slice';
 import { StockOptionCard } from './stock-option-card';
 import { useWorkSession } from './work-session-context';
@@ -40,7 +40,7 @@ export function ProblemSheet({ onInput, onClose }: { onInput: (input: WorkInput)
         <Text tone="quiet">
           {t('steps.problem.short.message', {
             itemName: line.itemName,
-            total: `${formatLineTotal(focus)} ${line.uom}`,
+            total: formatLineTotalWithUnit(focus),
           })}
         </Text>
       </PickerSheet>

@@ -6,7 +6,7 @@ import { useScans } from '../../lib/scan-input/use-scans';
 import type { WorkSession, WorkView } from '../../lib/work/types';
 import { describeTracking } from '../review/describe-tracking';
 import { describeFeedback, selectInstruction } from './describe-feedback';
-import { formatLineTotal } from './line-summary';
+import { formatLineTotalWithUnit } from './line-summary';
 import { useWorkView } from './steps-slice';
 import { useWorkSession } from './work-session-context';
 
@@ -14,10 +14,10 @@ import { useWorkSession } from './work-session-context';
 function buildCameraPrompt(view: WorkView): ScanPrompt {
   const { focus, feedback } = view;
   if (!focus) return {};
-  const { binCode, uom, itemName } = focus.line;
+  const { binCode, itemName } = focus.line;
   return {
     instruction: selectInstruction(view),
-    detail: joinFacts(describeTracking({ binCode }), `${formatLineTotal(focus)} ${uom}`, itemName),
+    detail: joinFacts(describeTracking({ binCode }), formatLineTotalWithUnit(focus), itemName),
     feedback: feedback && { tone: feedback.severity === 'success' ? 'good' : 'bad', text: describeFeedback(feedback) },
   };
 }

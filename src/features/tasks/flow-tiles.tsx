@@ -7,8 +7,8 @@ import { FLOW_LOOKS } from '../../components/flow-look';
 import { IconSquare } from '../../components/icon';
 import { Text } from '../../components/text';
 import type { Handheld } from '../../lib/handheld/types/handheld';
-import { useStatus } from '../../lib/status-slice';
 import { useQuery } from '../../lib/use-query';
+import { useLoadState } from '../documents/use-load-state';
 
 const TILE_ROWS: DocumentKind[][] = [['receive', 'prodPick'], ['consumption', 'output'], ['ship']];
 
@@ -20,7 +20,7 @@ const loadCounts = (handheld: Handheld) => handheld.documents.countByKind();
 export function FlowTiles() {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const hasData = useStatus((status) => status.sync.dataAsOf !== null);
+  const hasData = useLoadState() === 'loaded';
   const { data: counts } = useQuery(loadCounts, 'documents');
 
   function renderTile(kind: DocumentKind) {

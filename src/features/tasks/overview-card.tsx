@@ -14,6 +14,7 @@ import { useToday } from '../../lib/use-today';
 import { isDue } from '../documents/document-filters';
 import { DocumentProgress } from '../documents/document-progress';
 import { openDocument } from '../documents/open-document';
+import { useLoadState } from '../documents/use-load-state';
 
 async function loadOverview({ documents }: Handheld) {
   const documentLists = await Promise.all(DOCUMENT_KINDS.map((kind) => documents.listByKind(kind)));
@@ -25,14 +26,13 @@ export function OverviewCard() {
   const { t } = useTranslation();
   const today = useToday();
   const hasLocation = useStatus((status) => status.locationCode !== null);
-  const hasData = useStatus((status) => status.sync.dataAsOf !== null);
-  const canSync = useStatus((status) => status.online && status.sync.fault === null);
+  const loadState = useLoadState();
   const { data, error } = useQuery(loadOverview, 'documents');
 
   if (!hasLocation) return <TodayCard icon="map-marker-question" text={t('tasks.chooseLocationFirst')} />;
   if (error) return <TodayCard icon="alert-circle" text={t('common.notLoaded')} />;
-  if (!hasData && !canSync) return <TodayCard icon="cloud-off-outline" text={t('documents.notLoaded.title')} />;
-  if (!data || !hasData) return <TodayCard icon="cloud-download" text={t('common.loading')} />;
+  if (loadState === 'unavailable') return <TodayCard icon="cloud-off-outline" text={t('documents.notLoaded.title')} />;
+  if (!data || loadState === 'loading') return <TodayCard icon="cloud-download" text={t('common.loading')} />;
   if (data.resumable) return <ResumeCard document={data.resumable} />;
 
   const dueCount = data.openDocuments.filter((document) => isDue(document, today)).length;
