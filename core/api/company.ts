@@ -38,7 +38,8 @@ export const companyRoutes = {
     path: '/company',
     summary: 'Save the ERP connection and the settings',
     access: 'supervisor',
-    body: setupSchema,
+    /** `revision` is that of the company that the values were edited from. Without it, the save is unconditional. */
+    body: setupSchema.extend({ revision: companySchema.shape.revision.optional() }),
     response: companySchema,
   },
   testConnection: {

@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   notFound: 404,
   emailTaken: 409,
   lastSupervisor: 409,
+  companyChanged: 409,
   noConnection: 409,
   noLocation: 409,
   otherConnection: 409,

@@ -44,6 +44,21 @@ test("saved settings arrive with another device's next refresh", async () => {
   expect(company.revision).toBe(server.operator.session.company.revision + 1);
 });
 
+test('of two concurrent saves from one revision, one is stored and the other refused', async () => {
+  const { saveSetup, supervisor } = await startTestServer();
+  const { revision } = supervisor.session.company;
+  const saves = [{ requireLot: true }, { perUnitScan: true }].map((settings) => saveSetup({ settings, revision }));
+  await expectError(Promise.all(saves), 'companyChanged');
+  expect((await supervisor.callRoute('account')).company).toEqual(await Promise.any(saves));
+});
+
+test('a repeated save from one revision returns the first result', async () => {
+  const { saveSetup, supervisor } = await startTestServer();
+  const setup = { settings: { requireLot: true }, revision: supervisor.session.company.revision };
+  const firstResult = await saveSetup(setup);
+  expect(await saveSetup(setup)).toEqual(firstResult);
+});
+
 test('a connection gets its former id back', async () => {
   const server = await startTestServer();
   const formerId = server.operator.session.company.connection.id;

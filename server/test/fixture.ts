@@ -86,8 +86,10 @@ export async function startTestServer(options: StackOptions = {}) {
       return { id: randomUUID(), payload: { ...buildPayload(document, entries, author, clock.now()), ...overrides } };
     },
 
-    saveSetup: ({ connection = company.connection, settings = {} }) =>
-      supervisor.callRoute('saveCompany', { body: { connection, settings: { ...company.settings, ...settings } } }),
+    saveSetup: ({ connection = company.connection, settings = {}, revision }) =>
+      supervisor.callRoute('saveCompany', {
+        body: { connection, settings: { ...company.settings, ...settings }, revision },
+      }),
 
     /** Pauses the ERP's next request of `operation`, before (`delayRequest`) or after (`delayReply`) it runs. */
     pauseErp(operation, type) {

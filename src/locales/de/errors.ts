@@ -22,6 +22,7 @@ export const errors: Translation['errors'] = {
   approverRefused: 'Das sind keine Zugangsdaten der Lagerleitung.',
   emailTaken: 'Diese E-Mail-Adresse wird schon verwendet.',
   lastSupervisor: 'Mindestens eine aktive Person muss die Rolle „Leitung“ haben.',
+  companyChanged: 'Jemand anderes hat die Einrichtung inzwischen geändert. Werte prüfen und erneut speichern.',
   noConnection: 'Die Firma ist noch nicht mit Business Central verbunden.',
   otherConnection:
     'Das wurde mit einer anderen Verbindung zu Business Central gescannt und kann hier nicht gebucht werden.',

@@ -20,6 +20,7 @@ export const errors = {
   approverRefused: 'Those are not a supervisor’s credentials.',
   emailTaken: 'That email address is already in use.',
   lastSupervisor: 'The company needs at least one active supervisor.',
+  companyChanged: 'Someone else changed the setup in the meantime. Check the values, then save again.',
   noConnection: 'The company is not connected to Business Central yet.',
   otherConnection: 'This was scanned under another Business Central connection and cannot be posted to this one.',
   noGs1Prefix: 'Enter the company’s GS1 prefix in Connection Setup first.',

@@ -21,6 +21,7 @@ export const errors: Translation['errors'] = {
   approverRefused: 'Esas credenciales no son de un supervisor.',
   emailTaken: 'Esa dirección de correo ya está en uso.',
   lastSupervisor: 'La empresa necesita al menos un supervisor activo.',
+  companyChanged: 'Otra persona ha cambiado la configuración mientras tanto. Comprueba los valores y vuelve a guardar.',
   noConnection: 'La empresa aún no está conectada a Business Central.',
   otherConnection: 'Se escaneó con otra conexión de Business Central y no se puede registrar en esta.',
   noGs1Prefix: 'Introduce primero el prefijo GS1 de la empresa en Configuración.',

@@ -22,6 +22,7 @@ export const errors: Translation['errors'] = {
   approverRefused: 'Dit zijn geen aanmeldgegevens van een teamleider.',
   emailTaken: 'Dit e-mailadres is al in gebruik.',
   lastSupervisor: 'Het bedrijf heeft minstens één actieve teamleider nodig.',
+  companyChanged: 'Iemand anders heeft de instellingen intussen gewijzigd. Controleer de waarden en sla opnieuw op.',
   noConnection: 'Het bedrijf is nog niet verbonden met Business Central.',
   otherConnection: 'Dit is gescand via een andere verbinding met Business Central en kan hier niet worden geboekt.',
   noGs1Prefix: 'Vul eerst het GS1-bedrijfsnummer in bij Configuratie.',
