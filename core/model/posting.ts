@@ -49,7 +49,8 @@ export const postingPayloadSchema = z.object({
   postingDate: field.isoDate,
   /** The lines that have entries or shorts, as the user saw them. */
   lines: z.array(docLineSchema).min(1).max(LIMITS.entriesPerPosting),
-  entries: z.array(captureSchema).min(1).max(LIMITS.entriesPerPosting),
+  /** Empty in a shortage report, which books nothing. */
+  entries: z.array(captureSchema).max(LIMITS.entriesPerPosting),
   shorts: z.array(shortSchema).max(LIMITS.entriesPerPosting),
 });
 export type PostingPayload = z.infer<typeof postingPayloadSchema>;

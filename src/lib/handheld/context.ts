@@ -11,6 +11,7 @@ import { Database } from './storage/database';
 import { SettingsRepository } from './storage/settings-repository';
 import { CurrentLocation } from './sync/current-location';
 import { RecordRepository } from './sync/record-repository';
+import type { PostResult } from './types/documents';
 import type { HandheldOptions } from './types/handheld';
 
 /** Creates the parts that hold state, and loads what they have stored. Sends no request. */
@@ -37,6 +38,8 @@ export async function loadContext({ services, sql, generateId }: HandheldOptions
   });
 
   return {
+    /** The running calls of Post, by document key. */
+    activePosts: new Map<string, Promise<PostResult>>(),
     api: new ApiClient(http, sessions, connectivity),
     background,
     clock,

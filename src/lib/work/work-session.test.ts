@@ -11,6 +11,7 @@ import {
 } from '@dockbeam/core/test/fixtures';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { describe, expect, test, vi } from 'vitest';
+import { ApiError } from '../handheld/api/api-error';
 import { createFakeHandheld, openTestSession } from './test/fake-handheld';
 
 const LABEL = `(02)${GTIN.A}(17)281231(37)4(10)L1`;
@@ -44,6 +45,13 @@ describe('storing', () => {
     store.saveWork.mockRejectedValueOnce(new Error('database or disk is full'));
     expect(await scanCode(LABEL)).toBe('bad');
     expect(session.getView()).toEqual({ ...before, feedback: { severity: 'error', code: 'saveFailed' } });
+  });
+
+  test('a scan that the store refuses during Post says that the document is read-only', async () => {
+    const { scanCode, session, store } = await openTestSession();
+    store.saveWork.mockRejectedValueOnce(ApiError.refused('notAllowed', 'The document is being posted.'));
+    await scanCode(LABEL);
+    expect(session.getView().feedback).toEqual({ severity: 'error', code: 'documentReadOnly' });
   });
 
   test('the scan after a failed write is recorded once', async () => {

@@ -12,6 +12,7 @@ import { listStockOptions, listUsableLots } from '@dockbeam/core/engine/stock';
 import { Worksheet } from '@dockbeam/core/engine/worksheet';
 import { includeQueuedPicks } from '@dockbeam/core/warehouse/queued-picks';
 import PQueue from 'p-queue';
+import { ApiError } from '../handheld/api/api-error';
 import type { StoredWork, WorkStore } from '../handheld/types/work-store';
 import type { Tone } from '../scan-input/scan';
 import type { WorkInput, WorkSession, WorkSessionOptions, WorkView } from './types';
@@ -195,7 +196,11 @@ class DocumentSession implements WorkSession {
   }
 
   private async processInput(input: WorkInput): Promise<Tone | undefined> {
-    const outcome = await this.storeInput(input).catch(() => refuseInput({ code: 'saveFailed' }));
+    const outcome = await this.storeInput(input).catch((error: unknown) =>
+      refuseInput({
+        code: error instanceof ApiError && error.code === 'notAllowed' ? 'documentReadOnly' : 'saveFailed',
+      }),
+    );
     const { feedback, pendingScan, unknownItemCode, staleStockItemNo } = outcome;
     this.state = { ...this.state, feedback };
     this.pendingScan = pendingScan;

@@ -86,6 +86,10 @@ export class DocumentWork {
     return this.getOpenEntries().captures.size > 0;
   }
 
+  listOpenShorts(): Short[] {
+    return [...this.shorts.values()].filter(({ lineId }) => findLine(this.getDocument(), lineId));
+  }
+
   /** The entries that are not open: the queue lists them as unposted work. */
   listOrphanedEntries(): WorkEntry[] {
     const { captures } = this.getOpenEntries();

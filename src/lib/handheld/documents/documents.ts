@@ -1,7 +1,7 @@
 import { ApiError } from '../api/api-error';
 import type { HandheldContext } from '../context';
 import { getDocumentKey } from '../storage/scope';
-import type { Documents, PostResult } from '../types/documents';
+import type { Documents } from '../types/documents';
 import type { Workers } from '../workers';
 import { createDocumentQueries } from './document-queries';
 import { postDocument } from './post-document';
@@ -10,8 +10,7 @@ import { applyAcceptedChanges } from './stale-check';
 const POLL_INTERVAL_MS = 15_000;
 
 export function createDocuments(context: HandheldContext, workers: Workers): Documents {
-  const { background, connectivity, database, location, sessions, work } = context;
-  const activePosts = new Map<string, Promise<PostResult>>();
+  const { activePosts, background, connectivity, database, location, sessions, work } = context;
 
   function requireCache() {
     sessions.requireSession();

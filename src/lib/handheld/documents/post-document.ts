@@ -101,18 +101,19 @@ export async function postDocument(
   const work = await database.runExclusive('interactive', async () => context.work.getWork(scope, documentId));
   const pendingPosting = postings.findByDocument(scope, documentId);
   if (pendingPosting) return { outcome: 'queued', postingId: pendingPosting.id };
-  if (!work?.entries.size) return { outcome: 'nothingToPost' };
+  if (!work || work.entries.size + work.shorts.size === 0) return { outcome: 'nothingToPost' };
 
   const [refetched] = await Promise.all([tryRefetchDocument(context, scope, documentId), cache.loadCatalog()]);
   if (!sessions.isCurrentCompany(scope)) throw createSessionError();
   const storedDocument = work.getDocument();
   const changes = findLineChanges(work, refetched?.postedEntries ?? [], settings.getSettings().deviceId);
   if (changes.length > 0) return { outcome: 'stale', documentClosed: !storedDocument, changes };
-  if (!storedDocument || !work.hasOpenEntries()) return { outcome: 'nothingToPost' };
+  if (!storedDocument) return { outcome: 'nothingToPost' };
 
   const { revision, nextPostingId } = work.state;
   const document = includeQueuedPicks(storedDocument, listPendingEntries(context, scope));
   const payload = buildPayload(context, work, document);
+  if (payload.entries.length + payload.shorts.length === 0) return { outcome: 'nothingToPost' };
   const violation = findRuleViolation(context, cache, document, payload);
   if (violation) return violation;
 
@@ -124,7 +125,7 @@ export async function postDocument(
     payload,
     delivery: { ...createDelivery(), staleChecked: refetched !== null },
   };
-  const partialShipment = findPartialShipment(document, payload.entries);
+  const partialShipment = payload.entries.length > 0 && findPartialShipment(document, payload.entries);
   if (partialShipment) {
     if (partialShipment.outcome === 'mustShipComplete' || !approver) return partialShipment;
     posting = await addApproval(context, posting, approver);

@@ -5,6 +5,7 @@ import { ApiError } from '../api/api-error';
 import { createSessionError } from '../api/error-kinds';
 import type { HandheldContext } from '../context';
 import type { Connection } from '../storage/database';
+import { getDocumentKey } from '../storage/scope';
 import { createCatalogLookups } from '../sync/catalog-lookups';
 import type { LocationCache } from '../sync/location-cache';
 import type { StoredWork, WorkChange, WorkStore } from '../types/work-store';
@@ -12,6 +13,8 @@ import type { Workers } from '../workers';
 import type { WorkEntry } from './document-work';
 import { findLine, indexLines } from './lines';
 import { listPendingEntries } from './pending-entries';
+
+const createReadOnlyError = () => ApiError.refused('notAllowed', 'The document is being posted.');
 
 function createEntry(document: WorkDocument, capture: Capture, previous: WorkEntry | undefined): WorkEntry {
   const line = findLine(document, capture.lineId);
@@ -22,7 +25,7 @@ function createEntry(document: WorkDocument, capture: Capture, previous: WorkEnt
 }
 
 export function createWorkStore(context: HandheldContext, workers: Workers, cache: LocationCache): WorkStore {
-  const { database, events, postings, records, sessions, work } = context;
+  const { activePosts, database, events, postings, records, sessions, work } = context;
   const { scope, catalog } = cache;
 
   async function readWork(connection: Connection, documentId: string): Promise<StoredWork | null> {
@@ -36,7 +39,7 @@ export function createWorkStore(context: HandheldContext, workers: Workers, cach
     return {
       document,
       captures: [...(documentWork?.getOpenEntries().captures.values() ?? [])],
-      shorts: [...(documentWork?.shorts.values() ?? [])].filter(({ lineId }) => findLine(document, lineId)),
+      shorts: documentWork?.listOpenShorts() ?? [],
       draft: documentWork?.state.draft ?? null,
       readOnly: false,
     };
@@ -46,7 +49,7 @@ export function createWorkStore(context: HandheldContext, workers: Workers, cach
     const { id, kind, number, partnerName, locationCode } = document;
     const { draft, putCaptures = [], ...otherChanges } = change;
     if (!sessions.isCurrentCompany(scope)) throw createSessionError();
-    if (postings.findByDocument(scope, id)) throw ApiError.refused('notAllowed', 'The document has a pending posting.');
+    if (postings.findByDocument(scope, id)) throw createReadOnlyError();
 
     const { user } = sessions.requireSession().account;
     const state = { header: { id, kind, number, partnerName, locationCode }, userId: user.id, userName: user.name };
@@ -68,8 +71,11 @@ export function createWorkStore(context: HandheldContext, workers: Workers, cach
     catalog,
     allocateSscc: workers.ssccPool.allocateSscc,
     readWork: (documentId) => database.runExclusive('scan', (connection) => readWork(connection, documentId)),
-    saveWork: (document, change) =>
-      database.runExclusive('scan', (connection) => saveWork(connection, document, change)),
+    async saveWork(document, change) {
+      // Post clears the draft, so a step accepted during its stale check would be lost.
+      if (activePosts.has(getDocumentKey(scope, document.id))) throw createReadOnlyError();
+      await database.runExclusive('scan', (connection) => saveWork(connection, document, change));
+    },
     watchDocument(documentId, listener) {
       const stopWatching = work.watchDocument(scope, documentId, listener);
       workers.presence.reportIfChanged();

@@ -53,7 +53,10 @@ export interface Documents {
   refreshDocuments(): Promise<void>;
   /** Refreshes now and every 15 s, until the returned function is called. */
   startPolling(): () => void;
-  /** Waits at most 2 s for the stale check. A repeated call returns the first call's posting. */
+  /**
+   * Waits at most 2 s for the stale check. A repeated call returns the first call's posting. Shorts without entries are
+   * queued as a shortage report, which books nothing and needs no approval.
+   */
   postDocument(documentId: string, approver?: Approver): Promise<PostResult>;
   /** Entries of a line that has closed, or now has another item or unit, stay in Queue as unposted work. */
   acceptChanges(documentId: string, changes: LineChange[]): Promise<void>;

@@ -30,7 +30,10 @@ export interface WorkStore {
   catalog: Catalog;
   /** Null for a document that is closed or unknown. */
   readWork(documentId: string): Promise<StoredWork | null>;
-  /** One SQL statement, ahead of background work. Pass the document that the user sees: its lines are kept too. */
+  /**
+   * One SQL statement, ahead of background work. Pass the document that the user sees: its lines are kept too.
+   * Rejects with code `notAllowed` from the start of Post until the document is editable again.
+   */
   saveWork(document: WorkDocument, change: WorkChange): Promise<void>;
   /** Calls `listener` on any change to the stored work except by `saveWork`, and reports presence on `documentId`. */
   watchDocument(documentId: string, listener: () => void): () => void;
