@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shadows } from '../theme/tokens';
+import { COLUMN_WIDTH, shadows } from '../theme/tokens';
 import { IconButton } from './icon-button';
+import { CurrentRoleBadge } from './role-pill';
 import { Text } from './text';
 
 /** After a restart on an inner screen there is no history, so back leads to Tasks. */
@@ -34,22 +35,31 @@ interface PageHeaderProps {
   children?: ReactNode;
 }
 
+/** On a phone, a longer subtitle needs the width of the role badge's text. */
+const MAX_SHORT_SUBTITLE_LENGTH = 10;
+
+/** Always shows the signed-in role, because handhelds are shared. */
 export function PageHeader({ title, subtitle, onBack = goBack, children }: PageHeaderProps) {
   const { t } = useTranslation();
+  const isPhone = useWindowDimensions().width < COLUMN_WIDTH;
+  const hasLongSubtitle = (subtitle?.length ?? 0) > MAX_SHORT_SUBTITLE_LENGTH;
   return (
     <View
-      className={`min-h-14 w-full max-w-column flex-row items-center self-center pr-2 ${onBack ? 'pl-2' : 'pl-4 pt-2'}`}
+      className={`min-h-14 w-full max-w-column flex-row items-center self-center pr-2 ${onBack ? 'pl-2' : 'pb-1 pl-4 pt-2'}`}
     >
       {onBack && <IconButton large icon="arrow-left" label={t('common.back')} onPress={onBack} />}
       <View className={`flex-1 ${onBack ? 'pl-1' : ''}`}>
         <Text role="heading" variant={onBack ? 'headline' : 'headlineLarge'} numberOfLines={subtitle ? 1 : 2}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="quiet" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <View className="flex-row items-center gap-1.5">
+          <CurrentRoleBadge iconOnly={isPhone && hasLongSubtitle} />
+          {subtitle ? (
+            <Text variant="caption" tone="quiet" numberOfLines={1} className="flex-1">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {children}
     </View>

@@ -15,7 +15,6 @@ import { Loaded } from '../../components/loaded';
 import { Notice } from '../../components/notice';
 import { Page, PageHeader } from '../../components/page';
 import { SearchField } from '../../components/search-field';
-import { joinFacts } from '../../lib/format';
 import type { DocumentSummary } from '../../lib/handheld/types/documents';
 import { useHandheld } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';
@@ -42,7 +41,6 @@ function DocumentList({ kind }: { kind: DocumentKind }) {
   const { t } = useTranslation();
   const today = useToday();
   const locationCode = useStatus((status) => status.locationCode);
-  const userRole = useStatus((status) => status.account?.user.role);
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
   const [filter, setFilter] = useState<DocumentFilter>('all');
@@ -77,7 +75,7 @@ function DocumentList({ kind }: { kind: DocumentKind }) {
 
   return (
     <Page>
-      <PageHeader title={t(`flows.${kind}`)} subtitle={joinFacts(locationCode, userRole && t(`roles.${userRole}`))}>
+      <PageHeader title={t(`flows.${kind}`)} subtitle={locationCode}>
         <IconButton large look="bare" icon="refresh" label={t('common.refresh')} onPress={refreshAction.run} />
       </PageHeader>
       <ConnectionStrip className="mb-1" />

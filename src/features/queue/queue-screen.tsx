@@ -8,7 +8,6 @@ import { FilterPills } from '../../components/filter-pills';
 import { IconButton } from '../../components/icon-button';
 import { Loaded } from '../../components/loaded';
 import { Page, PageHeader } from '../../components/page';
-import { CurrentRolePill } from '../../components/role-pill';
 import type { Handheld } from '../../lib/handheld/types/handheld';
 import type { QueueState } from '../../lib/handheld/types/queue';
 import { useHandheld } from '../../lib/runtime';
@@ -61,9 +60,6 @@ export function QueueScreen() {
   return (
     <Page tab>
       <PageHeader title={t('shell.tabs.queue')} onBack={null}>
-        <View>
-          <CurrentRolePill />
-        </View>
         <IconButton look="bare" icon="refresh" label={t('common.refresh')} onPress={refreshAction.run} />
       </PageHeader>
       <View className="w-full max-w-column self-center">

@@ -8,7 +8,6 @@ import { ConfirmSheet } from '../../components/confirm-sheet';
 import { OfflineNotice } from '../../components/offline-notice';
 import { OptionGroup, OptionRow } from '../../components/option-row';
 import { Page, PageBody, PageHeader } from '../../components/page';
-import { RolePill } from '../../components/role-pill';
 import { Text } from '../../components/text';
 import { UserAvatar } from '../../components/user-avatar';
 import { currentLanguage, LANGUAGES } from '../../lib/i18n';
@@ -46,7 +45,6 @@ export function SettingsScreen() {
             <Text variant="bodySmall" tone="quiet" numberOfLines={1}>
               {user.email}
             </Text>
-            <RolePill userRole={user.role} />
           </View>
         </Card>
         {user.role === 'supervisor' && (
