@@ -28,7 +28,7 @@ export function Page({ children, tab }: { children: ReactNode; tab?: boolean }) 
 
 interface PageHeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: string | null;
   /** Null on a screen that has no way back. */
   onBack?: (() => void) | null;
   /** Actions at the right. */
