@@ -24,11 +24,9 @@ export interface WorkState {
   nextPostingId: string | null;
 }
 
-/** A row of `work_items`. A null value deletes it. */
+/** A change to one entry or short, as stored in `work_log.items`. A null value deletes it. */
 export type WorkItem =
-  | { type: 'state'; key: ''; value: WorkState }
-  | { type: 'entry'; key: string; value: WorkEntry | null }
-  | { type: 'short'; key: string; value: Short | null };
+  { type: 'entry'; key: string; value: WorkEntry | null } | { type: 'short'; key: string; value: Short | null };
 
 interface OpenEntries {
   document: WorkDocument | null;
@@ -60,15 +58,12 @@ export class DocumentWork {
     return this.state.header.id;
   }
 
-  applyItem({ type, key, value }: WorkItem): void {
-    switch (type) {
-      case 'state':
-        this.state = value;
-        return;
-      case 'short':
-        return void (value ? this.shorts.set(key, value) : this.shorts.delete(key));
-      case 'entry':
-        return value ? this.putEntry(value) : this.deleteEntry(key);
+  applyItems(items: readonly WorkItem[]): void {
+    for (const { type, key, value } of items) {
+      if (type === 'entry' && value) this.putEntry(value);
+      else if (type === 'entry') this.deleteEntry(key);
+      else if (value) this.shorts.set(key, value);
+      else this.shorts.delete(key);
     }
   }
 

@@ -64,7 +64,7 @@ describe('Post', () => {
 
   test('that fails half-way keeps the entries and queues nothing', async () => {
     const { device, documentId, capture } = await startWithEntry();
-    device.failingStatements = /INTO work_items/;
+    device.failingStatements = /INTO work_log/;
     await expect(postDocument(device, documentId)).rejects.toThrow('disk is full');
     device.failingStatements = null;
     await device.restartApp();

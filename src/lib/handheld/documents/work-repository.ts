@@ -14,18 +14,19 @@ interface WorkUpdate {
   deleteShortLineIds?: readonly string[];
 }
 
-interface WorkItemRow {
+interface WorkLogRow {
   scopeKey: string;
   documentId: string;
-  type: WorkItem['type'];
-  key: string;
   json: string;
 }
 
-const UPSERT_WORK_ITEMS = `
-  INSERT INTO work_items (scope, document_id, type, key, value)
-  SELECT ?, ?, value ->> 'type', value ->> 'key', value ->> 'value' FROM json_each(?) WHERE true
-  ON CONFLICT DO UPDATE SET value = excluded.value`;
+const INSERT_CHANGE = 'INSERT INTO work_log (scope, document_id, state, items) VALUES (?, ?, ?, ?)';
+/** With max(), SQLite takes the other columns from the row that holds the maximum. */
+const SELECT_LATEST_STATES = `
+  SELECT scope AS scopeKey, document_id AS documentId, state AS json, max(sequence) AS sequence
+  FROM work_log GROUP BY scope, document_id ORDER BY sequence`;
+const SELECT_ITEM_CHANGES = `
+  SELECT scope AS scopeKey, document_id AS documentId, items AS json FROM work_log WHERE items != '[]' ORDER BY sequence`;
 
 function listItemChanges(update: WorkUpdate): WorkItem[] {
   const { deleteCaptureIds = [], putEntries = [], deleteShortLineIds = [], putShorts = [] } = update;
@@ -51,16 +52,13 @@ export class WorkRepository {
 
   loadWork(): Promise<void> {
     return this.database.runExclusive('interactive', async (connection) => {
-      const rows = await connection.all<WorkItemRow>(
-        `SELECT scope AS scopeKey, document_id AS documentId, type, key, value AS json
-         FROM work_items ORDER BY type != 'state', sequence`,
-        [],
-      );
-      for (const { scopeKey, documentId, type, key, json } of rows) {
+      for (const { scopeKey, documentId, json } of await connection.all<WorkLogRow>(SELECT_LATEST_STATES, [])) {
         const scope = parseScope(scopeKey);
-        const item = { type, key, value: JSON.parse(json) as unknown } as WorkItem;
-        if (item.type === 'state') await this.records.loadDocument(connection, scope, documentId);
-        this.applyItem(scope, documentId, item);
+        await this.records.loadDocument(connection, scope, documentId);
+        this.applyState(scope, JSON.parse(json) as WorkState);
+      }
+      for (const { scopeKey, documentId, json } of await connection.all<WorkLogRow>(SELECT_ITEM_CHANGES, [])) {
+        this.getWork(parseScope(scopeKey), documentId)?.applyItems(JSON.parse(json) as WorkItem[]);
       }
     });
   }
@@ -72,7 +70,7 @@ export class WorkRepository {
       await this.database.runExclusive('background', async (connection) => {
         if (!documentWork.isEmpty()) return;
         const params = [documentWork.documentId, documentWork.scope.key];
-        await connection.run('DELETE FROM work_items WHERE document_id = ? AND scope = ?', params);
+        await connection.run('DELETE FROM work_log WHERE document_id = ? AND scope = ?', params);
         this.workByDocument.delete(documentKey);
       });
     }
@@ -101,11 +99,9 @@ export class WorkRepository {
       ...update.state,
       revision: this.lastRevision + 1,
     };
-    const items: WorkItem[] = [{ type: 'state', key: '', value: state }, ...listItemChanges(update)];
-    await connection.run(UPSERT_WORK_ITEMS, [scope.key, documentId, JSON.stringify(items)]);
-    connection.afterCommit(() => {
-      for (const item of items) this.applyItem(scope, documentId, item);
-    });
+    const items = listItemChanges(update);
+    await connection.run(INSERT_CHANGE, [scope.key, documentId, JSON.stringify(state), JSON.stringify(items)]);
+    connection.afterCommit(() => this.applyState(scope, state).applyItems(items));
   }
 
   /** For a change that the open work session did not make itself. */
@@ -134,15 +130,14 @@ export class WorkRepository {
     return this.listWatchedDocumentIds(scope).includes(documentId);
   }
 
-  /** A document's state item comes before its other items. */
-  private applyItem(scope: Scope, documentId: string, item: WorkItem): void {
-    const documentKey = getDocumentKey(scope, documentId);
-    const documentWork = this.workByDocument.get(documentKey);
-    documentWork?.applyItem(item);
-    if (item.type !== 'state') return;
-    this.lastRevision = Math.max(this.lastRevision, item.value.revision);
-    if (documentWork) return;
-    const getDocument = () => this.records.getLoadedDocument(scope, documentId);
-    this.workByDocument.set(documentKey, new DocumentWork(scope, item.value, getDocument));
+  private applyState(scope: Scope, state: WorkState): DocumentWork {
+    const documentId = state.header.id;
+    const documentWork =
+      this.getWork(scope, documentId) ??
+      new DocumentWork(scope, state, () => this.records.getLoadedDocument(scope, documentId));
+    documentWork.state = state;
+    this.workByDocument.set(getDocumentKey(scope, documentId), documentWork);
+    this.lastRevision = Math.max(this.lastRevision, state.revision);
+    return documentWork;
   }
 }

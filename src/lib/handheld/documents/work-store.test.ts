@@ -40,7 +40,7 @@ describe('saveWork', () => {
 
   test('rejects and changes nothing when the write fails', async () => {
     const { device, store, document } = await openDocument();
-    device.failingStatements = /INTO work_items/;
+    device.failingStatements = /INTO work_log/;
     await expect(store.saveWork(document, { putCaptures: [createCapture(device)] })).rejects.toThrow('disk is full');
     expect(store.getPendingEntries()).toEqual([]);
   });

@@ -66,4 +66,22 @@ export const MIGRATIONS: readonly string[] = [
      gs1_prefix TEXT NOT NULL,
      sscc TEXT NOT NULL
    ) STRICT;`,
+
+  `-- One row per change: the document's new state, and the entries and shorts that changed. Appending to a table
+   -- without an index writes the fewest pages, and a scan waits for that write.
+   CREATE TABLE work_log (
+     sequence INTEGER PRIMARY KEY,
+     scope TEXT NOT NULL,
+     document_id TEXT NOT NULL,
+     state TEXT NOT NULL,
+     items TEXT NOT NULL
+   ) STRICT;
+
+   INSERT INTO work_log
+   SELECT item.sequence, scope, document_id, state.value,
+     iif(item.type = 'state', '[]', json_array(json_object('type', item.type, 'key', item.key, 'value', json(item.value))))
+   FROM work_items AS item JOIN work_items AS state USING (scope, document_id)
+   WHERE state.type = 'state';
+
+   DROP TABLE work_items;`,
 ];
