@@ -9,6 +9,9 @@ export const getBackoffDelayMs = (attempts: number) => BACKOFF_DELAYS_MS[attempt
 
 type PendingState = 'queued' | 'sending' | 'failed' | 'stale' | 'awaitingApproval';
 
+/** A pick that left the outbox unposted. Its entries are in a document on this device, or on another device. */
+export type AwaitedPick = { documentId: string } | { replacementId: string; replacedAt: string };
+
 /** The mutable part of a posting that is still in the outbox. */
 export interface Delivery {
   state: PendingState;
@@ -22,6 +25,8 @@ export interface Delivery {
   confirmedBy: string | null;
   /** The server's signature of a partial shipment. */
   approval: string | null;
+  /** The picks that were queued ahead of this posting and must still be posted before it. */
+  awaitedPicks: AwaitedPick[];
 }
 
 /** The posting has left the outbox. */
@@ -34,6 +39,7 @@ export type PostingEvent =
   | { type: 'staleCheckFailed' }
   | { type: 'confirmed'; userId: string }
   | { type: 'approved'; approval: string }
+  | { type: 'awaitedPicksChanged'; awaitedPicks: AwaitedPick[] }
   | { type: 'sendStarted' }
   /** The app restarted or the session ended during an attempt, which is then not counted. */
   | { type: 'interrupted' }
@@ -55,6 +61,7 @@ export const createDelivery = (): Delivery => ({
   staleChecked: false,
   confirmedBy: null,
   approval: null,
+  awaitedPicks: [],
 });
 
 export const isQueued = ({ state }: Delivery) => state === 'queued' || state === 'sending';
@@ -92,8 +99,10 @@ export function applyPostingEvent(delivery: Delivery, event: PostingEvent): Deli
       const signed = { ...delivery, confirmedBy: null, approval: event.approval };
       return state === 'awaitingApproval' ? restartDelivery(signed) : signed;
     }
+    case 'awaitedPicksChanged':
+      return state === 'queued' ? { ...delivery, awaitedPicks: event.awaitedPicks } : null;
     case 'sendStarted':
-      return isQueued(delivery) ? { ...delivery, state: 'sending', sent: true } : null;
+      return isQueued(delivery) ? { ...delivery, state: 'sending', sent: true, awaitedPicks: [] } : null;
     case 'interrupted':
       return state === 'sending' ? { ...delivery, state: 'queued' } : null;
     case 'attemptFailed':

@@ -7,6 +7,7 @@ import {
   FIRST_LINE,
   listRows,
   listRowStates,
+  PICK_ERP_DATA,
   postDocument,
   readWork,
   saveCapture,
@@ -89,14 +90,7 @@ describe('Post', () => {
   });
 
   test('of a consumption counts the queued pick that it depends on', async () => {
-    const components = [{ itemNo: 'A', qty: 10, pickBinCode: 'RACK', binCode: 'LINE' }];
-    const erpData = {
-      locations: [{ code: 'MAIN', bins: ['RACK', 'LINE'], pickMandatory: true }],
-      items: [{ itemNo: 'A' }],
-      stock: [{ itemNo: 'A', binCode: 'RACK', qty: 10 }],
-      productionOrders: [{ number: 'MO-1', output: { itemNo: 'A', qty: 1 }, components }],
-    };
-    const { device, getId } = await startWarehouse({ erpData });
+    const { device, getId } = await startWarehouse({ erpData: PICK_ERP_DATA });
     await device.setAirplaneMode(true);
     await captureAndPost(device, getId('PK-MO-1', 'prodPick'), { binCode: 'RACK' });
     await captureAndPost(device, getId('MO-1', 'consumption'), { binCode: 'LINE' });

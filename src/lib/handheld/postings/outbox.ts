@@ -5,6 +5,7 @@ import { ApiError } from '../api/api-error';
 import { ignoreApiError, isRejection, isSessionError, toErrorBody } from '../api/error-kinds';
 import type { HandheldContext } from '../context';
 import { refetchDocument } from '../documents/stale-check';
+import { isAwaitingPick } from './awaited-picks';
 import type { Posting } from './posting-repository';
 import { applyPostingStatus } from './settlement';
 
@@ -12,8 +13,12 @@ const createApprovalError = () =>
   ApiError.refused('approvalRequired', 'The supervisor who confirmed the partial shipment is not signed in.', 422);
 
 /** This device's postings under the current ERP connection that are queued and not blocked, in order. */
-export const listSendable = ({ postings, sessions }: HandheldContext) =>
-  listSendablePostings(postings.listOwnPostings().filter(({ scope }) => sessions.isCurrentConnection(scope)));
+export function listSendable(context: HandheldContext): Posting[] {
+  const postings = context.postings
+    .listOwnPostings()
+    .filter(({ scope }) => context.sessions.isCurrentConnection(scope));
+  return listSendablePostings(postings, (posting) => isAwaitingPick(context, posting));
+}
 
 /** The one sender. It sends postings in order, one at a time, and only while online and signed in. */
 export function createOutbox(context: HandheldContext, onPostingStopped: () => void) {

@@ -1,5 +1,11 @@
 import type { PostingPayload } from '@dockbeam/core/model/posting';
-import { applyPostingEvent, isFinal, type Delivery, type PostingEvent } from '@dockbeam/core/posting/posting-state';
+import {
+  applyPostingEvent,
+  createDelivery,
+  isFinal,
+  type Delivery,
+  type PostingEvent,
+} from '@dockbeam/core/posting/posting-state';
 import type { Events } from '../events';
 import type { Connection, Database } from '../storage/database';
 import { getDocumentKey, parseScope, type Scope } from '../storage/scope';
@@ -43,7 +49,8 @@ export class PostingRepository {
        FROM outbox ORDER BY sequence`,
     );
     for (const row of rows) {
-      const storedDelivery = JSON.parse(row.delivery) as Delivery;
+      // Version 1.0.0 stored no `awaitedPicks`.
+      const storedDelivery = { ...createDelivery(), ...(JSON.parse(row.delivery) as Partial<Delivery>) };
       const interrupted = applyPostingEvent(storedDelivery, { type: 'interrupted' });
       this.postings.set(row.id, {
         ...row,
@@ -70,8 +77,12 @@ export class PostingRepository {
     return this.listPostings().filter((posting) => this.isOwn(posting));
   }
 
+  listPostingsInScope(scope: Scope): Posting[] {
+    return this.listPostings().filter((posting) => posting.scope.key === scope.key);
+  }
+
   listOwnPostingsInScope(scope: Scope): Posting[] {
-    return this.listOwnPostings().filter((posting) => posting.scope.key === scope.key);
+    return this.listPostingsInScope(scope).filter((posting) => this.isOwn(posting));
   }
 
   /** The posting that makes a document read-only. */
@@ -100,17 +111,23 @@ export class PostingRepository {
     event: PostingEvent,
     writeEffects?: (connection: Connection) => Promise<void>,
   ): Promise<boolean> {
-    const writeResult = async (connection: Connection) => {
-      const result = this.postings.get(posting.id) === posting && applyPostingEvent(posting.delivery, event);
-      if (!result) return false;
-      if (isFinal(result)) await this.deletePosting(connection, posting);
-      else await this.updateDelivery(connection, posting, result);
-      await writeEffects?.(connection);
-      return true;
-    };
-    return writeEffects
-      ? this.database.runTransaction('interactive', writeResult)
-      : this.database.runExclusive('interactive', writeResult);
+    if (!writeEffects) {
+      return this.database.runExclusive('interactive', (connection) => this.writeEvent(connection, posting, event));
+    }
+    return this.database.runTransaction('interactive', async (connection) => {
+      const isApplied = await this.writeEvent(connection, posting, event);
+      if (isApplied) await writeEffects(connection);
+      return isApplied;
+    });
+  }
+
+  /** `applyEvent` within the caller's task. */
+  async writeEvent(connection: Connection, posting: Posting, event: PostingEvent): Promise<boolean> {
+    const result = this.postings.get(posting.id) === posting && applyPostingEvent(posting.delivery, event);
+    if (!result) return false;
+    if (isFinal(result)) await this.deletePosting(connection, posting);
+    else await this.updateDelivery(connection, posting, result);
+    return true;
   }
 
   private async updateDelivery(connection: Connection, posting: Posting, delivery: Delivery): Promise<void> {

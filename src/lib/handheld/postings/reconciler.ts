@@ -4,8 +4,9 @@ import { dequal } from 'dequal';
 import { ignoreApiError } from '../api/error-kinds';
 import type { HandheldContext } from '../context';
 import type { ActiveSession } from '../session/session-store';
-import type { Posting } from './posting-repository';
+import { applyReplacementStatuses, listAwaitedReplacementIds } from './awaited-picks';
 import { listSendable } from './outbox';
+import type { Posting } from './posting-repository';
 import { applyPostingStatus } from './settlement';
 
 const IDS_PER_REQUEST = 100;
@@ -28,12 +29,13 @@ export function createReconciler(context: HandheldContext, onReconciled: () => v
     );
   }
 
-  async function reconcileBatch(batch: Posting[]) {
-    const { statuses } = await api.callSignedIn('postingStatuses', { body: { ids: batch.map(({ id }) => id) } });
-    for (const posting of batch) {
-      const status = statuses.find(({ id }) => id === posting.id);
+  async function reconcileBatch(ids: string[], localPostings: Posting[]) {
+    const { statuses } = await api.callSignedIn('postingStatuses', { body: { ids } });
+    for (const posting of localPostings) {
+      const status = posting.delivery.sent ? statuses.find(({ id }) => id === posting.id) : undefined;
       if (status?.state === 'unknown') await reportFailure(posting).catch(ignoreApiError);
       else if (status) await applyPostingStatus(context, posting, status);
+      await applyReplacementStatuses(context, posting, statuses);
     }
   }
 
@@ -43,10 +45,11 @@ export function createReconciler(context: HandheldContext, onReconciled: () => v
     const sendablePostings = new Set(listSendable(context));
     const stoppedPostings = postings
       .listPostings()
-      .filter((posting) => posting.delivery.sent && !sendablePostings.has(posting))
-      .filter(({ scope }) => sessions.isCurrentCompany(scope));
-    for (let start = 0; start < stoppedPostings.length && sessions.getSession() === session; start += IDS_PER_REQUEST) {
-      await reconcileBatch(stoppedPostings.slice(start, start + IDS_PER_REQUEST));
+      .filter((posting) => !sendablePostings.has(posting) && sessions.isCurrentCompany(posting.scope));
+    const sentIds = stoppedPostings.filter(({ delivery }) => delivery.sent).map(({ id }) => id);
+    const ids = [...new Set([...sentIds, ...stoppedPostings.flatMap(listAwaitedReplacementIds)])];
+    for (let start = 0; start < ids.length && sessions.getSession() === session; start += IDS_PER_REQUEST) {
+      await reconcileBatch(ids.slice(start, start + IDS_PER_REQUEST), stoppedPostings);
       onReconciled();
     }
   });

@@ -2,16 +2,19 @@ import type { PostingStatus } from '@dockbeam/core/api/postings';
 import { dequal } from 'dequal';
 import type { HandheldContext } from '../context';
 import type { Connection } from '../storage/database';
+import { holdDependentPostings } from './awaited-picks';
 import { getPayloadHeader, listPayloadEntries } from './payload';
 import type { Posting } from './posting-repository';
 
-function restoreEntries(
-  { work }: HandheldContext,
+async function restoreEntries(
+  context: HandheldContext,
   connection: Connection,
-  { scope, payload, authorName }: Posting,
+  posting: Posting,
   nextPostingId: string | null,
 ) {
-  return work.writeUpdate(connection, scope, {
+  const { scope, payload, authorName } = posting;
+  await holdDependentPostings(context, connection, posting, null);
+  await context.work.writeUpdate(connection, scope, {
     state: { header: getPayloadHeader(payload), userId: payload.authorId, userName: authorName, nextPostingId },
     putEntries: listPayloadEntries(payload),
     putShorts: payload.shorts,
@@ -48,8 +51,9 @@ export async function applyPostingStatus(context: HandheldContext, posting: Post
       return;
     case 'replaced':
       await postings.applyEvent(posting, { type: 'voided' }, async (connection) => {
-        if (status.replacementId !== posting.replacementId) return;
-        await restoreEntries(context, connection, posting, posting.replacementId);
+        const { replacementId } = status;
+        if (replacementId === posting.replacementId) await restoreEntries(context, connection, posting, replacementId);
+        else await holdDependentPostings(context, connection, posting, replacementId);
       });
   }
 }

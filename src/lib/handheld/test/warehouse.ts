@@ -36,6 +36,20 @@ const ERP_DATA: CompanyData = {
   productionOrders: [{ number: 'MO-1', output: { itemNo: 'B', qty: 5 }, components: [{ itemNo: 'A', qty: 10 }] }],
 };
 
+/** Consumption of MO-1 from bin LINE needs pick PK-MO-1 from bin RACK first. */
+export const PICK_ERP_DATA: CompanyData = {
+  locations: [{ code: 'MAIN', bins: ['RACK', 'LINE'], pickMandatory: true }],
+  items: [{ itemNo: 'A' }],
+  stock: [{ itemNo: 'A', binCode: 'RACK', qty: 10 }],
+  productionOrders: [
+    {
+      number: 'MO-1',
+      output: { itemNo: 'A', qty: 1 },
+      components: [{ itemNo: 'A', qty: 10, pickBinCode: 'RACK', binCode: 'LINE' }],
+    },
+  ],
+};
+
 /** The real server and the ERP stand-in, with one device. Everything is closed when the test ends. */
 export async function startWarehouse({ user = OPERATOR, ...options }: StackOptions & { user?: object | null } = {}) {
   const settings = { palletOptional: true, gs1Prefix: null, ...options.settings };

@@ -23,7 +23,7 @@ export interface QueueRow extends Pick<
   attempts: number;
   /** Why it failed, or why the last attempt of a queued one did. */
   error: ErrorBody | null;
-  /** Queued behind a posting of the same production order that requires user action. */
+  /** Queued behind a posting of the same production order that requires user action, or a pick under correction. */
   blocked: boolean;
   /** Set on `unposted` rows. */
   unpostedReason: UnpostedReason | null;
