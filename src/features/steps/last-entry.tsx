@@ -22,10 +22,15 @@ function selectTracking({ lastEntry: [firstEntry] }: WorkView) {
   return describeTracking(palletId ? { lotNo, palletId } : { lotNo, expiryDate });
 }
 
+function selectHasTracking({ lastEntry: [firstEntry] }: WorkView) {
+  return Boolean(firstEntry?.capture.lotNo ?? firstEntry?.capture.expiryDate ?? firstEntry?.capture.palletId);
+}
+
 export const LastEntry = memo(function LastEntry() {
   const { t } = useTranslation();
   const { submitInput } = useWorkSession();
   const hasEntry = useWorkView((view) => view.lastEntry.length > 0);
+  const hasTracking = useWorkView(selectHasTracking);
   const canUndo = useWorkView((view) => view.lastEntry[0]?.canDelete);
   const outputEntry = useWorkView((view) => (view.document.kind === 'output' ? view.lastEntry[0] : undefined));
   if (!hasEntry) return null;
@@ -34,7 +39,7 @@ export const LastEntry = memo(function LastEntry() {
     <View testID="last-entry" className="min-h-14 flex-row items-center rounded-card bg-surface-container pl-3 pr-1">
       <View className="flex-1">
         <ViewText selectText={selectTitle} variant="label" numberOfLines={1} />
-        <ViewText selectText={selectTracking} variant="caption" tone="quiet" />
+        {hasTracking && <ViewText selectText={selectTracking} variant="caption" tone="quiet" />}
       </View>
       {outputEntry && <PrintLabelButton entry={outputEntry} />}
       {canUndo && <ToolbarButton icon="undo" label={t('steps.undo')} onPress={() => submitInput({ type: 'undo' })} />}

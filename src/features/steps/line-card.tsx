@@ -13,6 +13,8 @@ import { ViewText } from './view-text';
 /** Totals longer than this, such as "1250.5/2000", use the next smaller type size. */
 const LONG_TOTAL_LENGTH = 8;
 
+const selectTotal = ({ focus }: WorkView) => (focus ? formatLineTotal(focus) : '');
+
 function getTotalVariant(total: string, isCompact: boolean) {
   if (total.length > LONG_TOTAL_LENGTH) return isCompact ? 'headlineLarge' : 'display';
   return isCompact ? 'display' : 'displayLarge';
@@ -45,23 +47,30 @@ export const LineCard = memo(function LineCard({ isCompact }: { isCompact: boole
           <LineTotal isCompact={isCompact} />
           <ViewText selectText={(view) => view.focus?.line.uom} variant="label" tone="quiet" />
         </View>
-        <ViewText
-          selectText={(view) => describeTracking({ binCode: view.focus?.line.binCode })}
-          variant={isCompact ? 'title' : 'titleLarge'}
-          tone="info"
-          className="overflow-hidden rounded-input bg-primary-container px-2 py-1"
-        />
+        <LineBin isCompact={isCompact} />
       </View>
     </Card>
   );
 });
 
 function LineTotal({ isCompact }: { isCompact: boolean }) {
-  const total = useWorkView((view) => (view.focus ? formatLineTotal(view.focus) : ''));
+  const variant = useWorkView((view) => getTotalVariant(selectTotal(view), isCompact));
   const isComplete = useWorkView((view) => view.focus?.status === 'complete');
   return (
-    <Text className="shrink" variant={getTotalVariant(total, isCompact)} tone={isComplete ? 'good' : 'plain'}>
-      {total}
+    <ViewText selectText={selectTotal} className="shrink" variant={variant} tone={isComplete ? 'good' : 'plain'} />
+  );
+}
+
+function LineBin({ isCompact }: { isCompact: boolean }) {
+  const binCode = useWorkView((view) => view.focus?.line.binCode);
+  if (!binCode) return null;
+  return (
+    <Text
+      variant={isCompact ? 'title' : 'titleLarge'}
+      tone="info"
+      className="overflow-hidden rounded-input bg-primary-container px-2 py-1"
+    >
+      {describeTracking({ binCode })}
     </Text>
   );
 }

@@ -6,7 +6,6 @@ import { IconSquare } from '../../components/icon';
 import { Notice } from '../../components/notice';
 import { Text } from '../../components/text';
 import { joinFacts } from '../../lib/format';
-import { i18n } from '../../lib/i18n';
 import type { WorkInput, WorkView } from '../../lib/work/types';
 import { selectInstruction } from './describe-feedback';
 import { StepFeedback } from './step-feedback';
@@ -14,7 +13,6 @@ import { STEP_ICONS } from './step-icons';
 import { selectHasError, StepPanel } from './step-panel';
 import { useWorkView } from './steps-slice';
 import { ToolbarButton } from './toolbar-button';
-import { ViewText } from './view-text';
 
 interface ScanPanelProps {
   isCompact: boolean;
@@ -57,9 +55,16 @@ export function ScanPanel({ isCompact, onInput, onManualEntry }: ScanPanelProps)
 const selectCanChangeLot = ({ perUnit, steps }: WorkView) =>
   perUnit && steps.some(({ step, state }) => step === 'lot' && state === 'done');
 
-function selectPendingStepsText({ steps }: WorkView) {
-  const stepNames = joinFacts(...steps.map(({ step, state }) => state === 'pending' && i18n.t(`steps.names.${step}`)));
-  return stepNames && i18n.t('steps.nextSteps', { stepNames });
+function PendingSteps() {
+  const { t } = useTranslation();
+  const steps = useWorkView((view) => view.steps);
+  const stepNames = joinFacts(...steps.map(({ step, state }) => state === 'pending' && t(`steps.names.${step}`)));
+  if (!stepNames) return null;
+  return (
+    <Text variant="caption" tone="quiet" className="pl-2">
+      {t('steps.nextSteps', { stepNames })}
+    </Text>
+  );
 }
 
 const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<ScanPanelProps, 'isCompact'>) {
@@ -75,7 +80,7 @@ const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<S
     if (canChangeLot) {
       return <Button look="tinted" label={t('steps.changeLot')} onPress={() => onInput({ type: 'changeLot' })} />;
     }
-    return <ViewText selectText={selectPendingStepsText} variant="caption" tone="quiet" className="pl-2" />;
+    return <PendingSteps />;
   }
 
   return (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Icon } from '../../components/icon';
 import { SIGNALS } from '../../components/signal';
+import { Text } from '../../components/text';
 import { formatAmount } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 import type { WorkInput, WorkView } from '../../lib/work/types';
@@ -29,6 +30,7 @@ interface StepFeedbackProps {
 /** The result of the last input, with the actions that resolve it. */
 export const StepFeedback = memo(function StepFeedback({ isCompact, onInput }: StepFeedbackProps) {
   const severity = useWorkView((view) => view.feedback?.severity);
+  const availability = useWorkView(selectAvailability);
   if (!severity) return null;
   const signal = SIGNAL_BY_SEVERITY[severity];
 
@@ -38,7 +40,11 @@ export const StepFeedback = memo(function StepFeedback({ isCompact, onInput }: S
         <Icon name={SIGNALS[signal].icon} size={isCompact ? 20 : 26} color={SIGNALS[signal].ink} />
         <View className="shrink">
           <ViewText selectText={selectMessage} variant={isCompact ? 'label' : 'titleLarge'} tone={signal} />
-          <ViewText selectText={selectAvailability} variant={isCompact ? 'caption' : 'label'} tone={signal} />
+          {availability && (
+            <Text variant={isCompact ? 'caption' : 'label'} tone={signal}>
+              {availability}
+            </Text>
+          )}
         </View>
       </View>
       {severity === 'error' && <RefusalActions onInput={onInput} />}

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import type { WorkView } from '../../lib/work/types';
 
@@ -11,5 +12,6 @@ export const stepsSlice = createSlice({
 
 /** Only for descendants of WorkLayout, which renders them after the first `setView`. */
 export function useWorkView<Selected>(selectValue: (view: WorkView) => Selected) {
-  return useSelector((state: { steps: WorkView }) => selectValue(state.steps));
+  // A stable selector runs once per view. A new one would run again in the render that it causes.
+  return useSelector(useCallback((state: { steps: WorkView }) => selectValue(state.steps), [selectValue]));
 }

@@ -7,8 +7,13 @@ interface ViewTextProps extends Omit<ComponentProps<typeof Text>, 'children'> {
   selectText: (view: WorkView) => string | null | undefined;
 }
 
-/** Subscribes to its own text, so that a scan re-renders this element and not the layout around it. */
+const SelectedString = ({ selectText }: Pick<ViewTextProps, 'selectText'>) => useWorkView(selectText);
+
+/** Text that changes with most scans. Only its string re-renders, not the element or the layout around it. */
 export function ViewText({ selectText, ...textProps }: ViewTextProps) {
-  const text = useWorkView(selectText);
-  return text ? <Text {...textProps}>{text}</Text> : null;
+  return (
+    <Text {...textProps}>
+      <SelectedString selectText={selectText} />
+    </Text>
+  );
 }
