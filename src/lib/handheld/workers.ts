@@ -66,7 +66,11 @@ export function startWorkers(context: HandheldContext) {
     const hasChanged = (key: keyof typeof conditions) => conditions[key] !== previous[key];
     const hasNewOwner = hasChanged('session') || hasChanged('scopeKey');
     if (hasChanged('session')) crashes.identify(conditions.account?.user.id ?? null);
-    if (hasNewOwner) events.emit('documents', 'catalog', 'queue');
+    if (hasNewOwner) {
+      events.emit('documents', 'catalog', 'queue');
+      // Ahead of the first scan, which needs the whole catalog in memory.
+      void background.runTask(async () => location.getCache()?.loadCatalog());
+    }
     if (hasChanged('session') || hasChanged('reconnectCount')) void outbox.flushOutbox();
     if (hasNewOwner || hasChanged('reconnectCount')) refreshAll();
     else if (hasChanged('account')) refreshAccountData();

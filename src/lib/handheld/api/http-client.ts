@@ -2,7 +2,7 @@ import { errorBodySchema } from '@dockbeam/core/api/errors';
 import { routes, type RouteName, type RouteRequest, type RouteResponse } from '@dockbeam/core/api/routes';
 import type { Clock } from '@dockbeam/core/clock';
 import { parseJson } from '@dockbeam/core/json';
-import { RECORD_TYPES } from '@dockbeam/core/model/changes';
+import { changesSchema, RECORD_TYPES } from '@dockbeam/core/model/changes';
 import { z } from 'zod';
 import type { Network } from '../../services';
 import { ApiError } from './api-error';
@@ -15,11 +15,13 @@ const ROUTE_TIMEOUTS_MS: Partial<Record<RouteName, number>> = {
   erpChoices: 60_000,
 };
 
+/** Validating every line of a document would block scans. The server validated the records when it read them. */
+const UNCHECKED_RECORDS = Object.fromEntries(RECORD_TYPES.map((type) => [type, z.custom(Array.isArray)]));
+
 const RESPONSE_SCHEMA_OVERRIDES: Partial<Record<RouteName, z.ZodType>> = {
-  // Validating every line of a page would block scans. The server validated the records when it read them.
-  documents: routes.documents.response.extend(
-    Object.fromEntries(RECORD_TYPES.map((type) => [type, z.custom(Array.isArray)])),
-  ),
+  documents: routes.documents.response.extend(UNCHECKED_RECORDS),
+  document: routes.document.response.extend(UNCHECKED_RECORDS),
+  post: routes.post.response.extend({ changes: changesSchema.extend(UNCHECKED_RECORDS) }),
 };
 
 interface RequestParts {

@@ -1,6 +1,7 @@
 import type { DocumentKind } from '@dockbeam/core/model/document';
 import { normaliseCode } from '@dockbeam/core/model/fields';
 import type { Capture } from '@dockbeam/core/model/posting';
+import { isQueued } from '@dockbeam/core/posting/posting-state';
 import { calculateLineTotals, calculateProgress } from '@dockbeam/core/rules/line-totals';
 import type { HandheldContext } from '../context';
 import type { Scope } from '../storage/scope';
@@ -26,13 +27,21 @@ export function createDocumentQueries({ location, postings, records, work }: Han
   }
 
   function indexStartedDocuments(scope: Scope) {
-    const index = new Map<string, { status: DocumentSummary['status']; captures: Iterable<Capture> }>();
+    const index = new Map<
+      string,
+      Pick<DocumentSummary, 'status' | 'needsAttention'> & { captures: Iterable<Capture> }
+    >();
     for (const documentWork of work.listWorkInScope(scope)) {
       const { captures } = documentWork.getOpenEntries();
-      if (captures.size > 0) index.set(documentWork.documentId, { status: 'inProgress', captures: captures.values() });
+      if (captures.size === 0) continue;
+      index.set(documentWork.documentId, { status: 'inProgress', needsAttention: false, captures: captures.values() });
     }
-    for (const { payload } of postings.listOwnPostingsInScope(scope)) {
-      index.set(payload.documentId, { status: 'captured', captures: payload.entries });
+    for (const { payload, delivery } of postings.listOwnPostingsInScope(scope)) {
+      index.set(payload.documentId, {
+        status: 'captured',
+        needsAttention: !isQueued(delivery),
+        captures: payload.entries,
+      });
     }
     return index;
   }
@@ -51,9 +60,9 @@ export function createDocumentQueries({ location, postings, records, work }: Han
       .filter(predicate)
       .sort(compareListings)
       .map(({ id, kind, number, partnerName, dueDate, lineCount }) => {
-        const started = startedDocuments.get(id);
-        const progress = started ? getProgress(scope, id, started.captures) : 0;
-        return { id, kind, number, partnerName, dueDate, lineCount, status: started?.status ?? 'open', progress };
+        const { status = 'open', needsAttention = false, captures } = startedDocuments.get(id) ?? {};
+        const progress = captures ? getProgress(scope, id, captures) : 0;
+        return { id, kind, number, partnerName, dueDate, lineCount, status, needsAttention, progress };
       });
   }
 

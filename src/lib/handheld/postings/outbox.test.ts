@@ -124,6 +124,13 @@ describe('attempts', () => {
     expect(device.status).toMatchObject({ queuedCount: 0, actionRequiredCount: 1 });
   });
 
+  test('a rejection marks the document as needing attention', async () => {
+    const { device, getId, postRejected } = await startWarehouse();
+    await postRejected(device, getId('PO-1'));
+    const summary = await device.handheld.documents.getSummary(getId('PO-1'));
+    expect(summary).toMatchObject({ status: 'captured', needsAttention: true });
+  });
+
   test("the crash reporter gets a rejection's code without its text", async () => {
     const { device, getId, postRejected } = await startWarehouse();
     await postRejected(device, getId('PO-1'));

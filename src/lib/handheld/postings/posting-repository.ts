@@ -3,6 +3,7 @@ import {
   applyPostingEvent,
   createDelivery,
   isFinal,
+  isQueued,
   type Delivery,
   type PostingEvent,
 } from '@dockbeam/core/posting/posting-state';
@@ -133,6 +134,7 @@ export class PostingRepository {
   private async updateDelivery(connection: Connection, posting: Posting, delivery: Delivery): Promise<void> {
     await connection.run('UPDATE outbox SET delivery = ? WHERE id = ?', [JSON.stringify(delivery), posting.id]);
     connection.afterCommit(() => {
+      if (isQueued(delivery) !== isQueued(posting.delivery)) this.events.emit('documents');
       posting.delivery = delivery;
       this.events.emit('queue');
     });

@@ -41,6 +41,11 @@ export class Database {
     return this.runExclusive(priority, (connection) => this.wrapInTransaction(() => task(connection)));
   }
 
+  /** Empties the write-ahead log, which the next start would otherwise have to read. */
+  runCheckpoint(): Promise<void> {
+    return this.runExclusive('background', () => this.sql.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
+  }
+
   async close(): Promise<void> {
     this.closed = true;
     await this.queue.onIdle();

@@ -83,5 +83,8 @@ export const MIGRATIONS: readonly string[] = [
    FROM work_items AS item JOIN work_items AS state USING (scope, document_id)
    WHERE state.type = 'state';
 
-   DROP TABLE work_items;`,
+   DROP TABLE work_items;
+
+   -- Covers the document lists. Versions rise, so a refresh appends to it.
+   CREATE INDEX document_listings ON records (scope, version, key, summary) WHERE summary IS NOT NULL;`,
 ];

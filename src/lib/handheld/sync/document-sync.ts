@@ -3,6 +3,7 @@ import { ApiError } from '../api/api-error';
 import { isRejection, isSessionError, toErrorBody } from '../api/error-kinds';
 import type { HandheldContext } from '../context';
 import type { ActiveSession } from '../session/session-store';
+import type { Scope } from '../storage/scope';
 import type { LocationCache } from './location-cache';
 
 const isPowerOfTwo = (value: number) => (value & (value - 1)) === 0;
@@ -14,7 +15,8 @@ function toSyncFault(error: unknown) {
 }
 
 /** Returns the trigger of the delta sync. With `fresh`, the server reads the ERP instead of its snapshot. */
-export function createDocumentSync({ api, background, clock, events, location, records, sessions }: HandheldContext) {
+export function createDocumentSync(context: HandheldContext) {
+  const { api, background, clock, database, events, location, records, sessions } = context;
   let isFreshRequested = false;
 
   function updateActivity(cache: LocationCache, change: Partial<LocationCache['syncActivity']>) {
@@ -22,9 +24,26 @@ export function createDocumentSync({ api, background, clock, events, location, r
     events.emit('status');
   }
 
+  /** Each page is requested while the caller stores the previous one. */
+  async function* fetchPages(scope: Scope, fresh: boolean) {
+    const requestPage = (query: { since?: number; fresh?: 'true'; continuation?: 'true' }) =>
+      api.callForScope(scope, 'documents', { query: { location: scope.locationCode, ...query } });
+    const since = records.getSyncState(scope).cursor || undefined;
+    let page = await requestPage({ since, fresh: fresh ? 'true' : undefined });
+    while (page.more) {
+      const nextPage = requestPage({ since: page.cursor, continuation: 'true' });
+      // Prevents an unhandled rejection before the `await` below, which the caller may never reach.
+      nextPage.catch(() => {});
+      yield page;
+      page = await nextPage;
+    }
+    yield page;
+  }
+
   async function downloadPages(session: ActiveSession, cache: LocationCache, fresh: boolean) {
     const { scope } = cache;
     const isCurrent = () => sessions.getSession() === session && location.getScope()?.key === scope.key;
+    let pageCount = 0;
     let doneCount = 0;
     let hasUnannouncedChanges = false;
     const announceChanges = () => {
@@ -33,28 +52,21 @@ export function createDocumentSync({ api, background, clock, events, location, r
     };
 
     try {
-      for (let pageNumber = 1; isCurrent(); pageNumber++) {
-        const { cursor, floor } = records.getSyncState(scope);
-        const page = await api.callForScope(scope, 'documents', {
-          query: {
-            location: scope.locationCode,
-            since: cursor || undefined,
-            fresh: fresh && pageNumber === 1 ? 'true' : undefined,
-            continuation: pageNumber > 1 ? 'true' : undefined,
-          },
-        });
+      for await (const page of fetchPages(scope, fresh)) {
+        pageCount++;
         const dataAsOf = new Date(clock.now().getTime() - page.ageMs).toISOString();
         await sessions.updateAccount(session, page.account);
         if (page.connectionId !== scope.connectionId || page.locationCode !== scope.locationCode) return;
 
         if ((await records.storeChanges('background', scope, page)) > 0) hasUnannouncedChanges = true;
         if (!page.more) {
-          if (page.floor > floor) {
+          if (page.floor > records.getSyncState(scope).floor) {
             hasUnannouncedChanges = true;
             await records.deleteBelowFloor(scope, page.floor);
           }
           await records.updateSyncState(scope, { cursor: page.cursor, dataAsOf });
           updateActivity(cache, { fault: page.erpFault ? { code: 'erpUnavailable', message: page.erpFault } : null });
+          if (pageCount > 1) void background.runTask(() => database.runCheckpoint());
           return;
         }
 
@@ -62,7 +74,8 @@ export function createDocumentSync({ api, background, clock, events, location, r
         doneCount += RECORD_TYPES.reduce((count, type) => count + page[type].length, 0);
         updateActivity(cache, { progress: { done: doneCount, total: doneCount + page.remaining } });
         // A list that reloaded after every page would make a first load quadratic.
-        if (isPowerOfTwo(pageNumber)) announceChanges();
+        if (isPowerOfTwo(pageCount)) announceChanges();
+        if (!isCurrent()) return;
       }
     } finally {
       announceChanges();

@@ -5,7 +5,18 @@ import type { Scope } from '../storage/scope';
 import type { SyncStatus } from '../types/status';
 import type { DocumentListing, TypedRecord } from './record-slices';
 
-const ROWS_PER_READ = 200;
+const ROWS_PER_READ = 400;
+
+/** In the order of the index `document_listings`, so that no page that holds lines is read. */
+const SELECT_LISTINGS = `
+  SELECT key, version, summary AS json FROM records
+  WHERE scope = ? AND summary IS NOT NULL AND (version, key) > (?, ?) ORDER BY version, key LIMIT ${ROWS_PER_READ}`;
+const SELECT_VALUES = `
+  SELECT key, version, value AS json FROM records
+  WHERE scope = ? AND type = ? AND value IS NOT NULL AND key > ? ORDER BY key LIMIT ${ROWS_PER_READ}`;
+
+type PageCursor = Pick<Versioned<unknown>, 'key' | 'version'>;
+type RecordRow = PageCursor & { json: string };
 
 /** One location's records in memory, where scans and lists read them. */
 export class LocationCache {
@@ -24,19 +35,23 @@ export class LocationCache {
     return this.loadTypeOnce('documents');
   }
 
+  /** Listings come first, because Tasks waits for them. */
   async loadCatalog(): Promise<void> {
+    await this.loadListings();
     for (const type of RECORD_TYPES) await this.loadTypeOnce(type);
   }
 
   applyRecord({ type, key, version, value }: TypedRecord, listing: DocumentListing | null): void {
-    this.putValue(type, { key, version, value: type === 'documents' ? listing : value });
+    this.putRecords(type, [{ key, version, value: type === 'documents' ? listing : value }]);
   }
 
-  private putValue(type: RecordType, record: Versioned<unknown>): void {
-    this.catalog.applyChanges({ [type]: [record] });
+  private putRecords(type: RecordType, records: Versioned<unknown>[]): void {
+    this.catalog.applyChanges({ [type]: records });
     if (type !== 'documents') return;
-    if (record.value) this.listings.set(record.key, record.value as DocumentListing);
-    else this.listings.delete(record.key);
+    for (const { key, value } of records) {
+      if (value) this.listings.set(key, value as DocumentListing);
+      else this.listings.delete(key);
+    }
   }
 
   private loadTypeOnce(type: RecordType): Promise<void> {
@@ -51,21 +66,19 @@ export class LocationCache {
   }
 
   private async loadType(type: RecordType): Promise<void> {
-    let lastKey: string | undefined = '';
-    while (lastKey !== undefined) lastKey = await this.loadPage(type, lastKey);
+    let cursor: PageCursor | undefined = { key: '', version: 0 };
+    while (cursor) cursor = await this.loadPage(type, cursor);
   }
 
-  /** Returns the last key of a full page. Rows are applied within the task, so that no write comes between. */
-  private loadPage(type: RecordType, afterKey: string): Promise<string | undefined> {
-    const column = type === 'documents' ? 'summary' : 'value';
+  /** Returns the last row of a full page. Rows are applied within the task, so that no write comes between. */
+  private loadPage(type: RecordType, cursor: PageCursor): Promise<PageCursor | undefined> {
     return this.database.runExclusive('interactive', async (connection) => {
-      const rows = await connection.all<{ key: string; version: number; json: string }>(
-        `SELECT key, version, ${column} AS json FROM records
-         WHERE scope = ? AND type = ? AND key > ? AND ${column} IS NOT NULL ORDER BY key LIMIT ${ROWS_PER_READ}`,
-        [this.scope.key, type, afterKey],
-      );
-      for (const { key, version, json } of rows) this.putValue(type, { key, version, value: JSON.parse(json) });
-      return rows[ROWS_PER_READ - 1]?.key;
+      const rows = await (type === 'documents'
+        ? connection.all<RecordRow>(SELECT_LISTINGS, [this.scope.key, cursor.version, cursor.key])
+        : connection.all<RecordRow>(SELECT_VALUES, [this.scope.key, type, cursor.key]));
+      const records = rows.map(({ key, version, json }) => ({ key, version, value: JSON.parse(json) as unknown }));
+      this.putRecords(type, records);
+      return rows[ROWS_PER_READ - 1];
     });
   }
 }

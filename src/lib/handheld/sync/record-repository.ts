@@ -1,10 +1,11 @@
-import type { Changes, RecordType } from '@dockbeam/core/model/changes';
+import type { Changes, RecordType, Versioned } from '@dockbeam/core/model/changes';
 import type { WorkDocument } from '@dockbeam/core/model/document';
 import type { Events } from '../events';
 import type { Connection, Database, Priority } from '../storage/database';
 import { createScope, getDocumentKey, type Scope } from '../storage/scope';
 import { LocationCache } from './location-cache';
 import { splitIntoSlices, type DocumentListing, type RecordSlice, type TypedRecord } from './record-slices';
+import { parseStoredDocument } from './stored-document';
 
 const ROWS_PER_DELETE = 200;
 
@@ -34,8 +35,8 @@ const getScopeOfChanges = (requestScope: Scope, { connectionId, locationCode }: 
 /** The local copy of the ERP's documents, items, stock, pallets and bins. */
 export class RecordRepository {
   private readonly syncStates = new Map<string, SyncState>();
-  /** The documents that have been opened or have work, kept current. Null when closed or unknown. */
-  private readonly loadedDocuments = new Map<string, WorkDocument | null>();
+  /** The documents that have been opened or have work, kept current. `value` is null when closed or unknown. */
+  private readonly loadedDocuments = new Map<string, Omit<Versioned<WorkDocument>, 'key'>>();
   private locationCache: LocationCache | null = null;
 
   constructor(
@@ -72,17 +73,18 @@ export class RecordRepository {
 
   /** Valid for a document that `loadDocument` has been called for. */
   getLoadedDocument(scope: Scope, documentId: string): WorkDocument | null {
-    return this.loadedDocuments.get(getDocumentKey(scope, documentId)) ?? null;
+    return this.loadedDocuments.get(getDocumentKey(scope, documentId))?.value ?? null;
   }
 
   async loadDocument(connection: Connection, scope: Scope, documentId: string): Promise<WorkDocument | null> {
     const documentKey = getDocumentKey(scope, documentId);
     if (!this.loadedDocuments.has(documentKey)) {
-      const [row] = await connection.all<{ value: string | null }>(
-        "SELECT value FROM records WHERE scope = ? AND type = 'documents' AND key = ?",
+      const [row] = await connection.all<{ version: number; json: string | null }>(
+        "SELECT version, value AS json FROM records WHERE scope = ? AND type = 'documents' AND key = ?",
         [scope.key, documentId],
       );
-      this.loadedDocuments.set(documentKey, JSON.parse(row?.value ?? 'null') as WorkDocument | null);
+      const value = row?.json ? parseStoredDocument(row.json) : null;
+      this.loadedDocuments.set(documentKey, { version: row?.version ?? 0, value });
     }
     return this.getLoadedDocument(scope, documentId);
   }
@@ -90,8 +92,12 @@ export class RecordRepository {
   /** One task per slice, so that scans run between them. Returns the number of records that were newer. */
   async storeChanges(priority: Priority, requestScope: Scope, changes: Changes): Promise<number> {
     const scope = getScopeOfChanges(requestScope, changes);
+    // The refetch at Post usually returns the loaded version, which is costly to serialise.
+    const documents = changes.documents.filter(
+      ({ key, version }) => version !== this.loadedDocuments.get(getDocumentKey(scope, key))?.version,
+    );
     let storedCount = 0;
-    for (const slice of splitIntoSlices(changes)) {
+    for (const slice of splitIntoSlices({ ...changes, documents })) {
       storedCount += await this.database.runExclusive(priority, (connection) =>
         this.writeSlice(connection, scope, slice),
       );
@@ -139,7 +145,7 @@ export class RecordRepository {
     if (record.type !== 'documents') return;
     const documentKey = getDocumentKey(scope, record.key);
     if (!this.loadedDocuments.has(documentKey)) return;
-    this.loadedDocuments.set(documentKey, record.value);
+    this.loadedDocuments.set(documentKey, record);
     // A closed line turns its entries into unposted work, which the queue lists.
     this.events.emit(documentKey, 'queue');
   }

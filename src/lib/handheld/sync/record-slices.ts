@@ -1,5 +1,6 @@
 import { RECORD_TYPES, type Changes, type RecordType } from '@dockbeam/core/model/changes';
 import type { WorkDocument } from '@dockbeam/core/model/document';
+import { packDocument } from './stored-document';
 
 /** A scan waits for at most one slice, both on the JavaScript thread and in SQLite. */
 const SLICE_JSON_LENGTH = 32_000;
@@ -35,8 +36,9 @@ export function* splitIntoSlices(changes: Changes): Generator<RecordSlice> {
   for (const type of RECORD_TYPES) {
     for (const { key, version, value } of changes[type]) {
       const record = { type, key, version, value } as TypedRecord;
-      const listing = record.type === 'documents' && record.value ? createListing(record.value) : null;
-      const jsonRow = JSON.stringify([type, key, version, listing, value]);
+      const document = record.type === 'documents' ? record.value : null;
+      const listing = document && createListing(document);
+      const jsonRow = JSON.stringify([type, key, version, listing, document ? packDocument(document) : value]);
       slice.records.push({ record, listing });
       slice.jsonRows.push(jsonRow);
       jsonLength += jsonRow.length;

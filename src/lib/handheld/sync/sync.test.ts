@@ -30,6 +30,27 @@ describe('delta sync', () => {
     expect(catalog.hasDocumentNumber('PO-1')).toBe(true);
   });
 
+  test("a stored document equals the server's", async () => {
+    const { device, getId } = await startWarehouse();
+    const { documents } = await device.handheld.callApi('document', { params: { id: getId('PO-1') }, query: {} });
+    expect((await readWork(device, getId('PO-1'))).document).toEqual(documents[0].value);
+  });
+
+  test('the document lists are read from an index alone', async () => {
+    const { device } = await startWarehouse();
+    const { statement, params } = device.statements.find(({ statement }) => statement.includes('summary AS json'));
+    const plan = await device.sql.all(`EXPLAIN QUERY PLAN ${statement}`, params);
+    expect(plan).toMatchObject([{ detail: expect.stringContaining('COVERING INDEX document_listings') }]);
+  });
+
+  test('the catalog is loaded at start, before a screen asks for it', async () => {
+    const { device } = await startWarehouse();
+    await device.restartApp();
+    device.statements.length = 0;
+    await device.handheld.getWorkStore();
+    expect(device.statements).toEqual([]);
+  });
+
   test('a refresh writes only the changed record', async () => {
     const { device, company, getId } = await startWarehouse();
     company.changeLine(getId('PO-2'), FIRST_LINE, { qty: 8 });
@@ -112,9 +133,9 @@ describe('delta sync', () => {
 describe('a first load of several pages', () => {
   const DOCUMENT_COUNT = 100;
 
-  function startLargeWarehouse() {
-    const documentsPerKind = { receive: DOCUMENT_COUNT, ship: 0, production: 0 };
-    const erpData = generateCompany({ seed: 1, today: TODAY, documentsPerKind, linesPerDocument: 20 });
+  function startLargeWarehouse({ documentCount = DOCUMENT_COUNT, linesPerDocument = 20 } = {}) {
+    const documentsPerKind = { receive: documentCount, ship: 0, production: 0 };
+    const erpData = generateCompany({ seed: 1, today: TODAY, documentsPerKind, linesPerDocument });
     return startWarehouse({ erpData, user: null });
   }
 
@@ -127,6 +148,13 @@ describe('a first load of several pages', () => {
     expect(partialStatuses[0].dataAsOf).toBeNull();
     expect(partialStatuses[1].progress.done).toBeGreaterThan(partialStatuses[0].progress.done);
     expect(device.status.sync).toMatchObject({ running: false, progress: null, dataAsOf: expect.any(String) });
+  });
+
+  test('is listed whole after a restart, although that takes several reads', async () => {
+    const { device } = await startLargeWarehouse({ documentCount: 450, linesPerDocument: 1 });
+    await device.signIn(OPERATOR);
+    await device.restartApp();
+    expect(await listNumbers(device)).toHaveLength(450);
   });
 
   test('writes in slices of bounded size', async () => {

@@ -7,6 +7,8 @@ import type { LineTotal } from '@dockbeam/core/rules/line-totals';
 export interface DocumentSummary extends Pick<WorkDocument, 'id' | 'kind' | 'number' | 'partnerName' | 'dueDate'> {
   /** A posted document is no longer listed; after a partial posting its remainder is open. */
   status: 'open' | 'inProgress' | 'captured';
+  /** Its posting has stopped, and requires user action in the queue. */
+  needsAttention: boolean;
   /** From 0 to 1. */
   progress: number;
   lineCount: number;
