@@ -4,6 +4,7 @@ const { colors, COLUMN_WIDTH, fonts, radii, typeScale } = require('./src/theme/t
 const mapValues = (record, convert) =>
   Object.fromEntries(Object.entries(record).map(([name, value]) => [name, convert(value)]));
 const rem = (pixels) => `${pixels / 16}rem`;
+const px = (pixels) => `${pixels}px`;
 const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 12, 14, 16, 18, 20, 24, 32, 40, 48, 56, 64];
 
 /** @type {import('tailwindcss').Config} */
@@ -18,13 +19,18 @@ module.exports = {
     colors: { ...colors, transparent: 'transparent', gray: { 400: colors.outline } },
     fontFamily: mapValues(fonts, (family) => [family]),
     // Type in rem and spacing in px, so a browser's text size scales only the text, as a phone's does.
-    fontSize: mapValues(typeScale, (sizes) => sizes.map(rem)),
-    spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
+    fontSize: {
+      ...mapValues(typeScale, (sizes) => sizes.map(rem)),
+      // Text turns off font scaling for these two.
+      display: typeScale.display.map(px),
+      'display-lg': typeScale['display-lg'].map(px),
+    },
+    spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, px(step * 4)])),
     extend: {
       // No line height, which would push the text of a single-line input off centre on iOS.
       fontSize: { input: rem(typeScale.body[0]) },
-      borderRadius: mapValues(radii, (radius) => `${radius}px`),
-      maxWidth: { column: `${COLUMN_WIDTH}px` },
+      borderRadius: mapValues(radii, px),
+      maxWidth: { column: px(COLUMN_WIDTH) },
     },
   },
 };

@@ -14,7 +14,7 @@ test.use({
       {
         number: 'PO-1',
         lines: [
-          { itemNo: 'A', qty: 48 },
+          { itemNo: 'A', qty: 48, binCode: 'DOCK' },
           { itemNo: 'B', qty: 5 },
           { itemNo: 'S', qty: 1 },
         ],
@@ -107,6 +107,19 @@ test('the Lines sheet says why a serial-tracked line is unsupported', async ({ a
 
   await expect(app.sheet).toContainText('This item needs serial numbers');
   await auditScreen(page, 'lines-sheet');
+});
+
+test('a scan closes the open sheet, so that its result is visible', async ({ app }) => {
+  await app.pressButton('Problem?');
+  await app.scanBarcodes(GTINS.A);
+
+  await expect(app.sheet).toBeHidden();
+});
+
+test("a receiving bin other than the line's is marked", async ({ app }) => {
+  await app.scanBarcodes('A-01');
+
+  await expect(app.getButton('Bin A-01, change')).toContainText('Other bin');
 });
 
 test('Review takes a trailing SSCC for the last entry', async ({ app }) => {

@@ -32,5 +32,13 @@ interface TextProps extends NativeTextProps {
 
 /** All text goes through this, since React Native has no inherited font and would fall back to the system's. */
 export function Text({ variant = 'body', tone = 'plain', className = '', ...props }: TextProps) {
-  return <NativeText className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+  // Display sizes are already large. Scaled further, they would push the rest of a 4-inch screen out of view.
+  const allowFontScaling = variant !== 'display' && variant !== 'displayLarge';
+  return (
+    <NativeText
+      allowFontScaling={allowFontScaling}
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      {...props}
+    />
+  );
 }

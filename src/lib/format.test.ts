@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { formatAmount, formatDate, formatDay, formatMoment, formatQuantity } from './format';
+import { abbreviatePalletId, formatAmount, formatDate, formatDay, formatMoment, formatQuantity } from './format';
 import { i18n } from './i18n';
 
 // West of UTC, a calendar date formatted in the device's time zone would be one day early.
@@ -49,4 +49,11 @@ test.each([
 ])('a timestamp in %s is in the time zone of the device', async (language, expected) => {
   await i18n.changeLanguage(language);
   expect(formatMoment('2027-01-01T02:05:00Z')).toBe(expected);
+});
+
+test('only an SSCC is abbreviated', () => {
+  expect(['095212340000000006', 'PALLET-0000000000012'].map(abbreviatePalletId)).toEqual([
+    '…00006',
+    'PALLET-0000000000012',
+  ]);
 });

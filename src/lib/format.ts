@@ -19,6 +19,9 @@ export const formatQuantity = (quantity: Quantity) => quantity.replace('.', deci
 
 export const formatAmount = (quantity: Quantity, uom: string) => `${formatQuantity(quantity)} ${uom}`;
 
+/** "…00006". The pallets of one delivery differ only in their last digits. */
+export const abbreviatePalletId = (palletId: string) => palletId.replace(/^\d{13}(?=\d{5}$)/, '…');
+
 /** "31 Dec 2026" */
 export const formatDate = (date: IsoDate) => formats().date.format(Date.parse(date));
 

@@ -3,13 +3,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/icon';
+import { SIGNALS } from '../../components/signal';
 import { Text } from '../../components/text';
-import { formatDate, formatQuantity } from '../../lib/format';
+import { abbreviatePalletId, formatDate, formatQuantity } from '../../lib/format';
 import { selectKeypadStep } from './keypad-step';
+import { selectHasRefusalActions } from './step-feedback';
 import { useWorkView } from './steps-slice';
 import { useWorkSession } from './work-session-context';
 
-const SSCC_SUFFIX_LENGTH = 5;
 const MAX_COMPACT_STEP_COUNT = 3;
 
 function formatStepValue(step: Step, value: string) {
@@ -22,11 +23,13 @@ export const CompletedSteps = memo(function CompletedSteps({ isCompact }: { isCo
   const steps = useWorkView((view) => view.steps);
   const perUnit = useWorkView((view) => view.perUnit);
   const hasKeypad = useWorkView((view) => selectKeypadStep(view) !== null);
+  const hasRefusalActions = useWorkView(selectHasRefusalActions);
   let completedSteps = steps.filter(({ state }) => state === 'done');
   if (completedSteps.length === 0) return null;
 
-  // Above the keypad, a compact screen has room for a single row.
+  // Above the keypad, a compact screen has room for a single row: these steps, or a refusal's buttons.
   const isDense = isCompact && hasKeypad;
+  if (isDense && hasRefusalActions) return null;
   if (isCompact && completedSteps.length > MAX_COMPACT_STEP_COUNT) {
     // The line card already shows the item.
     completedSteps = completedSteps.filter(({ step }) => step !== 'item');
@@ -55,21 +58,24 @@ const CompletedStep = memo(function CompletedStep({ step, value, size }: Complet
   const name = t(`steps.names.${step}`);
   const text = formatStepValue(step, value);
   const isDense = size === 'dense';
+  // The receiving bin stays selected from line to line, so it can differ from the bin on the line card.
+  const isOtherBin = useWorkView(({ focus }) => step === 'bin' && value !== (focus?.line.binCode ?? value));
+  const signal = isOtherBin ? 'warning' : 'good';
   return (
     <Pressable
       role="button"
       aria-label={t('steps.reopen', { name, value: text })}
       onPress={() => submitInput({ type: 'reopenStep', step })}
-      className={`min-h-14 min-w-14 max-w-full grow justify-center rounded-input bg-success-container active:opacity-60 ${
-        isDense ? 'px-1' : 'px-3'
-      } ${step === 'expiry' ? '' : 'shrink'}`}
+      className={`min-h-14 min-w-14 max-w-full grow justify-center rounded-input active:opacity-60 ${
+        isOtherBin ? 'bg-warning-container' : 'bg-success-container'
+      } ${isDense ? 'items-center px-1' : 'px-3'} ${step === 'expiry' ? '' : 'shrink'}`}
     >
-      <Text variant="caption" tone="good" numberOfLines={1}>
-        <Icon name="check-bold" size={12} color="on-success-container" />
-        {` ${name}`}
+      <Text variant="caption" tone={signal} numberOfLines={1}>
+        <Icon name={isOtherBin ? 'alert' : 'check-bold'} size={12} color={SIGNALS[signal].ink} />
+        {` ${isOtherBin && !isDense ? t('steps.otherBin') : name}`}
       </Text>
       <Text variant={VALUE_VARIANTS[size]} numberOfLines={isDense ? 1 : 2}>
-        {isDense && step === 'pallet' ? `…${text.slice(-SSCC_SUFFIX_LENGTH)}` : text}
+        {isDense && step === 'pallet' ? abbreviatePalletId(text) : text}
       </Text>
     </Pressable>
   );

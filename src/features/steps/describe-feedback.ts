@@ -34,8 +34,9 @@ export function describeFeedback(feedback: Feedback): string {
   }
 }
 
-export function selectInstruction({ currentStep, canTypeQuantity }: WorkView) {
+export function selectInstruction({ currentStep, canTypeQuantity, isComplete }: WorkView) {
   if (currentStep === null) return undefined;
+  if (isComplete) return i18n.t('steps.noOpenLines');
   if (currentStep === 'quantity' && !canTypeQuantity) return i18n.t('steps.scanEachUnit');
   return i18n.t(`steps.instructions.${currentStep}`);
 }

@@ -10,7 +10,7 @@ import type { WorkInput, WorkView } from '../../lib/work/types';
 import { KeypadDisplay } from './keypad-display';
 import { appendKey, selectKeypadStep } from './keypad-step';
 import { StepFeedback } from './step-feedback';
-import { StepPanel } from './step-panel';
+import { selectHasError, StepPanel } from './step-panel';
 import { useWorkView } from './steps-slice';
 
 /** Identifies the value that is being typed. Null while the keypad is hidden. */
@@ -23,6 +23,7 @@ function selectFieldKey(view: WorkView) {
 export function KeypadPanel({ isCompact, onInput }: { isCompact: boolean; onInput: (input: WorkInput) => void }) {
   const { t } = useTranslation();
   const step = useWorkView(selectKeypadStep);
+  const hasError = useWorkView(selectHasError);
   const hasSuggestion = useWorkView((view) => view.suggestedQty !== null);
   const [typedText, setTypedText] = useKeypadText(useWorkView(selectFieldKey));
 
@@ -41,7 +42,7 @@ export function KeypadPanel({ isCompact, onInput }: { isCompact: boolean; onInpu
   return (
     <>
       {step && (
-        <StepPanel isCompact={isCompact}>
+        <StepPanel isCompact={isCompact} hasError={hasError}>
           <KeypadDisplay step={step} typedText={typedText} isCompact={isCompact} />
           <StepFeedback isCompact={isCompact} onInput={onInput} />
         </StepPanel>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatAmount, joinFacts } from '../../lib/format';
+import { abbreviatePalletId, formatAmount, joinFacts } from '../../lib/format';
 import type { WorkView } from '../../lib/work/types';
 import { describeTracking } from '../review/describe-tracking';
 import { PrintLabelButton } from './print-label-button';
@@ -19,7 +19,7 @@ function selectTracking({ lastEntry: [firstEntry] }: WorkView) {
   if (!firstEntry) return null;
   const { lotNo, expiryDate, palletId } = firstEntry.capture;
   // A narrow screen has no room for all three, and the pallet identifies an entry better than its date.
-  return describeTracking(palletId ? { lotNo, palletId } : { lotNo, expiryDate });
+  return describeTracking(palletId ? { lotNo, palletId: abbreviatePalletId(palletId) } : { lotNo, expiryDate });
 }
 
 function selectHasTracking({ lastEntry: [firstEntry] }: WorkView) {

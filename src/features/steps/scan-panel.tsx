@@ -26,15 +26,18 @@ export function ScanPanel({ isCompact, onInput, onManualEntry }: ScanPanelProps)
   const step = useWorkView((view) => view.currentStep);
   const instruction = useWorkView(selectInstruction);
   const hasError = useWorkView(selectHasError);
+  const isComplete = useWorkView((view) => view.isComplete);
   const unsupportedReason = useWorkView((view) => view.focus?.line.unsupported);
 
   return (
-    <StepPanel isCompact={isCompact}>
+    <StepPanel isCompact={isCompact} hasError={hasError}>
       <View className={`grow justify-center ${isCompact ? 'gap-1' : 'gap-2'}`}>
         {unsupportedReason && <Notice signal="warning" text={t(`feedback.lineUnsupported.${unsupportedReason}`)} />}
         {step && (
           <View className="items-center gap-2">
-            {!isCompact && !hasError && <IconSquare name={STEP_ICONS[step]} size={72} />}
+            {!isCompact && !hasError && (
+              <IconSquare name={isComplete ? 'flag-checkered' : STEP_ICONS[step]} size={72} />
+            )}
             <Text
               role="heading"
               aria-live="polite"
@@ -55,14 +58,15 @@ export function ScanPanel({ isCompact, onInput, onManualEntry }: ScanPanelProps)
 const selectCanChangeLot = ({ perUnit, steps }: WorkView) =>
   perUnit && steps.some(({ step, state }) => step === 'lot' && state === 'done');
 
-function PendingSteps() {
+function NextActionHint() {
   const { t } = useTranslation();
   const steps = useWorkView((view) => view.steps);
+  const isComplete = useWorkView((view) => view.isComplete);
   const stepNames = joinFacts(...steps.map(({ step, state }) => state === 'pending' && t(`steps.names.${step}`)));
-  if (!stepNames) return null;
+  if (!isComplete && !stepNames) return null;
   return (
     <Text variant="caption" tone="quiet" className="pl-2">
-      {t('steps.nextSteps', { stepNames })}
+      {isComplete ? t('steps.finishHint') : t('steps.nextSteps', { stepNames })}
     </Text>
   );
 }
@@ -80,7 +84,7 @@ const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<S
     if (canChangeLot) {
       return <Button look="tinted" label={t('steps.changeLot')} onPress={() => onInput({ type: 'changeLot' })} />;
     }
-    return <PendingSteps />;
+    return <NextActionHint />;
   }
 
   return (

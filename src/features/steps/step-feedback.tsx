@@ -22,6 +22,11 @@ function selectAvailability({ feedback }: WorkView) {
   return i18n.t('steps.available', { amount: formatAmount(feedback.availableQty, feedback.uom) });
 }
 
+const selectOtherLine = ({ feedback }: WorkView) => (feedback && 'otherLine' in feedback ? feedback.otherLine : null);
+
+export const selectHasRefusalActions = (view: WorkView) =>
+  view.feedback?.code === 'lostSeparator' || Boolean(selectOtherLine(view));
+
 interface StepFeedbackProps {
   isCompact: boolean;
   onInput: (input: WorkInput) => void;
@@ -36,7 +41,11 @@ export const StepFeedback = memo(function StepFeedback({ isCompact, onInput }: S
 
   return (
     <>
-      <View role={signal === 'bad' ? 'alert' : 'status'} aria-live="polite" className="flex-row justify-center gap-2">
+      <View
+        role={signal === 'bad' ? 'alert' : 'status'}
+        aria-live="polite"
+        className="flex-row justify-center gap-2 px-1.5"
+      >
         <Icon name={SIGNALS[signal].icon} size={isCompact ? 20 : 26} color={SIGNALS[signal].ink} />
         <View className="shrink">
           <ViewText selectText={selectMessage} variant={isCompact ? 'label' : 'titleLarge'} tone={signal} />
@@ -55,6 +64,7 @@ export const StepFeedback = memo(function StepFeedback({ isCompact, onInput }: S
 function RefusalActions({ onInput }: Pick<StepFeedbackProps, 'onInput'>) {
   const { t } = useTranslation();
   const feedback = useWorkView((view) => view.feedback);
+  const otherLine = useWorkView(selectOtherLine);
 
   if (feedback?.code === 'lostSeparator') {
     return (
@@ -73,7 +83,6 @@ function RefusalActions({ onInput }: Pick<StepFeedbackProps, 'onInput'>) {
     );
   }
 
-  const otherLine = feedback && 'otherLine' in feedback ? feedback.otherLine : null;
   if (!otherLine) return null;
   return (
     <Button

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { WorkView } from '../../lib/work/types';
-import { useWorkView } from './steps-slice';
 
 export const selectHasError = (view: WorkView) => view.feedback?.severity === 'error';
 
-/** The container of the current step. It is red from a refused input until the next input. */
-export function StepPanel({ isCompact, children }: { isCompact: boolean; children: ReactNode }) {
-  const hasError = useWorkView(selectHasError);
+interface StepPanelProps {
+  isCompact: boolean;
+  hasError: boolean;
+  children: ReactNode;
+}
+
+/** The container of the current step. */
+export function StepPanel({ isCompact, hasError, children }: StepPanelProps) {
   return (
     <View
       testID="current-step"

@@ -67,6 +67,12 @@ function EditableSteps() {
     [session, documentId],
   );
 
+  function submitScannedInput(input: WorkInput) {
+    // An open sheet would hide the result, and its choices would then apply to another line.
+    closeSheet();
+    return submitInput(input);
+  }
+
   /** Runs `runAction` at once, or after confirmation if it would abandon a partial entry. */
   const guardPartialEntry = useCallback(
     (runAction: () => void) => (session.getView().hasPartialEntry ? setBlockedAction({ runAction }) : runAction()),
@@ -113,7 +119,7 @@ function EditableSteps() {
         onLines={() => setActiveSheet('lines')}
         onFinish={() => guardPartialEntry(() => openDocumentReview(documentId))}
       />
-      <WorkScanHandler onInput={submitInput} />
+      <WorkScanHandler onInput={submitScannedInput} />
       {activeSheet === 'lines' && <LinesSheet onInput={submitGuardedInput} onClose={closeSheet} />}
       {activeSheet === 'problem' && <ProblemSheet onInput={submitGuardedInput} onClose={closeSheet} />}
       {activeSheet === 'manualEntry' && <ManualEntrySheet onInput={submitInput} onClose={closeSheet} />}

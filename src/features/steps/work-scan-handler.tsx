@@ -14,10 +14,10 @@ import { useWorkSession } from './work-session-context';
 function buildCameraPrompt(view: WorkView): ScanPrompt {
   const { focus, feedback } = view;
   if (!focus) return {};
-  const { binCode, itemName } = focus.line;
+  const binCode = view.steps.find(({ step }) => step === 'bin')?.value ?? focus.line.binCode;
   return {
     instruction: selectInstruction(view),
-    detail: joinFacts(describeTracking({ binCode }), formatLineTotalWithUnit(focus), itemName),
+    detail: joinFacts(describeTracking({ binCode }), formatLineTotalWithUnit(focus), focus.line.itemName),
     feedback: feedback && { tone: feedback.severity === 'success' ? 'good' : 'bad', text: describeFeedback(feedback) },
   };
 }

@@ -16,6 +16,11 @@ describe('steps', () => {
     ]);
   });
 
+  test('do not announce an outbound expiry date, which the lot fills', async () => {
+    const { session } = await openTestSession({ kind: 'prodPick', lines: [TRACKED] });
+    expect(session.getView().steps.map(({ step }) => step)).toEqual(['item', 'lot', 'quantity']);
+  });
+
   test("show a label's past date as rejected, next to its lot", async () => {
     const { scanCode, session } = await openTestSession();
     expect(await scanCode(`(01)${GTIN.A}(17)261231(10)L1`)).toBe('bad');

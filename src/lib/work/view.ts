@@ -53,6 +53,8 @@ function listSteps(context: EngineContext, line: DocLine, entry: Entry, currentS
     const value = step === 'quantity' ? (quantity?.qty ?? null) : getStepValue(line, entry, step);
     if (step === currentStep) return [{ step, value, state: step === 'expiry' && value ? 'rejected' : 'current' }];
     if (value !== null) return [{ step, value, state: 'done' }];
+    // An outbound lot fills its own expiry date.
+    if (step === 'expiry' && context.isOutbound) return [];
     return isStepRequired(context, line, entry, step) ? [{ step, value, state: 'pending' }] : [];
   });
 }
