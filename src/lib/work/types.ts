@@ -80,6 +80,7 @@ export interface WorkView {
 
 /** One open document. No method depends on `this`. */
 export interface WorkSession {
+  /** A new object whenever the view, `listLines` or `listEntries` may have changed. */
   getView(): WorkView;
   subscribe(listener: () => void): () => void;
   /**

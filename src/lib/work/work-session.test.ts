@@ -124,6 +124,14 @@ describe('opening and closing', () => {
 describe('following changes', () => {
   const SMALLER_ORDER = { document: createDocument({ lines: [{ expectedQty: '3' }] }) };
 
+  test('a change to a line that is not in focus gives a new view', async () => {
+    const { session, changeStoredWork } = await openTestSession({ lines: [{}, { itemNo: 'B' }] });
+    const previousView = session.getView();
+    changeStoredWork({ document: createDocument({ lines: [{}, { itemNo: 'B', expectedQty: '3' }] }) });
+    await session.close();
+    expect(session.getView()).not.toBe(previousView);
+  });
+
   test('a new expected quantity reaches the view, and the entry in progress stays', async () => {
     const { scanCode, changeStoredWork, waitForView } = await openTestSession();
     await scanCode('A');

@@ -160,7 +160,8 @@ class DocumentSession implements WorkSession {
     } else {
       this.state = { ...this.state, access: 'closed', feedback: null };
     }
-    this.updateView();
+    // Always a new view, because a line that is not in focus may have changed.
+    this.publishView(createWorkView(this.createContext(), this.state));
   }
 
   private async decideOutcome(input: WorkInput): Promise<Outcome> {
@@ -213,9 +214,13 @@ class DocumentSession implements WorkSession {
   }
 
   private updateView(): void {
-    const previous = this.view;
-    this.view = reuseUnchangedParts(previous, createWorkView(this.createContext(), this.state));
-    if (this.view !== previous) this.listeners.forEach((listener) => listener());
+    const view = reuseUnchangedParts(this.view, createWorkView(this.createContext(), this.state));
+    if (view !== this.view) this.publishView(view);
+  }
+
+  private publishView(view: WorkView): void {
+    this.view = view;
+    this.listeners.forEach((listener) => listener());
   }
 }
 
