@@ -5,7 +5,6 @@ const BABEL_PATTERN = '\\.[jt]sx?$';
 const ESBUILD_PACKAGES = [
   '@react-native-firebase',
   '@reduxjs',
-  '@shopify/flash-list',
   'bwip-js',
   'expo-router',
   'immer',

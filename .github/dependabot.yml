@@ -14,7 +14,6 @@ updates:
       - dependency-name: '*-expo'
       - dependency-name: '@expo/*'
       - dependency-name: '@react-native-community/netinfo'
-      - dependency-name: '@shopify/flash-list'
       - dependency-name: '@types/react'
       - dependency-name: jest
       - dependency-name: react

@@ -23,16 +23,8 @@ interface Fixtures {
   launchDevice: () => Promise<AppDriver>;
 }
 
-/**
- * React Native for Web calls onLayout from a timer, so FlashList can be told the size of a row that it has just
- * removed. The same error during a render reaches CrashGuard and the console, and still fails the test.
- */
-const isLateLayoutError = (error: Error) => error.message === 'index out of bounds, not enough layouts';
-
 function collectConsoleProblems(page: Page, problems: string[]) {
-  page.on('pageerror', (error) => {
-    if (!isLateLayoutError(error)) problems.push(error.stack ?? error.message);
-  });
+  page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
   page.on('console', (message) => {
     // Chromium itself logs every failed request, and tests cause those on purpose.
     const isNetworkLog = message.text().startsWith('Failed to load resource');

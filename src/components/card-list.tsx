@@ -1,22 +1,29 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, useWindowDimensions, View, type FlatListProps } from 'react-native';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 32 };
 
-interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
+/** With a screen's header and footer, about one row is visible per this many dp of window height. */
+const WINDOW_HEIGHT_PER_ROW = 140;
+/** In viewport heights: the visible one, and two on either side. */
+const WINDOW_SIZE = 5;
+
+interface CardListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'> {
   renderItem: (item: Item) => ReactElement;
 }
 
-/** A virtualised list with the page's margins and maximum width. */
+/** A virtualised list with the page's margins and maximum width. The first render mounts only the visible rows. */
 export function CardList<Item>({ renderItem, ...listProps }: CardListProps<Item>) {
+  const visibleRowCount = Math.round(useWindowDimensions().height / WINDOW_HEIGHT_PER_ROW);
   return (
     <View className="w-full max-w-column flex-1 self-center">
-      <FlashList
+      <FlatList
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
-        // FlashList would otherwise scroll to keep the old first row in view, hiding rows inserted above it.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={visibleRowCount}
+        maxToRenderPerBatch={visibleRowCount}
+        windowSize={WINDOW_SIZE}
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => <View className="pb-2">{renderItem(item)}</View>}
         {...listProps}
       />

@@ -24,14 +24,6 @@ jest.mock('expo-audio', () => {
   return { setAudioModeAsync: async () => {}, useAudioPlayer: () => player };
 });
 
-// FlashList's own jestSetup mocks this too, but also replaces the list with an export that does not exist.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));
-
 globalThis.expo.modules.ExpoSecureStore = {
   getValueWithKeyAsync: async (key) => device.secureStore.get(key) ?? null,
   setValueWithKeyAsync: async (value, key) => void device.secureStore.set(key, value),
