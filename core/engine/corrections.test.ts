@@ -98,6 +98,20 @@ describe('changing the last quantity', () => {
     ]);
   });
 
+  test('names the previous quantity', () => {
+    const engine = startEngine().scanCodes(`(02)${GTIN.A}(37)4`).submitInput(CHANGE);
+    expect(engine.feedback).toMatchObject({ code: 'quantityReopened', qty: '4' });
+  });
+
+  test("does not suggest the line's remainder", () => {
+    expect(startEngine().scanCodes(`(02)${GTIN.A}(37)4`).submitInput(CHANGE).suggestedQty).toBeNull();
+  });
+
+  test('leaves the suggestion of the next entry', () => {
+    const engine = startEngine().scanCodes(`(02)${GTIN.A}(37)4`).submitInput(CHANGE).enterText('3').scanCodes('A');
+    expect(engine.suggestedQty).toBe('7');
+  });
+
   test('never discards an entry in progress', () => {
     expect(startEngine().scanCodes(`(02)${GTIN.A}(37)4`, 'A').submitInput(CHANGE).outcome.change).toBeNull();
   });

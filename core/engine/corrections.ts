@@ -27,7 +27,7 @@ export const canDeleteCapture = ({ user }: EngineContext, capture: Capture) =>
 export function reopenSteps(draft: Draft, steps: [Step, ...Step[]]): Outcome {
   const cleared = steps.reduce((entry, step) => ({ ...entry, ...CLEARED_FIELDS[step] }), draft.entry);
   const typedSteps = cleared.typedSteps.filter((step) => !steps.includes(step));
-  // The quantity step is always asked for, and no value would ever close it again.
+  // The quantity step is always asked for, and marking it as reopened would hide its suggestion.
   const reopenedStep = steps[0] === 'quantity' ? cleared.reopenedStep : steps[0];
   return acceptChange({ draft: setEntry(draft, { ...cleared, typedSteps, reopenedStep }) });
 }
@@ -91,7 +91,11 @@ export function restoreEntry(
 export function changeLastQuantity(context: EngineContext, draft: Draft): Outcome {
   const recorded = findChangeableEntry(context, draft);
   if (!recorded) return refuseInput({ code: 'notApplicable' });
-  return acceptChange({ draft: restoreEntry(context, draft, recorded), deleteCaptureIds: [recorded.capture.id] });
+  const { line, capture } = recorded;
+  return acceptChange(
+    { draft: restoreEntry(context, draft, recorded, { reopenedStep: 'quantity' }), deleteCaptureIds: [capture.id] },
+    { code: 'quantityReopened', qty: capture.qty, uom: line.uom },
+  );
 }
 
 /** Gives the focus to a line that has become open, if the line in focus needs no more work. */

@@ -86,6 +86,7 @@ export type Confirmation =
   /** A trailing barcode gave the last entry its value for `step`. */
   | { code: 'amended'; step: Step }
   | { code: 'binChanged'; binCode: string }
+  | { code: 'quantityReopened'; qty: Quantity; uom: string }
   | { code: 'undone' };
 
 /** The input was accepted, or the document changed, and the user should take notice. */

@@ -88,6 +88,8 @@ function suggestByFlow(context: EngineContext, line: DocLine, entry: Entry): Qua
 /** The quantity that one tap accepts. Null before the quantity step, and where there is nothing to suggest. */
 export function getSuggestedQty(context: EngineContext, line: DocLine, entry: Entry): Quantity | null {
   if (getCurrentStep(context, line, entry) !== 'quantity' || !canTypeQuantity(context, line, entry)) return null;
+  // The user is correcting a quantity, so an accidental OK must not record the whole remainder.
+  if (entry.reopenedStep === 'quantity') return null;
   const qty = floorToMultiple(suggestByFlow(context, line, entry), line.qtyPrecision);
   return isPositive(qty) ? qty : null;
 }

@@ -29,7 +29,9 @@ export function describeFeedback(feedback: Feedback): string {
       return i18n.t(`feedback.notALot.${feedback.scanned}`);
     default: {
       const parameters = Object.entries(feedback).map(([name, value]) => [name, formatParameter(name, value)]);
-      return i18n.t(`feedback.${feedback.code}`, { replace: Object.fromEntries(parameters) });
+      const isLimitUnused = feedback.code === 'overLimit' && feedback.remainingQty === feedback.limitQty;
+      const textKey = isLimitUnused ? 'overUnusedLimit' : feedback.code;
+      return i18n.t(`feedback.${textKey}`, { replace: Object.fromEntries(parameters) });
     }
   }
 }
