@@ -1,13 +1,22 @@
 import type { IsoDate } from '@dockbeam/core/dates';
 import { toQuantity } from '@dockbeam/core/quantity';
 import type { FastifyInstance } from 'fastify';
+import { ApiError } from '../../server/http/api-error';
 import type { CompanyData } from '../business-central/company-data';
 import type { BusinessCentralStandIn } from '../business-central/stand-in';
 import { OPERATOR, SUPERVISOR } from '../sample/accounts';
 import { createSampleCompany } from '../sample/company';
 import { readStateFile, writeStateFile } from '../state-file';
 import { registerCallFaults } from './call-faults';
-import type { CallFault, DevState, ErpPostingFault, ErpSwitches, LedgerRow, TokenExpiry } from './dev-api';
+import type {
+  CallFault,
+  DevState,
+  DocumentChange,
+  ErpPostingFault,
+  ErpSwitches,
+  LedgerRow,
+  TokenExpiry,
+} from './dev-api';
 import type { DevClock } from './dev-clock';
 import type { DevStore } from './dev-store';
 import { findSampleCompanyId, seedSampleCompany, type SeedOptions } from './seed';
@@ -83,6 +92,14 @@ export class DevControls {
 
   failNextErpPosting(fault: ErpPostingFault): void {
     void this.options.erp.injectFault('post', { type: fault === 'commitThenDrop' ? 'dropReply' : fault });
+  }
+
+  changeErpDocument(documentId: string, change: DocumentChange): void {
+    const { company } = this.options.erp;
+    const document = company.state.documents.get(documentId);
+    if (!document) throw new ApiError('notFound', `The ERP stand-in has no document with documentId "${documentId}".`);
+    if (change === 'close') return company.closeDocument(documentId);
+    for (const line of document.lines) company.changeLine(documentId, line.id, { qty: Math.ceil(line.qty / 2) });
   }
 
   setDate(today: IsoDate | null): void {

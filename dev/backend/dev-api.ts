@@ -34,6 +34,9 @@ export interface ErpSwitches {
 /** A fault that the ERP's next posting meets. */
 export type ErpPostingFault = 'throttle' | 'lock' | 'commitThenDrop';
 
+/** An edit that an office user makes to a document in the ERP. */
+export type DocumentChange = 'halveQuantities' | 'close';
+
 export interface DevState {
   store: 'memory' | 'postgres';
   /** The date of the server and the ERP stand-in. A reset makes the sample dates relative to it. */
@@ -67,6 +70,7 @@ export interface DevRoutes {
   'POST /dev/expire-tokens': { body: { scope: TokenExpiry }; response: DevState };
   'POST /dev/erp/switches': { body: Partial<ErpSwitches>; response: DevState };
   'POST /dev/erp/next-posting': { body: { fault: ErpPostingFault }; response: DevState };
+  'POST /dev/erp/change-document': { body: { documentId: string; change: DocumentChange }; response: DevState };
   /** Newest first, without the opening stock. */
   'GET /dev/erp/ledger': { response: { rows: LedgerRow[] } };
   /** Null returns to the real date. The device's own date is a browser switch. */

@@ -47,6 +47,11 @@ export function registerDevRoutes(app: FastifyInstance, controls: DevControls): 
     z.object({ fault: z.enum(['throttle', 'lock', 'commitThenDrop']) }),
     ({ fault }) => controls.failNextErpPosting(fault),
   );
+  addCommand(
+    'POST /dev/erp/change-document',
+    z.object({ documentId: z.string(), change: z.enum(['halveQuantities', 'close']) }),
+    ({ documentId, change }) => controls.changeErpDocument(documentId, change),
+  );
   addCommand('POST /dev/date', z.object({ today: z.iso.date().nullable() }), ({ today }) => controls.setDate(today));
   addCommand('POST /dev/reset', z.object({ connected: z.boolean() }), (options) => controls.reset(options));
 }

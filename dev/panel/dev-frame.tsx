@@ -1,5 +1,6 @@
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { Waiting } from '../../src/components/blank-slate';
 
 const MIN_WINDOW_WIDTH = 1_000;
 /** A shorter window gives the app its whole height, because screens choose their layout by the window's height. */
@@ -24,7 +25,7 @@ export function DevFrame({ children }: { children: ReactNode }) {
       {isWide && (
         <View className="max-w-[900px] flex-1 justify-center py-4">
           <View className="max-h-[860px] flex-1 overflow-hidden rounded-panel bg-background">
-            <Suspense>
+            <Suspense fallback={<Waiting text="Building the dev panel…" />}>
               <DevPanel />
             </Suspense>
           </View>

@@ -1,7 +1,15 @@
 import { OptionGroup, OptionRow } from '../../src/components/option-row';
-import type { CallFault, DevState, ErpPostingFault, ErpSwitches, TokenExpiry } from '../backend/dev-api';
+import type {
+  CallFault,
+  DevState,
+  DocumentChange,
+  ErpPostingFault,
+  ErpSwitches,
+  TokenExpiry,
+} from '../backend/dev-api';
 import { CommandGroup, type Command } from './command-group';
 import { callDevRoute } from './dev-client';
+import { useOpenDocumentId } from './use-open-document-id';
 
 export interface StateProps {
   state: DevState;
@@ -45,6 +53,15 @@ const TOKEN_COMMANDS = [
 ];
 
 export function FaultsTab({ state, onStateChange }: StateProps) {
+  const documentId = useOpenDocumentId();
+  const createDocumentCommand = (label: string, confirmation: string, change: DocumentChange): Command => ({
+    label,
+    confirmation,
+    async execute() {
+      if (!documentId) throw new Error('Open a document in the app first.');
+      await callDevRoute('POST /dev/erp/change-document', { documentId, change });
+    },
+  });
   const bindSwitch = (name: keyof ErpSwitches) => ({
     on: state.erpSwitches[name],
     onToggle: (isOn: boolean) => callDevRoute('POST /dev/erp/switches', { [name]: isOn }).then(onStateChange),
@@ -74,6 +91,14 @@ export function FaultsTab({ state, onStateChange }: StateProps) {
           {...bindSwitch('slow')}
         />
       </OptionGroup>
+      <CommandGroup
+        title="The open document, in the ERP"
+        description="Record an entry, change the document as an office user would, then press Post."
+        commands={[
+          createDocumentCommand('Halve its quantities', 'The ERP now expects half of each line.', 'halveQuantities'),
+          createDocumentCommand('Close it', 'The document is closed in the ERP.', 'close'),
+        ]}
+      />
       <CommandGroup
         title="The ERP’s next posting"
         description="Whichever you choose, the ledger must get the posting exactly once."

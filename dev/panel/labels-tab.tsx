@@ -1,6 +1,6 @@
 import { localDate } from '@dockbeam/core/dates';
 import { DOCUMENT_KINDS } from '@dockbeam/core/model/document';
-import { useGlobalSearchParams, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useCallback } from 'react';
 import { BlankSlate } from '../../src/components/blank-slate';
 import { Section } from '../../src/components/section';
@@ -12,18 +12,23 @@ import { listDocumentLabels } from './labels/document-labels';
 import { listLookupLabels } from './labels/lookup-labels';
 import { createPlainLabel, type LabelGroup } from './labels/sample-label';
 import { SCANNER_TEST_LABELS } from './labels/scanner-test-labels';
+import { useOpenDocumentId } from './use-open-document-id';
 import { usePolledValue } from './use-polled-value';
 
 /** The labels depend on the stock, the open documents and the date, which have no common change event. */
 const POLL_INTERVAL_MS = 1_000;
 
-async function loadLabelGroups({ handheld, services }: Runtime, pathname: string, id?: string): Promise<LabelGroup[]> {
+async function loadLabelGroups(
+  { handheld, services }: Runtime,
+  pathname: string,
+  documentId?: string,
+): Promise<LabelGroup[]> {
   if (pathname === '/scanner-test') return [SCANNER_TEST_LABELS];
   const store = await handheld.getWorkStore();
   if (!store) return [];
 
   const today = localDate(services.clock.now());
-  const work = id && pathname.startsWith('/work/') && (await store.readWork(id));
+  const work = documentId && (await store.readWork(documentId));
   if (work) return listDocumentLabels({ ...work, catalog: store.catalog, today });
 
   const listedKinds = DOCUMENT_KINDS.filter((kind) => pathname.endsWith(`/${kind}`));
@@ -42,10 +47,10 @@ export function LabelsTab() {
   const handheld = useHandheld();
   const services = useServices();
   const pathname = usePathname();
-  const { id } = useGlobalSearchParams<{ id?: string }>();
+  const documentId = useOpenDocumentId();
   const loadGroups = useCallback(
-    () => loadLabelGroups({ handheld, services }, pathname, id),
-    [handheld, services, pathname, id],
+    () => loadLabelGroups({ handheld, services }, pathname, documentId),
+    [handheld, services, pathname, documentId],
   );
   const { value: groups } = usePolledValue(loadGroups, POLL_INTERVAL_MS);
 

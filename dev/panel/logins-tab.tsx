@@ -34,7 +34,7 @@ export function LoginsTab({ logins }: Pick<DevState, 'logins'>) {
 
 function LoginCard({ role, name, email, password, badge, pin }: DevState['logins'][number]) {
   const { session } = useHandheld();
-  const signingIn = useAction(() => session.signIn({ email, password }));
+  const signInAction = useAction(() => session.signIn({ email, password }));
   return (
     <Section title={`${role} · ${name}`}>
       <Card className="gap-2 p-3">
@@ -50,8 +50,14 @@ function LoginCard({ role, name, email, password, badge, pin }: DevState['logins
             text: badge,
           }}
         />
-        {signingIn.error && <Notice signal="bad" text={signingIn.error} />}
-        <Button compact look="tinted" label={`Sign in as ${role}`} busy={signingIn.busy} onPress={signingIn.run} />
+        {signInAction.error && <Notice signal="bad" text={signInAction.error} />}
+        <Button
+          compact
+          look="tinted"
+          label={`Sign in as ${role}`}
+          busy={signInAction.busy}
+          onPress={signInAction.run}
+        />
       </Card>
     </Section>
   );
