@@ -61,7 +61,7 @@ function LineChangeCard({ change: { before, after, capturedQty, postedByOthers }
   return (
     <Card className="gap-2 p-3">
       <Text variant="title">{joinFacts(before.itemNo, before.itemName)}</Text>
-      <View className="flex-row flex-wrap gap-x-6 gap-y-1">
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
         <LabeledValue label={t('review.changed.before')} value={describeLine(before)} />
         <LabeledValue
           label={t('review.changed.after')}

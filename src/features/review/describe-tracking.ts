@@ -4,9 +4,16 @@ import { i18n } from '../../lib/i18n';
 
 export type Tracking = Partial<Pick<Capture, 'binCode' | 'lotNo' | 'expiryDate' | 'palletId'>>;
 
+export interface TrackingField {
+  label: string;
+  value: string;
+}
+
+export const formatTrackingField = ({ label, value }: TrackingField) => `${label} ${value}`;
+
 /** Returns the label and formatted value of each field of `tracking` that is set. */
 export function listTrackingFields({ binCode, lotNo, expiryDate, palletId }: Tracking) {
-  const fields: { label: string; value: string }[] = [];
+  const fields: TrackingField[] = [];
   if (binCode) fields.push({ label: i18n.t('steps.names.bin'), value: binCode });
   if (lotNo) fields.push({ label: i18n.t('steps.names.lot'), value: lotNo });
   if (expiryDate) fields.push({ label: i18n.t('steps.names.expiry'), value: formatDate(expiryDate) });
@@ -16,5 +23,5 @@ export function listTrackingFields({ binCode, lotNo, expiryDate, palletId }: Tra
 
 /** Formats `tracking` as one line, for example "Bin A-01 · Lot L1 · Expiry 31 Dec 2026". */
 export function describeTracking(tracking: Tracking) {
-  return joinFacts(...listTrackingFields(tracking).map(({ label, value }) => `${label} ${value}`));
+  return joinFacts(...listTrackingFields(tracking).map(formatTrackingField));
 }

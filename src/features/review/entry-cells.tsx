@@ -1,36 +1,39 @@
 import type { Capture } from '@dockbeam/core/model/posting';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LabeledValue } from '../../components/labeled-value';
 import { Text } from '../../components/text';
-import { formatAmount, formatDate, joinFacts } from '../../lib/format';
-import { describeTracking } from './describe-tracking';
+import { formatAmount } from '../../lib/format';
+import { listTrackingFields } from './describe-tracking';
+import { TrackingFields } from './tracking-fields';
 
-const EMPTY_CELL = '–';
+interface EntryCellsProps {
+  capture: Capture;
+  uom: string;
+  /** For a list whose line heading already names the entry's bin. */
+  hideBin?: boolean;
+  /** Buttons beside the quantity. */
+  children?: ReactNode;
+}
 
-/** One entry as a table row. An 18-digit pallet number does not fit in a column, so it goes on a second line. */
-export function EntryCells({ capture, uom }: { capture: Capture; uom: string }) {
+export function EntryCells({ capture, uom, hideBin, children }: EntryCellsProps) {
   const { t } = useTranslation();
-  const { binCode, lotNo, expiryDate, palletId, qty, typed } = capture;
-  const details = joinFacts(describeTracking({ palletId }), describeTracking({ binCode }), typed && t('review.typed'));
   return (
-    <View className="gap-1">
-      <View className="flex-row gap-2">
-        <View className="flex-[2]">
-          <LabeledValue label={t('steps.names.lot')} value={lotNo ?? EMPTY_CELL} />
-        </View>
-        <View className="flex-[3]">
-          <LabeledValue label={t('steps.names.expiry')} value={expiryDate ? formatDate(expiryDate) : EMPTY_CELL} />
-        </View>
-        <View className="min-w-16 max-w-[40%]">
-          <LabeledValue label={t('steps.names.quantity')} value={formatAmount(qty, uom)} tone="info" />
-        </View>
-      </View>
-      {details !== '' && (
-        <Text variant="caption" tone="quiet">
-          {details}
+    <View>
+      <View className="z-10 flex-row items-center">
+        <Text variant="title" className="flex-1">
+          {formatAmount(capture.qty, uom)}
         </Text>
-      )}
+        {/* The touch targets extend into the card's padding. */}
+        <View className="-my-2 -mr-3 flex-row items-center">{children}</View>
+      </View>
+      <TrackingFields fields={listTrackingFields(hideBin ? { ...capture, binCode: null } : capture)}>
+        {capture.typed && (
+          <Text variant="bodySmall" tone="quiet">
+            {t('review.typed')}
+          </Text>
+        )}
+      </TrackingFields>
     </View>
   );
 }

@@ -39,19 +39,18 @@ export function EntryRow({ entry, canPrint, onDelete }: EntryRowProps) {
       renderRightActions={renderDeleteIndicator}
       onSwipeableWillOpen={handleSwipeOpen}
     >
-      <Card testID="review-entry" className="flex-row items-center py-2 pl-3 pr-1">
-        <View className="flex-1 pr-1">
-          <EntryCells capture={capture} uom={line.uom} />
-        </View>
-        {canPrint && <PrintLabelButton entry={entry} />}
-        {canDelete && (
-          <IconButton
-            look="bare"
-            icon="trash-can-outline"
-            label={t('review.delete.action')}
-            onPress={() => onDelete(entry)}
-          />
-        )}
+      <Card testID="review-entry" className="px-3 py-2">
+        <EntryCells capture={capture} uom={line.uom} hideBin={capture.binCode === line.binCode}>
+          {canPrint && <PrintLabelButton entry={entry} />}
+          {canDelete && (
+            <IconButton
+              look="bare"
+              icon="trash-can-outline"
+              label={t('review.delete.action')}
+              onPress={() => onDelete(entry)}
+            />
+          )}
+        </EntryCells>
       </Card>
     </Swipeable>
   );

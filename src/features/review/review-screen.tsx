@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CameraButton } from '../../components/camera-button';
 import { CardList } from '../../components/card-list';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { ConnectionStrip } from '../../components/connection-strip';
@@ -13,18 +12,22 @@ import type { EntryView, WorkInput } from '../../lib/work/types';
 import { LineSummary } from '../steps/line-summary';
 import { StepFeedback } from '../steps/step-feedback';
 import { useWorkView } from '../steps/steps-slice';
+import { useLineViews } from '../steps/use-line-views';
 import { WorkScanHandler } from '../steps/work-scan-handler';
 import { useWorkSession } from '../steps/work-session-context';
-import { describeTracking } from './describe-tracking';
+import { listTrackingFields } from './describe-tracking';
 import { EntryRow } from './entry-row';
-import { PostButton } from './post-button';
+import { ReviewActions } from './review-actions';
 import { buildReviewRows, type ReviewRow } from './review-rows';
+import { TrackingFields } from './tracking-fields';
 
 export function ReviewScreen() {
   const { t } = useTranslation();
   const session = useWorkSession();
-  // Subscribes to the whole view, because any change to it can change the lines and entries.
   const { document, access, entryCount, lineCount, openLineCount, hasPartialEntry } = useWorkView((view) => view);
+  const lineViews = useLineViews();
+  const rows = useMemo(() => buildReviewRows(lineViews, session.listEntries()), [lineViews, session]);
+  const isShortageReport = entryCount === 0 && lineViews.some(({ shortReason }) => shortReason !== null);
   const [entryToDelete, setEntryToDelete] = useState<EntryView | null>(null);
 
   const returnToSteps = useCallback(
@@ -65,16 +68,17 @@ export function ReviewScreen() {
           t('review.linesDone', { doneCount: lineCount - openLineCount, lineCount }),
         )}
         onBack={returnToSteps}
-      >
-        <CameraButton />
-      </PageHeader>
+      />
       <ConnectionStrip />
       <CardList
-        data={buildReviewRows(session.listLines(), session.listEntries())}
+        data={rows}
         keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
         renderItem={renderRow}
-        ListHeaderComponent={entryCount === 0 ? <Notice signal="quiet" text={t('review.empty')} /> : null}
+        ListHeaderComponent={
+          entryCount === 0 ? (
+            <Notice signal="quiet" text={t(isShortageReport ? 'review.shortage.notice' : 'review.empty')} />
+          ) : null
+        }
       />
       <PageFooter>
         {access === 'editable' ? (
@@ -82,7 +86,11 @@ export function ReviewScreen() {
         ) : (
           <Notice signal="quiet" icon="file-lock" text={t(`steps.${access}.sentence`)} />
         )}
-        <PostButton document={document} disabled={entryCount === 0 || access !== 'editable'} />
+        <ReviewActions
+          document={document}
+          canPost={access === 'editable' && (entryCount > 0 || isShortageReport)}
+          isShortageReport={isShortageReport}
+        />
       </PageFooter>
       <WorkScanHandler onInput={submitInput} />
       {entryToDelete && (
@@ -92,12 +100,13 @@ export function ReviewScreen() {
           message={joinFacts(
             formatAmount(entryToDelete.capture.qty, entryToDelete.line.uom),
             entryToDelete.line.itemName,
-            describeTracking(entryToDelete.capture),
           )}
           confirmLabel={t('review.delete.confirm')}
           onConfirm={() => session.submitInput({ type: 'deleteCapture', captureId: entryToDelete.capture.id })}
           onClose={() => setEntryToDelete(null)}
-        />
+        >
+          <TrackingFields fields={listTrackingFields(entryToDelete.capture)} />
+        </ConfirmSheet>
       )}
     </Page>
   );

@@ -1,14 +1,18 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { LabeledValue } from '../../components/labeled-value';
-import { listTrackingFields, type Tracking } from './describe-tracking';
+import { Text } from '../../components/text';
+import type { TrackingField } from './describe-tracking';
 
-/** The fields of `tracking` as labelled cells that wrap on a narrow screen. */
-export function TrackingFields({ tracking }: { tracking: Tracking }) {
+/** Labelled values in columns. A narrow screen wraps between fields, so that no code or date is split. */
+export function TrackingFields({ fields, children }: { fields: TrackingField[]; children?: ReactNode }) {
   return (
-    <View className="flex-1 flex-row flex-wrap gap-x-4 gap-y-1">
-      {listTrackingFields(tracking).map((field) => (
-        <LabeledValue key={field.label} {...field} />
+    <View className="flex-row flex-wrap gap-x-3">
+      {fields.map(({ label, value }) => (
+        <Text key={label} variant="bodySmall" tone="quiet" className="min-w-24 max-w-full">
+          {label} <Text variant="label">{value}</Text>
+        </Text>
       ))}
+      {children}
     </View>
   );
 }

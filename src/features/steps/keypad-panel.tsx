@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '../../components/button';
+import { Pressable, View } from 'react-native';
 import { Keypad } from '../../components/keypad';
+import { Text } from '../../components/text';
 import { decimalMark } from '../../lib/format';
 import { useScanner } from '../../lib/scan-input/scan-provider';
 import { useTypedText } from '../../lib/scan-input/use-typed-text';
@@ -21,7 +21,6 @@ function selectFieldKey(view: WorkView) {
 
 /** The current step when it is entered on the keypad. At other steps the keys stay mounted, to appear without delay. */
 export function KeypadPanel({ isCompact, onInput }: { isCompact: boolean; onInput: (input: WorkInput) => void }) {
-  const { t } = useTranslation();
   const step = useWorkView(selectKeypadStep);
   const hasError = useWorkView(selectHasError);
   const hasSuggestion = useWorkView((view) => view.suggestedQty !== null);
@@ -51,14 +50,25 @@ export function KeypadPanel({ isCompact, onInput }: { isCompact: boolean; onInpu
         <View className="flex-1">
           <Keypad onKey={handleKey} onErase={handleErase} mark={keyLayout === 'quantity' ? decimalMark() : undefined} />
         </View>
-        <Button
-          label={t('steps.confirm')}
-          disabled={typedText === '' && !hasSuggestion}
-          onPress={submitValue}
-          className="w-1/5"
-        />
+        <ConfirmKey isDisabled={typedText === '' && !hasSuggestion} onPress={submitValue} />
       </View>
     </>
+  );
+}
+
+function ConfirmKey({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`w-1/5 items-center justify-center rounded-input bg-primary active:opacity-70 ${isDisabled ? 'opacity-40' : ''}`}
+    >
+      <Text variant="headline" tone="inverse">
+        {t('steps.confirm')}
+      </Text>
+    </Pressable>
   );
 }
 

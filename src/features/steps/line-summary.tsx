@@ -1,3 +1,5 @@
+import { exceeds } from '@dockbeam/core/quantity';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusPill, type StatusLook } from '../../components/status-pill';
@@ -6,11 +8,12 @@ import { formatQuantity, joinFacts } from '../../lib/format';
 import type { LineStatus, LineView } from '../../lib/work/types';
 import { describeTracking } from '../review/describe-tracking';
 
-const STATUS_STYLES: Record<LineStatus, StatusLook> = {
+const STATUS_STYLES: Record<LineStatus | 'over', StatusLook> = {
   open: { signal: 'quiet', icon: 'circle-outline' },
   inProgress: { signal: 'info', icon: 'progress-clock' },
   skipped: { signal: 'warning', icon: 'debug-step-over' },
   complete: { signal: 'good', icon: 'check-circle' },
+  over: { signal: 'warning', icon: 'plus-circle' },
   short: { signal: 'warning', icon: 'alert' },
   capped: { signal: 'warning', icon: 'timer-sand' },
   unsupported: { signal: 'bad', icon: 'cancel' },
@@ -26,9 +29,10 @@ export function formatLineTotalWithUnit(lineView: Pick<LineView, 'doneQty' | 'li
 }
 
 /** A line's item, status and total, as listed in the Lines sheet and in Review. */
-export function LineSummary({ lineView }: { lineView: LineView }) {
+export const LineSummary = memo(function LineSummary({ lineView }: { lineView: LineView }) {
   const { t } = useTranslation();
-  const { line, index, status, shortReason } = lineView;
+  const { line, index, doneQty, shortReason } = lineView;
+  const status = lineView.status === 'complete' && exceeds(doneQty, line.expectedQty) ? 'over' : lineView.status;
   const statusLabel = joinFacts(t(`steps.lineStatus.${status}`), shortReason && t(`steps.shortReasons.${shortReason}`));
   return (
     <View className="gap-1">
@@ -52,4 +56,4 @@ export function LineSummary({ lineView }: { lineView: LineView }) {
       )}
     </View>
   );
-}
+});

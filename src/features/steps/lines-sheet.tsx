@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '../../components/card';
+import { Pressable, View } from 'react-native';
 import { CardList } from '../../components/card-list';
 import { Notice } from '../../components/notice';
 import { SearchField } from '../../components/search-field';
@@ -11,7 +10,7 @@ import { filterByText } from '../../lib/text-search';
 import type { LineView, WorkInput } from '../../lib/work/types';
 import { LineSummary } from './line-summary';
 import { useWorkView } from './steps-slice';
-import { useWorkSession } from './work-session-context';
+import { useLineViews } from './use-line-views';
 
 const MIN_SEARCHABLE_LINE_COUNT = 8;
 
@@ -19,31 +18,54 @@ const getSearchText = ({ line }: LineView) => joinFacts(line.itemNo, line.itemNa
 
 export function LinesSheet({ onInput, onClose }: { onInput: (input: WorkInput) => void; onClose: () => void }) {
   const { t } = useTranslation();
-  const session = useWorkSession();
-  // Subscribes to the whole view, because any change to it can change the result of listLines().
-  const { lineCount, openLineCount, focus } = useWorkView((view) => view);
+  const lineViews = useLineViews();
+  const openLineCount = useWorkView((view) => view.openLineCount);
+  const focusedLineId = useWorkView((view) => view.focus?.line.id);
   const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
+  const matchingLines = useMemo(
+    () => filterByText(lineViews, deferredSearchText, getSearchText),
+    [lineViews, deferredSearchText],
+  );
+  const title = t('steps.linesTitle', { openLineCount, lineCount: lineViews.length });
 
-  function selectLine({ line }: LineView) {
+  function selectLine(lineId: string) {
     onClose();
-    if (line.id !== focus?.line.id) onInput({ type: 'goToLine', lineId: line.id });
+    if (lineId !== focusedLineId) onInput({ type: 'goToLine', lineId });
   }
 
+  function renderLine(lineView: LineView) {
+    const lineId = lineView.line.id;
+    const isFocused = lineId === focusedLineId;
+    return (
+      <Pressable
+        key={lineId}
+        role="button"
+        accessibilityState={{ selected: isFocused }}
+        onPress={() => selectLine(lineId)}
+        className={`rounded-card active:bg-surface-container ${isFocused ? 'border-2 border-primary p-[11px]' : 'border border-outline-variant p-3'}`}
+      >
+        <LineSummary lineView={lineView} />
+      </Pressable>
+    );
+  }
+
+  if (lineViews.length < MIN_SEARCHABLE_LINE_COUNT) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <View className="gap-2">{lineViews.map(renderLine)}</View>
+      </Sheet>
+    );
+  }
   return (
-    <Sheet holdsList title={t('steps.linesTitle', { openLineCount, lineCount })} onClose={onClose}>
-      {lineCount >= MIN_SEARCHABLE_LINE_COUNT && (
-        <View className="px-4 pb-2">
-          <SearchField label={t('steps.searchLines')} value={searchText} onChangeText={setSearchText} />
-        </View>
-      )}
+    <Sheet holdsList title={title} onClose={onClose}>
+      <View className="px-4 pb-2">
+        <SearchField label={t('steps.searchLines')} value={searchText} onChangeText={setSearchText} />
+      </View>
       <CardList
-        data={filterByText(session.listLines(), searchText, getSearchText)}
+        data={matchingLines}
         keyExtractor={({ line }) => line.id}
-        renderItem={(lineView) => (
-          <Card className="p-3" onPress={() => selectLine(lineView)}>
-            <LineSummary lineView={lineView} />
-          </Card>
-        )}
+        renderItem={renderLine}
         ListEmptyComponent={<Notice signal="quiet" text={t('documents.noMatch.title')} />}
       />
     </Sheet>

@@ -33,6 +33,11 @@ export function ManualEntrySheet({ onInput, onClose }: { onInput: WorkSession['s
     else onClose();
   }
 
+  function changeText(newText: string) {
+    setText(newText);
+    setError(undefined);
+  }
+
   function submitText() {
     if (text.trim() !== '') void submitValue({ type: 'enterText', text });
   }
@@ -52,7 +57,7 @@ export function ManualEntrySheet({ onInput, onClose }: { onInput: WorkSession['s
         autoComplete="off"
         value={text}
         error={error}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={submitText}
       />
       {selectableLots.length > 0 && (
@@ -62,7 +67,7 @@ export function ManualEntrySheet({ onInput, onClose }: { onInput: WorkSession['s
             renderItem={(option, index) => (
               <StockOptionCard
                 key={index}
-                option={option}
+                option={{ ...option, binCode: null }}
                 uom={uom}
                 onPress={() => submitValue({ type: 'selectLot', lotNo: option.lotNo ?? '' })}
               />

@@ -45,6 +45,7 @@ export const steps: Translation['steps'] = {
     skipped: 'Übersprungen',
     complete: 'Erledigt',
     short: 'Fehlmenge',
+    over: 'Mehr als erwartet',
     capped: 'Rest nicht gepickt',
     unsupported: 'Hier nicht möglich',
   },
@@ -95,6 +96,11 @@ export const review: Translation['review'] = {
   typed: 'Von Hand',
   post: 'Buchen',
   queued: '{{number}} ist zum Buchen vorgemerkt',
+  shortage: {
+    notice: 'Nichts gescannt, also wird nichts gebucht. Die Lagerleitung sieht die Fehlmenge unter „Aktivität“.',
+    action: 'Fehlmenge melden',
+    queued: 'Die Fehlmenge zu {{number}} wird gemeldet',
+  },
   delete: { action: 'Eintrag löschen', title: 'Eintrag löschen?', confirm: 'Löschen' },
   partial: {
     title: '{{number}} nur teilweise liefern?',

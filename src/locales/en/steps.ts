@@ -43,6 +43,7 @@ export const steps = {
     skipped: 'Skipped',
     complete: 'Complete',
     short: 'Short',
+    over: 'More than expected',
     capped: 'Rest not picked yet',
     unsupported: 'Not possible here',
   },
@@ -61,11 +62,11 @@ export const steps = {
       title: 'Report a shortage',
       description: 'Close the line with what you have',
       question: 'Why is it short?',
-      message: '{{itemName}} is closed at {{total}}. The rest stays open in the ERP.',
+      message: '{{itemName}} will be closed at {{total}}. The rest stays open in the ERP.',
     },
     cancelShort: { title: 'Reopen this line', description: 'Take back the reported shortage' },
     changeQuantity: { title: 'Change the last quantity', description: 'Keeps the lot, date and pallet' },
-    stock: { title: 'Other bins and lots', description: 'See where else this item is' },
+    stock: { title: 'Other bins and lots', description: 'Where else this item is' },
   },
   leave: {
     title: 'This entry is not finished',
@@ -93,9 +94,14 @@ export const review = {
   typed: 'By hand',
   post: 'Post',
   queued: '{{number}} was added to the queue',
+  shortage: {
+    notice: 'Nothing was scanned, so nothing is booked. A supervisor sees the shortage under Activity.',
+    action: 'Report shortage',
+    queued: 'The shortage on {{number}} was added to the queue',
+  },
   delete: { action: 'Delete entry', title: 'Delete this entry?', confirm: 'Delete' },
   partial: {
-    title: 'Ship only part of {{number}}?',
+    title: '{{number}}: ship only part?',
     message: 'What has been scanned ships now. The rest stays open on the order.',
   },
   changed: {

@@ -45,6 +45,7 @@ export const steps: Translation['steps'] = {
     skipped: 'Saltada',
     complete: 'Completa',
     short: 'Con falta',
+    over: 'Más de lo previsto',
     capped: 'Resto sin picking',
     unsupported: 'No es posible aquí',
   },
@@ -95,9 +96,14 @@ export const review: Translation['review'] = {
   typed: 'A mano',
   post: 'Registrar',
   queued: '{{number}} se ha añadido a la cola',
+  shortage: {
+    notice: 'No se ha escaneado nada, así que no se registra nada. Un supervisor verá la falta en Actividad.',
+    action: 'Notificar falta',
+    queued: 'La falta de {{number}} se ha añadido a la cola',
+  },
   delete: { action: 'Eliminar lectura', title: '¿Eliminar esta lectura?', confirm: 'Eliminar' },
   partial: {
-    title: '¿Enviar solo parte de {{number}}?',
+    title: '{{number}}: ¿enviar solo una parte?',
     message: 'Lo escaneado se envía ahora. El resto queda pendiente en el pedido.',
   },
   changed: {

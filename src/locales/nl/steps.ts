@@ -45,6 +45,7 @@ export const steps: Translation['steps'] = {
     skipped: 'Overgeslagen',
     complete: 'Compleet',
     short: 'Manco',
+    over: 'Meer dan verwacht',
     capped: 'Rest niet gepickt',
     unsupported: 'Kan hier niet',
   },
@@ -95,9 +96,14 @@ export const review: Translation['review'] = {
   typed: 'Handmatig',
   post: 'Boeken',
   queued: '{{number}} staat in de wachtrij',
+  shortage: {
+    notice: 'Er is niets gescand, dus er wordt niets geboekt. Een teamleider ziet het manco bij Activiteit.',
+    action: 'Manco melden',
+    queued: 'Het manco op {{number}} staat in de wachtrij',
+  },
   delete: { action: 'Registratie verwijderen', title: 'Deze registratie verwijderen?', confirm: 'Verwijderen' },
   partial: {
-    title: 'Een deel van {{number}} verzenden?',
+    title: '{{number}} deels verzenden?',
     message: 'Wat is gescand, wordt nu verzonden. De rest blijft open op de order.',
   },
   changed: {

@@ -1,31 +1,35 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/button';
+import { CameraButton } from '../../components/camera-button';
 import { Notice } from '../../components/notice';
 import { useSnackbar } from '../../components/snackbar';
 import type { Approver } from '../../lib/handheld/types/documents';
 import type { DocumentHeader } from '../../lib/handheld/types/work-store';
 import { useHandheld } from '../../lib/runtime';
-import { useScans } from '../../lib/scan-input/use-scans';
 import { useAction } from '../../lib/use-action';
 import { PostRefusalSheet, type PostRefusal } from './post-refusal-sheet';
 
-export function PostButton({ document, disabled }: { document: DocumentHeader; disabled: boolean }) {
+interface ReviewActionsProps {
+  document: DocumentHeader;
+  canPost: boolean;
+  /** The document has shorts and no entries. */
+  isShortageReport: boolean;
+}
+
+/** The Post button, and the camera button in the same corner as on Line Steps. */
+export function ReviewActions({ document, canPost, isShortageReport }: ReviewActionsProps) {
   const { t } = useTranslation();
   const { documents } = useHandheld();
   const showSnackbar = useSnackbar();
   const [refusal, setRefusal] = useState<PostRefusal | null>(null);
-  const [isPosting, setIsPosting] = useState(false);
-
-  // Post discards an entry in progress, so a scan accepted during its stale check would be lost.
-  useScans(() => 'bad', { enabled: isPosting, layer: 'sheet' });
 
   async function postDocument(approver?: Approver) {
-    setIsPosting(true);
-    const result = await documents.postDocument(document.id, approver).finally(() => setIsPosting(false));
+    const result = await documents.postDocument(document.id, approver);
     if (result.outcome === 'queued') {
-      showSnackbar(t('review.queued', { number: document.number }));
+      showSnackbar(t(isShortageReport ? 'review.shortage.queued' : 'review.queued', { number: document.number }));
       router.dismissTo({ pathname: '/flow/[kind]', params: { kind: document.kind } });
     } else if (result.outcome !== 'nothingToPost') {
       setRefusal(result);
@@ -39,13 +43,17 @@ export function PostButton({ document, disabled }: { document: DocumentHeader; d
   return (
     <>
       {postAction.error && <Notice signal="bad" text={postAction.error} />}
-      <Button
-        icon="cloud-upload"
-        label={t('review.post')}
-        disabled={disabled}
-        busy={postAction.busy}
-        onPress={postAction.run}
-      />
+      <View className="-mr-2 flex-row items-center gap-1">
+        <Button
+          icon="cloud-upload"
+          label={t(isShortageReport ? 'review.shortage.action' : 'review.post')}
+          disabled={!canPost}
+          busy={postAction.busy}
+          onPress={postAction.run}
+          className="flex-1"
+        />
+        <CameraButton />
+      </View>
       {refusal && (
         <PostRefusalSheet document={document} refusal={refusal} onApprove={postDocument} onClose={closeSheet} />
       )}
