@@ -1,3 +1,4 @@
+import { VIEWPORTS } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { buildLabel } from './support/labels';
 import { buildReceiptLabel } from './support/scenarios';
@@ -6,7 +7,9 @@ import { getSscc, GTINS } from './support/warehouse';
 
 test.beforeEach(({ app }) => app.signIn());
 
-test('a document number scanned on Tasks opens that document', async ({ app }) => {
+test('a document number scanned on Tasks opens that document, also from the due list', async ({ app }) => {
+  await app.pressButton(/4 documents due/);
+  await expect(app.sheet.getByRole('button', { name: /Due today/ })).toHaveCount(4);
   await app.scanBarcodes('so-1');
 
   await expect(app.lineCard).toContainText('Honey granola');
@@ -27,15 +30,18 @@ test('an item scanned on Tasks lists its stock by expiry date, and its documents
   await expect(app.getText(/^Stock as of 1 Dec/)).toBeVisible();
 });
 
-test('the look-up finds a bin, a lot and a pallet offline', async ({ app }) => {
+test('the look-up finds a bin, a lot, a pallet and an item name offline', async ({ app, page }) => {
   await app.setOffline(true);
 
   await app.scanBarcodes('A-02');
-  await expect(app.getByTestId('stock-row')).toHaveText([/B-OTHER.*50 PCS/]);
+  await expect(app.getByTestId('stock-row')).toHaveText([/50 PCS.*B-OTHER/]);
   await app.scanBarcodes('b-early');
   await expect(app.getByTestId('stock-row')).toHaveText([/A-01.*2 PCS/]);
   await app.scanBarcodes(buildLabel({ sscc: getSscc(900) }));
   await expect(app.getByTestId('stock-row')).toHaveText([/Oat bars.*40 PCS/]);
+  await page.getByRole('searchbox').fill('granola');
+  await app.pressButton(/^Honey granola/);
+  await expect(app.getByTestId('stock-row')).toHaveText([/FG-01.*50 PCS/]);
 });
 
 test('a lot with URL syntax reaches the look-up unchanged', async ({ app, stack }) => {
@@ -72,11 +78,13 @@ test('a scan into the search field opens the document', async ({ app, page }) =>
   await expect(app.getText('0/10')).toBeVisible();
 });
 
-test('Tasks offers to resume the document in progress', async ({ app, page }) => {
+test('Tasks offers to resume the document in progress, above all five tiles', async ({ app, page }) => {
+  await page.setViewportSize(VIEWPORTS.handheld);
   await app.scanBarcodes('PO-1', 'DOCK', buildReceiptLabel(4));
   await app.pressButton('Back');
 
   await expect(app.getButton(/^Resume PO-1/)).toContainText('40%');
+  await expect(app.getButton(/^Ship, /)).toBeInViewport({ ratio: 0.99 });
   await auditScreen(page, 'tasks-resume');
 });
 

@@ -42,6 +42,10 @@ class RecordTable<Value> {
     return this.records.get(key)?.value ?? null;
   }
 
+  listValues(): Value[] {
+    return [...this.records.values()].map(({ value }) => value).filter((value) => value !== null);
+  }
+
   getVersion(key: string): number {
     return this.records.get(key)?.version ?? 0;
   }
@@ -72,7 +76,7 @@ function toCodeKey(code: string): string {
   return toGtin14(normalised) ?? normalised;
 }
 
-/** One location's ERP data in memory, indexed so that no query depends on the catalog's size. */
+/** One location's ERP data in memory, indexed so that no scan's cost depends on the catalog's size. */
 export class Catalog {
   private layout: LocationLayout | null = null;
   private bins = new Map<string, Bin>();
@@ -135,6 +139,10 @@ export class Catalog {
 
   getItem(itemNo: string): Item | null {
     return this.tables.items.getValue(itemNo);
+  }
+
+  listItems(): Item[] {
+    return this.tables.items.listValues();
   }
 
   /** The ERP's stock, without this device's pending entries. Empty for an unknown item. */

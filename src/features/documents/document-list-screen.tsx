@@ -1,7 +1,7 @@
 import { documentKindSchema, type DocumentKind } from '@dockbeam/core/model/document';
 import { normaliseCode } from '@dockbeam/core/model/fields';
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlankSlate, Waiting } from '../../components/blank-slate';
@@ -52,16 +52,21 @@ function DocumentList({ kind }: { kind: DocumentKind }) {
   const refreshAction = useAction(useHandheld().documents.refreshDocuments);
   useDocumentPolling();
 
-  function filterDocuments(text: string) {
-    const documents = (documentsQuery.data ?? []).filter(
-      (document) => matchesFilter(document, filter, today) && (itemFilter?.documentIds.has(document.id) ?? true),
-    );
-    return filterByText(documents, text, getSearchText);
-  }
+  const filteredDocuments = useMemo(
+    () =>
+      (documentsQuery.data ?? []).filter(
+        (document) => matchesFilter(document, filter, today) && (itemFilter?.documentIds.has(document.id) ?? true),
+      ),
+    [documentsQuery.data, filter, today, itemFilter],
+  );
+  const visibleDocuments = useMemo(
+    () => filterByText(filteredDocuments, deferredSearchText, getSearchText),
+    [filteredDocuments, deferredSearchText],
+  );
 
   function openSearchMatch() {
     if (searchText.trim() === '') return;
-    const matches = filterDocuments(searchText);
+    const matches = filterByText(filteredDocuments, searchText, getSearchText);
     const match =
       matches.length === 1 ? matches[0] : matches.find(({ number }) => number === normaliseCode(searchText));
     if (match) openDocument(match.id);
@@ -113,7 +118,7 @@ function DocumentList({ kind }: { kind: DocumentKind }) {
       <Loaded query={documentsQuery}>
         {(documents) => (
           <CardList
-            data={filterDocuments(deferredSearchText)}
+            data={visibleDocuments}
             keyExtractor={(document) => document.id}
             renderItem={(document) => <DocumentCard document={document} />}
             refreshing={refreshAction.busy}

@@ -1,31 +1,40 @@
+import type { Item } from '@dockbeam/core/model/inventory';
 import type { LookupResult, LookupRow } from '@dockbeam/core/warehouse/lookup';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/card';
-import { IconSquare } from '../../components/icon';
+import { Icon, IconSquare } from '../../components/icon';
 import { Notice } from '../../components/notice';
-import { StatusPill } from '../../components/status-pill';
 import { Text } from '../../components/text';
 import { formatAmount, joinFacts } from '../../lib/format';
 import { useToday } from '../../lib/use-today';
 import { DocumentCard } from '../documents/document-card';
-import { TrackingFields } from '../review/tracking-fields';
+import { listTrackingFields } from '../review/describe-tracking';
 import { STEP_ICONS } from '../steps/step-icons';
 import type { LookupListItem } from './load-lookup';
+import { StockCard } from './stock-card';
 
-export function LookupListRow({ item }: { item: LookupListItem }) {
+export function LookupListRow({
+  item,
+  onSelectItem,
+}: {
+  item: LookupListItem;
+  onSelectItem: (itemNo: string) => void;
+}) {
   const { t } = useTranslation();
   switch (item.type) {
     case 'result':
       return <ResultHeading result={item.result} />;
     case 'stock':
-      return <StockCard row={item.row} showItem={item.showItem} />;
+      return <StockRow row={item.row} resultKind={item.resultKind} />;
     case 'document':
       return <DocumentCard showKind document={item.document} />;
-    case 'documentsHeading':
+    case 'itemMatch':
+      return <ItemMatchCard item={item.item} onPress={() => onSelectItem(item.item.itemNo)} />;
+    case 'heading':
       return (
         <Text role="heading" variant="overline" tone="quiet" className="px-1 pt-3">
-          {t('lookup.openDocuments')}
+          {t(item.textKey)}
         </Text>
       );
   }
@@ -55,24 +64,42 @@ function ResultHeading({ result: { kind, code, item, fromRecord, rows } }: { res
   );
 }
 
-function StockCard({ row, showItem }: { row: LookupRow; showItem: boolean }) {
+/** Omits the value that was looked up, which the result's heading shows. */
+function StockRow({ row, resultKind }: { row: LookupRow; resultKind: LookupResult['kind'] }) {
   const { t } = useTranslation();
   const today = useToday();
   const amount = formatAmount(row.qty, row.uom);
-  const itemText = joinFacts(showItem && row.itemNo, showItem && row.itemName, row.variantCode);
+  const isItemResult = resultKind === 'item';
+  const itemField = { label: t('steps.names.item'), value: joinFacts(row.itemNo, row.variantCode) };
+  const trackingFields = listTrackingFields({
+    binCode: resultKind === 'bin' ? null : row.binCode,
+    lotNo: resultKind === 'lot' ? null : row.lotNo,
+    expiryDate: row.expiryDate,
+    palletId: resultKind === 'pallet' ? null : row.palletId,
+  });
+  const needsItemField = !isItemResult || row.variantCode !== '' || trackingFields.length === 0;
+  const expiryRestriction = row.expiryDate !== null && row.expiryDate < today ? 'expired' : null;
   return (
-    <Card testID="stock-row" className="gap-1 p-3">
-      {itemText !== '' && <Text variant="label">{itemText}</Text>}
-      <View className="flex-row items-center gap-2">
-        <TrackingFields tracking={row} />
-        <Text variant="title" className="max-w-[45%] text-right">
-          {row.isUpperBound ? t('lookup.upTo', { amount }) : amount}
+    <StockCard
+      testID="stock-row"
+      title={isItemResult ? undefined : row.itemName}
+      fields={needsItemField ? [itemField, ...trackingFields] : trackingFields}
+      amount={row.isUpperBound ? t('lookup.upTo', { amount }) : amount}
+      restriction={row.blocked ? 'blocked' : expiryRestriction}
+    />
+  );
+}
+
+function ItemMatchCard({ item, onPress }: { item: Item; onPress: () => void }) {
+  return (
+    <Card className="flex-row items-center gap-2 p-3" onPress={onPress}>
+      <View className="flex-1">
+        <Text variant="title">{item.name}</Text>
+        <Text variant="bodySmall" tone="quiet">
+          {item.itemNo}
         </Text>
       </View>
-      {row.blocked && <StatusPill signal="bad" icon="cancel" label={t('steps.restrictions.blocked')} />}
-      {row.expiryDate !== null && row.expiryDate < today && (
-        <StatusPill signal="bad" icon="calendar-alert" label={t('steps.restrictions.expired')} />
-      )}
+      <Icon name="chevron-right" />
     </Card>
   );
 }

@@ -1,58 +1,77 @@
 import type { Barcode } from '@dockbeam/core/barcode/barcode';
 import { parseBarcode } from '@dockbeam/core/barcode/parse';
-import { useCallback, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { BlankSlate } from '../../components/blank-slate';
 import { CameraButton } from '../../components/camera-button';
 import { CardList } from '../../components/card-list';
 import { ConnectionStrip } from '../../components/connection-strip';
 import { Loaded } from '../../components/loaded';
+import { Notice } from '../../components/notice';
 import { Page, PageBody, PageHeader } from '../../components/page';
 import { SearchField } from '../../components/search-field';
+import type { Handheld } from '../../lib/handheld/types/handheld';
 import { useHandheld } from '../../lib/runtime';
 import type { Tone } from '../../lib/scan-input/scan';
 import { useScanner } from '../../lib/scan-input/scan-provider';
 import { useScans } from '../../lib/scan-input/use-scans';
+import { useAction } from '../../lib/use-action';
 import { useDocumentPolling } from '../../lib/use-document-polling';
 import { useQuery } from '../../lib/use-query';
 import { useToday } from '../../lib/use-today';
 import { describeUnknownScan } from '../documents/describe-unknown-scan';
 import { DataAge } from './data-age';
-import { findStock, loadLookup, requestLookupRefresh } from './load-lookup';
+import { loadLookup, requestLookupRefresh, searchStock, type Lookup } from './load-lookup';
 import { LookupListRow } from './lookup-list-row';
-import { lookupSlice } from './lookup-slice';
+import { lookupSlice, useCurrentLookup } from './lookup-slice';
 
 export function LookupScreen() {
   const { t } = useTranslation();
   const handheld = useHandheld();
   const today = useToday();
-  const { openCamera, closeCamera } = useScanner();
+  const { openCamera, closeCamera, forceFocus } = useScanner();
   const dispatch = useDispatch();
-  const barcode = useSelector(lookupSlice.selectSlice);
+  const lookup = useCurrentLookup();
   const [searchText, setSearchText] = useState('');
+  const typedCode = searchText.trim();
+  const deferredTypedCode = useDeferredValue(typedCode);
   useDocumentPolling();
 
-  async function showBarcode(nextBarcode: Barcode): Promise<Tone> {
-    dispatch(lookupSlice.actions.setBarcode(nextBarcode));
-    if ((await findStock(handheld, nextBarcode)).length > 0) return 'good';
-    await requestLookupRefresh(handheld, nextBarcode);
-    return 'bad';
-  }
-
-  function submitSearch() {
-    if (searchText.trim() !== '') void showBarcode(parseBarcode(searchText.trim(), today));
-  }
-
-  useScans(
-    (scan) => {
-      closeCamera();
+  /** Typed text that is not a known code stays in the search field, so that its matching items stay listed. */
+  async function showBarcode(barcode: Barcode, isTyped: boolean): Promise<Tone> {
+    const nextLookup = await loadLookup(handheld, barcode);
+    const isKnown = nextLookup.items.length > 0;
+    if (isKnown || !isTyped) {
+      dispatch(lookupSlice.actions.setLookup(nextLookup));
       setSearchText('');
-      return showBarcode(scan.barcode);
-    },
-    { instruction: t('lookup.instruction') },
-  );
+    }
+    // The camera overlay and the soft keyboard would cover the result.
+    closeCamera();
+    forceFocus();
+    if (!isKnown) await requestLookupRefresh(handheld, barcode);
+    return isKnown ? 'good' : 'bad';
+  }
+  const showCodeAction = useAction((code: string) => code !== '' && showBarcode(parseBarcode(code, today), true));
+
+  useScans((scan) => showBarcode(scan.barcode, false), { instruction: t('lookup.instruction') });
+
+  function renderContent() {
+    if (deferredTypedCode !== '') return <SearchResults text={deferredTypedCode} onSelectItem={showCodeAction.run} />;
+    // The key resets the scroll position for each new barcode.
+    if (lookup) return <LookupList key={lookup.barcode.raw} {...lookup} onSelectItem={showCodeAction.run} />;
+    return (
+      <PageBody>
+        <BlankSlate
+          icon="magnify-scan"
+          title={t('lookup.instruction')}
+          sentence={t('lookup.sentence')}
+          action={{ label: t('common.scan'), onPress: openCamera }}
+        />
+      </PageBody>
+    );
+  }
 
   return (
     <Page>
@@ -65,50 +84,49 @@ export function LookupScreen() {
           label={t('lookup.search')}
           value={searchText}
           onChangeText={setSearchText}
-          onSubmit={submitSearch}
+          onSubmit={() => showCodeAction.run(typedCode)}
         />
         <DataAge />
+        {showCodeAction.error && <Notice signal="bad" text={showCodeAction.error} />}
       </View>
-      {barcode ? (
-        <LookupResults barcode={barcode} />
-      ) : (
-        <PageBody>
-          <BlankSlate
-            icon="magnify-scan"
-            title={t('lookup.instruction')}
-            sentence={t('lookup.sentence')}
-            action={{ label: t('common.scan'), onPress: openCamera }}
-          />
-        </PageBody>
-      )}
+      {renderContent()}
     </Page>
   );
 }
 
-function LookupResults({ barcode }: { barcode: Barcode }) {
+interface ItemSelectionProps {
+  onSelectItem: (itemNo: string) => void;
+}
+
+/** The work store is updated in place, so each load wraps it in a new object to invalidate `useMemo`. */
+const loadWorkStore = async (handheld: Handheld) => ({ workStore: await handheld.getWorkStore() });
+
+function SearchResults({ text, onSelectItem }: ItemSelectionProps & { text: string }) {
+  const today = useToday();
+  const storeQuery = useQuery(loadWorkStore, 'catalog');
+  const { data } = storeQuery;
+  const lookup = useMemo(() => {
+    const barcode = parseBarcode(text, today);
+    return { barcode, items: data?.workStore ? searchStock(data.workStore, barcode) : [] };
+  }, [data, text, today]);
+  return <Loaded query={storeQuery}>{() => <LookupList {...lookup} onSelectItem={onSelectItem} />}</Loaded>;
+}
+
+function LookupList({ barcode, items, onSelectItem }: Lookup & ItemSelectionProps) {
   const { t } = useTranslation();
   const { openCamera } = useScanner();
-  const lookupQuery = useQuery(
-    useCallback((handheld) => loadLookup(handheld, barcode), [barcode]),
-    'catalog',
-  );
   return (
-    <Loaded query={lookupQuery}>
-      {(items) => (
-        <CardList
-          data={items}
-          getItemType={(item) => item.type}
-          renderItem={(item) => <LookupListRow item={item} />}
-          ListEmptyComponent={
-            <BlankSlate
-              icon="barcode-off"
-              title={t('documents.noMatch.title')}
-              sentence={describeUnknownScan(barcode, 'lookup.unknownScan')}
-              action={{ label: t('common.scan'), onPress: openCamera }}
-            />
-          }
+    <CardList
+      data={items}
+      renderItem={(item) => <LookupListRow item={item} onSelectItem={onSelectItem} />}
+      ListEmptyComponent={
+        <BlankSlate
+          icon="barcode-off"
+          title={t('documents.noMatch.title')}
+          sentence={describeUnknownScan(barcode, 'lookup.unknownScan')}
+          action={{ label: t('common.scan'), onPress: openCamera }}
         />
-      )}
-    </Loaded>
+      }
+    />
   );
 }

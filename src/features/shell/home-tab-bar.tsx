@@ -23,7 +23,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View>
       <ConnectionStrip className="pr-20" />
       <View className="bg-surface" style={{ boxShadow: shadows.bar, paddingBottom: insets.bottom }}>
-        <View className="h-[62px] w-full max-w-column flex-row self-center pl-2 pr-3">
+        <View className="h-[62px] w-full max-w-column flex-row self-center pr-2">
           <View role="tablist" className="flex-1 flex-row">
             {TABS.map(({ routeName, labelKey, icon, selectedIcon }) => (
               <TabButton
@@ -36,7 +36,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
               />
             ))}
           </View>
-          <View className="-mt-4 ml-2 h-16 w-16 items-center justify-center rounded-full bg-surface">
+          <View className="-mt-4 h-16 w-16 items-center justify-center rounded-full bg-surface">
             <RoundCameraButton />
           </View>
         </View>
@@ -61,7 +61,7 @@ function TabButton({ label, icon, isSelected, badgeCount, onPress }: TabButtonPr
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? `${label}, ${t('shell.actionRequired', { count: badgeCount })}` : label}
       onPress={onPress}
-      className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
+      className="min-w-12 shrink grow items-center justify-center gap-0.5 active:opacity-60"
     >
       <View>
         <Icon name={icon} color={isSelected ? 'primary' : 'on-surface-variant'} />
@@ -73,7 +73,7 @@ function TabButton({ label, icon, isSelected, badgeCount, onPress }: TabButtonPr
           </View>
         )}
       </View>
-      <Text variant="caption" tone={isSelected ? 'info' : 'quiet'} numberOfLines={1}>
+      <Text variant="caption" tone={isSelected ? 'info' : 'quiet'} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Pressable>

@@ -1,5 +1,6 @@
 import type { DocumentKind } from '@dockbeam/core/model/document';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/card';
@@ -17,35 +18,54 @@ const MIN_TILE_WIDTH = 136;
 
 const loadCounts = (handheld: Handheld) => handheld.documents.countByKind();
 
-export function FlowTiles() {
-  const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+export function FlowTiles({ isCompact }: { isCompact: boolean }) {
   const hasData = useLoadState() === 'loaded';
   const { data: counts } = useQuery(loadCounts, 'documents');
 
-  function renderTile(kind: DocumentKind) {
-    const name = t(`flows.${kind}`);
-    const count = hasData ? counts?.[kind] : undefined;
-    return (
-      <View key={kind} className="grow basis-[8.5rem]" style={{ minWidth: MIN_TILE_WIDTH * fontScale }}>
-        <Card
-          label={count === undefined ? name : t('tasks.tileLabel', { name, openCount: count })}
-          onPress={() => router.push({ pathname: '/flow/[kind]', params: { kind } })}
-          className="grow gap-2 p-3"
-        >
-          <View className="flex-row flex-wrap items-center justify-between">
-            <IconSquare {...FLOW_LOOKS[kind]} size={48} />
-            <Text variant="display">{count ?? '–'}</Text>
-          </View>
-          <Text variant="title">{name}</Text>
-        </Card>
-      </View>
-    );
-  }
-
   return TILE_ROWS.map((kinds) => (
-    <View key={kinds[0]} className="flex-row flex-wrap gap-3">
-      {kinds.map(renderTile)}
+    <View key={kinds[0]} className={`flex-row flex-wrap ${isCompact ? 'gap-2' : 'gap-3'}`}>
+      {kinds.map((kind) => (
+        <FlowTile
+          key={kind}
+          kind={kind}
+          openCount={hasData ? counts?.[kind] : undefined}
+          isCompact={isCompact}
+          isFullWidth={kinds.length === 1}
+        />
+      ))}
     </View>
   ));
 }
+
+interface FlowTileProps {
+  kind: DocumentKind;
+  /** Undefined until the location's documents are loaded. */
+  openCount: number | undefined;
+  isCompact: boolean;
+  isFullWidth: boolean;
+}
+
+const FlowTile = memo(function FlowTile({ kind, openCount, isCompact, isFullWidth }: FlowTileProps) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const name = t(`flows.${kind}`);
+  const nameText = <Text variant={isCompact ? 'label' : 'title'}>{name}</Text>;
+  return (
+    <View className="grow basis-[8.5rem]" style={{ minWidth: MIN_TILE_WIDTH * fontScale }}>
+      <Card
+        label={openCount === undefined ? name : t('tasks.tileLabel', { name, openCount })}
+        onPress={() => router.navigate({ pathname: '/flow/[kind]', params: { kind } })}
+        className={`grow ${isCompact ? 'gap-0.5 p-2' : 'gap-2 p-3'}`}
+      >
+        <View className="flex-row items-center">
+          <IconSquare {...FLOW_LOOKS[kind]} size={isCompact ? 32 : 48} />
+          <View className={isFullWidth ? 'flex-1 px-3' : 'flex-1'}>{isFullWidth && nameText}</View>
+          <Text variant={isCompact ? 'headlineLarge' : 'display'} className="pr-1">
+            {openCount ?? '–'}
+          </Text>
+        </View>
+        {!isFullWidth && nameText}
+      </Card>
+    </View>
+  );
+});

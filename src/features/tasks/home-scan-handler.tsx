@@ -1,3 +1,4 @@
+import type { Barcode } from '@dockbeam/core/barcode/barcode';
 import { readBadgeCode, readSetupCode } from '@dockbeam/core/barcode/own-codes';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -12,7 +13,7 @@ import { useScanner } from '../../lib/scan-input/scan-provider';
 import { useScans } from '../../lib/scan-input/use-scans';
 import { describeUnknownScan } from '../documents/describe-unknown-scan';
 import { openDocument } from '../documents/open-document';
-import { findStock, requestLookupRefresh } from '../lookup/load-lookup';
+import { loadLookup, requestLookupRefresh } from '../lookup/load-lookup';
 import { useOpenLookup } from '../lookup/lookup-slice';
 import { BadgePinSheet } from '../session/badge-pin-sheet';
 
@@ -29,6 +30,14 @@ export function HomeScanHandler() {
   const [feedback, setFeedback] = useState<ScanPrompt['feedback']>(null);
   const closeSheet = () => setSheet(null);
 
+  /** Returns false, and opens nothing, if `barcode` is not an item, bin, lot or pallet of this location. */
+  async function openKnownLookup(barcode: Barcode) {
+    const lookup = await loadLookup(handheld, barcode);
+    if (lookup.items.length === 0) return false;
+    openLookup(lookup);
+    return true;
+  }
+
   /** Returns false if the barcode identifies nothing at this location. */
   async function routeScan({ barcode }: Scan) {
     const badge = readBadgeCode(barcode.text);
@@ -40,8 +49,7 @@ export function HomeScanHandler() {
     else if (address) router.push({ pathname: '/server', params: { address } });
     else if (documents.length > 1) setSheet({ type: 'documents', documents });
     else if (firstDocument) openDocument(firstDocument.id);
-    else if ((await findStock(handheld, barcode)).length > 0) openLookup(barcode);
-    else return false;
+    else return openKnownLookup(barcode);
     return true;
   }
 

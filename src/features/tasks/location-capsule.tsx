@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Icon } from '../../components/icon';
 import { Notice } from '../../components/notice';
-import { PickerSheet, type Choice } from '../../components/picker-sheet';
+import { PickerSheet } from '../../components/picker-sheet';
 import { QueryPickerSheet } from '../../components/query-picker-sheet';
 import { Text } from '../../components/text';
 import type { Handheld } from '../../lib/handheld/types/handheld';
 import { useStatus } from '../../lib/status-slice';
 import { useSavePreferences } from '../settings/use-save-preferences';
+import { toLocationChoice } from '../setup/erp-choices';
 
-async function fetchLocationChoices(handheld: Handheld): Promise<Choice<string | null>[]> {
+async function fetchLocationChoices(handheld: Handheld) {
   const { locations } = await handheld.callApi('locations', {});
-  return locations.map(({ code, name }) => ({ value: code, label: code, description: name, icon: 'warehouse' }));
+  return locations.map(toLocationChoice);
 }
 
 export function LocationCapsule() {

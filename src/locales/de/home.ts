@@ -10,7 +10,7 @@ export const tasks: Translation['tasks'] = {
   tileLabel: '{{name}}, {{openCount}} offen',
   chooseLocationFirst: 'Lagerort wählen, um Aufgaben zu sehen',
   scanInstruction: 'Beleg, Etikett oder Ausweis scannen',
-  chooseFlow: 'Welche Aufgabe für {{number}}?',
+  chooseFlow: '{{number}}: welche Aufgabe?',
   location: {
     title: 'Lagerort',
     current: 'Lagerort {{locationCode}}',
@@ -27,7 +27,7 @@ export const tasks: Translation['tasks'] = {
 export const documents: Translation['documents'] = {
   search: 'Suche oder Scan',
   filter: 'Filter',
-  filters: { all: 'Alle', due: 'Fällig', inProgress: 'In Arbeit', open: 'Nicht begonnen' },
+  filters: { all: 'Alle', due: 'Fällig', inProgress: 'In Arbeit', open: 'Offen' },
   status: { open: 'Offen', inProgress: 'In Arbeit', captured: 'Wird gebucht' },
   progress: 'Fortschritt',
   percent: '{{percent}}\u00a0%',
@@ -84,5 +84,6 @@ export const lookup: Translation['lookup'] = {
   upTo: 'bis zu {{amount}}',
   noStock: 'Kein Bestand an diesem Lagerort.',
   fromRecord: 'Das ERP verfolgt diese Palette nicht. Dies wurde in Dockbeam für sie erfasst.',
+  matchingItems: 'Passende Artikel',
   openDocuments: 'Offene Belege mit diesem Artikel',
 };

@@ -8,7 +8,7 @@ export const tasks = {
   tileLabel: '{{name}}, {{openCount}} open',
   chooseLocationFirst: 'Choose a location to see its work',
   scanInstruction: 'Scan a document, label or badge',
-  chooseFlow: 'Which task for {{number}}?',
+  chooseFlow: '{{number}}: which task?',
   location: {
     title: 'Location',
     current: 'Location {{locationCode}}',
@@ -25,7 +25,7 @@ export const tasks = {
 export const documents = {
   search: 'Search or scan',
   filter: 'Filter',
-  filters: { all: 'All', due: 'Due', inProgress: 'In progress', open: 'Not started' },
+  filters: { all: 'All', due: 'Due', inProgress: 'In progress', open: 'Open' },
   status: { open: 'Open', inProgress: 'In progress', captured: 'In queue' },
   progress: 'Progress',
   percent: '{{percent}}%',
@@ -82,5 +82,6 @@ export const lookup = {
   upTo: 'up to {{amount}}',
   noStock: 'No stock at this location.',
   fromRecord: 'The ERP does not track this pallet. This is what was recorded on it in Dockbeam.',
+  matchingItems: 'Matching items',
   openDocuments: 'Open documents with this item',
 };

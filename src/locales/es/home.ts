@@ -10,7 +10,7 @@ export const tasks: Translation['tasks'] = {
   tileLabel: '{{name}}, abiertos: {{openCount}}',
   chooseLocationFirst: 'Elige un almacén para ver sus tareas',
   scanInstruction: 'Escanea un documento, etiqueta o tarjeta',
-  chooseFlow: '¿Qué tarea para {{number}}?',
+  chooseFlow: '{{number}}: ¿qué tarea?',
   location: {
     title: 'Almacén',
     current: 'Almacén {{locationCode}}',
@@ -27,7 +27,7 @@ export const tasks: Translation['tasks'] = {
 export const documents: Translation['documents'] = {
   search: 'Busca o escanea',
   filter: 'Filtro',
-  filters: { all: 'Todos', due: 'Para hoy', inProgress: 'En curso', open: 'Sin empezar' },
+  filters: { all: 'Todos', due: 'Para hoy', inProgress: 'En curso', open: 'Abiertos' },
   status: { open: 'Abierto', inProgress: 'En curso', captured: 'En cola' },
   progress: 'Progreso',
   percent: '{{percent}}\u00a0%',
@@ -85,5 +85,6 @@ export const lookup: Translation['lookup'] = {
   upTo: 'hasta {{amount}}',
   noStock: 'No hay stock en este almacén.',
   fromRecord: 'El ERP no hace seguimiento de este palé. Esto es lo que se anotó en Dockbeam.',
+  matchingItems: 'Productos que coinciden',
   openDocuments: 'Documentos abiertos con este producto',
 };

@@ -10,7 +10,7 @@ export const tasks: Translation['tasks'] = {
   tileLabel: '{{name}}, {{openCount}} open',
   chooseLocationFirst: 'Kies een vestiging om het werk te zien',
   scanInstruction: 'Scan een document, etiket of badge',
-  chooseFlow: 'Welke taak voor {{number}}?',
+  chooseFlow: '{{number}}: welke taak?',
   location: {
     title: 'Vestiging',
     current: 'Vestiging {{locationCode}}',
@@ -27,7 +27,7 @@ export const tasks: Translation['tasks'] = {
 export const documents: Translation['documents'] = {
   search: 'Zoek of scan',
   filter: 'Filter',
-  filters: { all: 'Alle', due: 'Vandaag', inProgress: 'Bezig', open: 'Niet gestart' },
+  filters: { all: 'Alle', due: 'Vandaag', inProgress: 'Bezig', open: 'Open' },
   status: { open: 'Open', inProgress: 'Bezig', captured: 'In wachtrij' },
   progress: 'Voortgang',
   percent: '{{percent}}%',
@@ -85,5 +85,6 @@ export const lookup: Translation['lookup'] = {
   upTo: 'max. {{amount}}',
   noStock: 'Geen voorraad op deze vestiging.',
   fromRecord: 'Het ERP traceert deze pallet niet. Dit is wat er in Dockbeam op is geregistreerd.',
+  matchingItems: 'Gevonden artikelen',
   openDocuments: 'Open documenten met dit artikel',
 };

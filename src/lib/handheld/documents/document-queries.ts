@@ -7,6 +7,7 @@ import type { HandheldContext } from '../context';
 import type { Scope } from '../storage/scope';
 import type { DocumentListing } from '../sync/record-slices';
 import type { Documents, DocumentSummary } from '../types/documents';
+import { isDue } from './is-due';
 
 type DocumentQueries = Omit<Documents, 'refreshDocuments' | 'startPolling' | 'postDocument' | 'acceptChanges'>;
 
@@ -80,6 +81,14 @@ export function createDocumentQueries({ location, postings, records, work }: Han
       const counts: Record<DocumentKind, number> = { receive: 0, prodPick: 0, consumption: 0, output: 0, ship: 0 };
       for (const { kind } of (await loadListings()).listings) counts[kind]++;
       return counts;
+    },
+    listDue: async (today) => (await findSummaries(() => true)).filter((summary) => isDue(summary, today)),
+    async countDue(today) {
+      const { scope, listings } = await loadListings();
+      if (!scope) return 0;
+      const startedDocuments = indexStartedDocuments(scope);
+      const getStatus = (documentId: string) => startedDocuments.get(documentId)?.status ?? 'open';
+      return listings.filter(({ id, dueDate }) => isDue({ dueDate, status: getStatus(id) }, today)).length;
     },
     async findResumable() {
       const scope = location.getScope();

@@ -1,5 +1,6 @@
 import type { Credentials } from '@dockbeam/core/api/auth';
 import type { PostedEntry } from '@dockbeam/core/api/documents';
+import type { IsoDate } from '@dockbeam/core/dates';
 import type { DocLine, DocumentKind, WorkDocument } from '@dockbeam/core/model/document';
 import type { Quantity } from '@dockbeam/core/quantity';
 import type { LineTotal } from '@dockbeam/core/rules/line-totals';
@@ -45,6 +46,9 @@ export interface Documents {
   /** By due date, then number. */
   listByKind(kind: DocumentKind): Promise<DocumentSummary[]>;
   countByKind(): Promise<Record<DocumentKind, number>>;
+  /** Of every kind, in the order of `listByKind`. See `isDue`. */
+  listDue(today: IsoDate): Promise<DocumentSummary[]>;
+  countDue(today: IsoDate): Promise<number>;
   getSummary(documentId: string): Promise<DocumentSummary | null>;
   /** A production order's `number` matches up to three documents. Ignores case and outer whitespace. */
   findByNumber(number: string): Promise<DocumentSummary[]>;
