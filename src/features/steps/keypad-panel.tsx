@@ -10,7 +10,7 @@ import type { WorkInput, WorkView } from '../../lib/work/types';
 import { KeypadDisplay } from './keypad-display';
 import { appendKey, selectKeypadStep } from './keypad-step';
 import { StepFeedback } from './step-feedback';
-import { selectHasError, StepPanel } from './step-panel';
+import { StepPanel } from './step-panel';
 import { useWorkView } from './steps-slice';
 
 /** Identifies the value that is being typed. Null while the keypad is hidden. */
@@ -19,17 +19,25 @@ function selectFieldKey(view: WorkView) {
   return step && `${step}/${view.focus?.line.id}/${view.entryCount}`;
 }
 
+const selectError = ({ feedback }: WorkView) => (feedback?.severity === 'error' ? feedback : null);
+
 /** The current step when it is entered on the keypad. At other steps the keys stay mounted, to appear without delay. */
 export function KeypadPanel({ isCompact, onInput }: { isCompact: boolean; onInput: (input: WorkInput) => void }) {
   const step = useWorkView(selectKeypadStep);
-  const hasError = useWorkView(selectHasError);
+  const error = useWorkView(selectError);
+  // An error beside a newly typed value would seem to refer to that value.
+  const [dismissedError, setDismissedError] = useState<WorkView['feedback']>(null);
+  const isErrorDismissed = error !== null && error === dismissedError;
   const hasSuggestion = useWorkView((view) => view.suggestedQty !== null);
   const [typedText, setTypedText] = useKeypadText(useWorkView(selectFieldKey));
 
   const keyLayout = step ?? 'quantity';
   const handleKey = useCallback(
-    (key: string) => setTypedText(appendKey(keyLayout, typedText, key)),
-    [keyLayout, typedText, setTypedText],
+    (key: string) => {
+      setDismissedError(error);
+      setTypedText(appendKey(keyLayout, typedText, key));
+    },
+    [error, keyLayout, typedText, setTypedText],
   );
   const handleErase = useCallback(() => setTypedText(typedText.slice(0, -1)), [typedText, setTypedText]);
 
@@ -41,9 +49,9 @@ export function KeypadPanel({ isCompact, onInput }: { isCompact: boolean; onInpu
   return (
     <>
       {step && (
-        <StepPanel isCompact={isCompact} hasError={hasError}>
+        <StepPanel isCompact={isCompact} hasError={error !== null && !isErrorDismissed}>
           <KeypadDisplay step={step} typedText={typedText} isCompact={isCompact} />
-          <StepFeedback isCompact={isCompact} onInput={onInput} />
+          {!isErrorDismissed && <StepFeedback isCompact={isCompact} onInput={onInput} />}
         </StepPanel>
       )}
       <View className={step ? 'flex-row gap-1' : 'hidden'}>
