@@ -1,8 +1,10 @@
+import { OPERATOR } from '../dev/sample/accounts';
 import { VIEWPORTS } from './support/chromium';
 import { expect, test } from './support/fixtures';
 import { buildLabel } from './support/labels';
 import { buildReceiptLabel } from './support/scenarios';
 import { auditScreen } from './support/screen-audit';
+import { connectSupervisor } from './support/supervisor';
 import { getSscc, GTINS } from './support/warehouse';
 
 test.beforeEach(({ app }) => app.signIn());
@@ -59,22 +61,17 @@ test('a lot with URL syntax reaches the look-up unchanged', async ({ app, stack 
   await expect(app.getHeading(`Lot ${lotNo}`)).toBeVisible();
 });
 
-test('the search field filters by partner', async ({ app, page, stack }) => {
+test('the search field filters by typed text, and opens a scanned document', async ({ app, page, stack }) => {
   stack.erp.company.addRecords({
     purchaseOrders: [{ number: 'PO-2', partnerName: 'Müller Mühle', lines: [{ itemNo: 'B', qty: 1 }] }],
   });
   await app.openFlow('Receive');
   await app.pressButton('Refresh');
   await page.getByRole('searchbox').fill(' muller');
-
   await expect(app.getButton(/^PO-/)).toHaveText([/PO-2/]);
-});
 
-test('a scan into the search field opens the document', async ({ app, page }) => {
-  await app.openFlow('Receive');
-  await page.getByRole('searchbox').click();
+  await page.getByRole('searchbox').clear();
   await app.scanBarcode('PO-1');
-
   await expect(app.getText('0/10')).toBeVisible();
 });
 
@@ -94,4 +91,24 @@ test("choosing another location shows that location's documents", async ({ app }
 
   await expect(app.getButton('Location DEPOT')).toBeVisible();
   await expect(app.getButton('Receive, 0 open')).toBeVisible();
+});
+
+test('an assigned user returns to their location after reviewing entries at another', async ({ app, page, stack }) => {
+  await app.scanBarcodes('PO-1', 'DOCK', buildReceiptLabel(4));
+  await app.pressButton('Back');
+  await (await connectSupervisor(stack.url)).assignLocation(OPERATOR.email, 'DEPOT');
+  await page.reload();
+  await expect(app.getButton('Location DEPOT')).toBeVisible();
+  await app.openTab('Queue');
+  await app.pressButton('Review');
+  await app.getHeading('Review PO-1').waitFor();
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.openTab('Tasks');
+
+  await app.pressButton('Location MAIN');
+  await expect(app.sheet.getByRole('radio')).toHaveCount(1);
+  await app.sheet.getByRole('radio', { name: 'DEPOT' }).click();
+
+  await expect(app.getButton('Location DEPOT')).toBeVisible();
 });

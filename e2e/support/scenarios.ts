@@ -31,6 +31,7 @@ export async function postRejectedReceipt(app: AppDriver, { erp }: { erp: Busine
   void erp.injectFault('post', { type: 'reject', message: ERP_REJECTION_TEXT });
   await captureReceipt(app);
   await app.postDocument();
+  await expect(app.getButton(/^PO-1/)).toContainText('Check Queue');
   await app.openQueue();
   await expect(app.getQueueRow('PO-1')).toContainText('Failed');
 }

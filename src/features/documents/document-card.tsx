@@ -12,10 +12,11 @@ import { ColleaguesPill } from './colleagues-pill';
 import { DocumentProgress } from './document-progress';
 import { openDocument } from './open-document';
 
-const STATUS_STYLES: Record<DocumentSummary['status'], StatusLook> = {
+const STATUS_STYLES: Record<DocumentSummary['status'] | 'needsAttention', StatusLook> = {
   open: { signal: 'quiet', icon: 'circle-outline' },
   inProgress: { signal: 'info', icon: 'progress-clock' },
-  captured: { signal: 'good', icon: 'cloud-upload' },
+  captured: { signal: 'info', icon: 'cloud-upload' },
+  needsAttention: { signal: 'bad', icon: 'alert-circle' },
 };
 
 interface DocumentCardProps {
@@ -26,13 +27,14 @@ interface DocumentCardProps {
 
 export const DocumentCard = memo(function DocumentCard({ document, showKind }: DocumentCardProps) {
   const { t } = useTranslation();
+  const status = document.needsAttention ? 'needsAttention' : document.status;
   return (
     <Card className="gap-1 p-4" onPress={() => openDocument(document.id)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="titleLarge" className="shrink">
           {document.number}
         </Text>
-        <StatusPill {...STATUS_STYLES[document.status]} label={t(`documents.status.${document.status}`)} />
+        <StatusPill {...STATUS_STYLES[status]} label={t(`documents.status.${status}`)} />
       </View>
       <Text variant="bodySmall" numberOfLines={2}>
         {joinFacts(showKind && t(`flows.${document.kind}`), document.partnerName)}

@@ -28,7 +28,7 @@ export const documents: Translation['documents'] = {
   search: 'Suche oder Scan',
   filter: 'Filter',
   filters: { all: 'Alle', due: 'Fällig', inProgress: 'In Arbeit', open: 'Offen' },
-  status: { open: 'Offen', inProgress: 'In Arbeit', captured: 'Wird gebucht' },
+  status: { open: 'Offen', inProgress: 'In Arbeit', captured: 'Wird gebucht', needsAttention: 'Buchung prüfen' },
   progress: 'Fortschritt',
   percent: '{{percent}}\u00a0%',
   dueOn: 'Fällig am {{date}}',

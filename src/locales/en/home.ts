@@ -26,7 +26,7 @@ export const documents = {
   search: 'Search or scan',
   filter: 'Filter',
   filters: { all: 'All', due: 'Due', inProgress: 'In progress', open: 'Open' },
-  status: { open: 'Open', inProgress: 'In progress', captured: 'In queue' },
+  status: { open: 'Open', inProgress: 'In progress', captured: 'In queue', needsAttention: 'Check Queue' },
   progress: 'Progress',
   percent: '{{percent}}%',
   dueOn: 'Due {{date}}',

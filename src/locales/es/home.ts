@@ -28,7 +28,7 @@ export const documents: Translation['documents'] = {
   search: 'Busca o escanea',
   filter: 'Filtro',
   filters: { all: 'Todos', due: 'Para hoy', inProgress: 'En curso', open: 'Abiertos' },
-  status: { open: 'Abierto', inProgress: 'En curso', captured: 'En cola' },
+  status: { open: 'Abierto', inProgress: 'En curso', captured: 'En cola', needsAttention: 'Revisar la cola' },
   progress: 'Progreso',
   percent: '{{percent}}\u00a0%',
   dueOn: 'Vence el {{date}}',

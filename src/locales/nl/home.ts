@@ -28,7 +28,7 @@ export const documents: Translation['documents'] = {
   search: 'Zoek of scan',
   filter: 'Filter',
   filters: { all: 'Alle', due: 'Vandaag', inProgress: 'Bezig', open: 'Open' },
-  status: { open: 'Open', inProgress: 'Bezig', captured: 'In wachtrij' },
+  status: { open: 'Open', inProgress: 'Bezig', captured: 'In wachtrij', needsAttention: 'Zie wachtrij' },
   progress: 'Voortgang',
   percent: '{{percent}}%',
   dueOn: 'Gepland op {{date}}',
