@@ -1,11 +1,12 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Not MD3LightTheme, the same object, for which Paper's Babel plugin falls back to bundling the whole library.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors, fonts } from './tokens';
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors['on-primary'],
     primaryContainer: colors['primary-container'],
