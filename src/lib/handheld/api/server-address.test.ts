@@ -14,12 +14,16 @@ test.each([
   expect(parseServerAddress(address).url).toBe(expectedUrl);
 });
 
-test.each(['', 'two words', 'ftp://example.com', 'https://user:secret@example.com', 'operator@example.com'])(
-  'refuses %j as invalid',
-  (address) => {
-    expect(() => parseServerAddress(address)).toThrow(expect.objectContaining({ code: 'invalidAddress' }));
-  },
-);
+test.each([
+  '',
+  'two words',
+  'example.com/two words',
+  'ftp://example.com',
+  'https://user:secret@example.com',
+  'operator@example.com',
+])('refuses %j as invalid', (address) => {
+  expect(() => parseServerAddress(address)).toThrow(expect.objectContaining({ code: 'invalidAddress' }));
+});
 
 test.each(['http://example.com', 'http://172.32.0.1', 'http://10.0.0.1.example.com', 'http://[2001:db8::1]'])(
   'refuses plain http to the public host in %s',

@@ -18,7 +18,8 @@ function parseUrl(text: string): URL | null {
 /** Normalises a typed address. Without a scheme it is https. */
 export function parseServerAddress(address: string): { url: string; host: string } {
   const text = address.trim();
-  const url = parseUrl(text.includes('://') ? text : `https://${text}`);
+  // Not every URL implementation refuses whitespace in a host.
+  const url = /\s/.test(text) ? null : parseUrl(text.includes('://') ? text : `https://${text}`);
   if (!url || !['http:', 'https:'].includes(url.protocol) || url.username || url.password) {
     throw ApiError.refused('invalidAddress', 'The address is not an http(s) URL without credentials.');
   }
