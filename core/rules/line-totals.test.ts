@@ -9,6 +9,14 @@ test("progress counts no more than each line's expected quantity", () => {
   expect(calculateProgress(lines)).toBe(0.5);
 });
 
+test('progress adds decimals exactly', () => {
+  const lines = [
+    { expectedQty: '0.3', doneQty: '0.1' },
+    { expectedQty: '0.3', doneQty: '0.2' },
+  ];
+  expect(calculateProgress(lines)).toBe(0.5);
+});
+
 test('progress is 0 where nothing is expected', () => {
   expect(calculateProgress([])).toBe(0);
 });

@@ -1,7 +1,6 @@
-import Big from 'big.js';
 import type { DocLine } from '../model/document';
 import type { Capture } from '../model/posting';
-import { least, plus, type Quantity } from '../quantity';
+import { plus, QUANTITY_PLACES, type Quantity } from '../quantity';
 
 export type LineQuantity = Pick<Capture, 'lineId' | 'qty'>;
 
@@ -17,13 +16,16 @@ export function calculateLineTotals(lines: readonly DocLine[], captures: Iterabl
   return lines.map((line) => ({ line, capturedQty: totals.get(line.id) ?? '0' }));
 }
 
+/** Integers add exactly, and are many times faster than decimals over a long document. */
+const toScaledInteger = (quantity: Quantity) => Math.round(Number(quantity) * 10 ** QUANTITY_PLACES);
+
 /** Σ min(doneQty, expectedQty) / Σ expectedQty, from 0 to 1. It is 0 where nothing is expected. */
 export function calculateProgress(lines: Iterable<{ expectedQty: Quantity; doneQty: Quantity }>): number {
-  let done = new Big(0);
-  let expected = new Big(0);
+  let done = 0;
+  let expected = 0;
   for (const { expectedQty, doneQty } of lines) {
-    done = done.plus(least(doneQty, expectedQty));
-    expected = expected.plus(expectedQty);
+    done += Math.min(toScaledInteger(doneQty), toScaledInteger(expectedQty));
+    expected += toScaledInteger(expectedQty);
   }
-  return expected.gt(0) ? done.div(expected).toNumber() : 0;
+  return expected > 0 ? done / expected : 0;
 }
