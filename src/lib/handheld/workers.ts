@@ -12,7 +12,10 @@ const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 export function startWorkers(context: HandheldContext) {
   const { background, connectivity, crashes, events, history, location, records, sessions, work } = context;
   const outbox = createOutbox(context, () => void reconciler.reconcileLocalPostings());
-  const reconciler = createReconciler(context, () => void outbox.drainOutbox());
+  const reconciler = createReconciler(context, () => {
+    void outbox.drainOutbox();
+    presence.reportIfChanged();
+  });
   const syncDocuments = createDocumentSync(context);
   const presence = createPresence(context);
   const ssccPool = createSsccPool(context);

@@ -3,7 +3,7 @@ import type { WorkDocument } from '@dockbeam/core/model/document';
 import { packDocument } from './stored-document';
 
 /** A scan waits for at most one slice, both on the JavaScript thread and in SQLite. */
-const SLICE_JSON_LENGTH = 32_000;
+const SLICE_JSON_LENGTH = 16_000;
 
 /** What a list needs of a document, stored beside it so that listing never parses lines. */
 export interface DocumentListing extends Pick<WorkDocument, 'id' | 'kind' | 'number' | 'partnerName' | 'dueDate'> {

@@ -160,7 +160,7 @@ describe('a first load of several pages', () => {
   test('writes in slices of bounded size', async () => {
     const { device } = await startLargeWarehouse();
     await device.signIn(OPERATOR);
-    expect(Math.max(...listRecordWrites(device).map(({ params }) => params[1].length))).toBeLessThan(45_000);
+    expect(Math.max(...listRecordWrites(device).map(({ params }) => params[1].length))).toBeLessThan(22_000);
   });
 
   test('resumes from its cursor after a failed request', async () => {
@@ -224,6 +224,16 @@ describe('presence', () => {
     await postRejected(device, getId('PO-1'));
     await device.advanceTime(15_000);
     expect((await addDevice(SUPERVISOR)).status.colleagues).toEqual({ [getId('PO-1')]: [OPERATOR.name] });
+  });
+
+  test('a colleague is no longer shown once their device has learned of an Edit elsewhere', async () => {
+    const { device, addDevice, getId, postRejected } = await startWarehouse();
+    const postingId = await postRejected(device, getId('PO-1'));
+    const supervisorDevice = await addDevice(SUPERVISOR);
+    await supervisorDevice.handheld.queue.editPosting(postingId);
+    await device.advanceTime(15_000);
+    await supervisorDevice.advanceTime(15_000);
+    expect(supervisorDevice.status.colleagues).toEqual({});
   });
 
   test('a colleague with unposted entries is shown while the document is not open', async () => {
