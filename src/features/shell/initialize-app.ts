@@ -20,6 +20,8 @@ function applyLanguage(preferredLanguage: string | null) {
 
 /** Creates the handheld and the Redux store, once per process. The outbox then runs independently of any screen. */
 export async function initializeApp(services: DeviceServices) {
+  // Before the first render, and for the screen that reports a database that cannot be opened.
+  applyLanguage(null);
   const [handheld] = await Promise.all([
     openSqlite().then((sql) => openHandheld({ services, sql, generateId: randomUUID })),
     loadFonts(fontFiles),
