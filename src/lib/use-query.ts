@@ -8,44 +8,44 @@ import { useHandheld } from './runtime';
 export type Query<Data> = (handheld: Handheld) => Promise<Data>;
 
 export interface QueryResult<Data> {
-  /** Undefined until the first answer. */
+  /** Undefined until the first result. */
   data: Data | undefined;
   error: string | undefined;
   reload: () => void;
 }
 
 /**
- * Runs a query whenever the screen comes into view, and again on each change of `topic` while it stays in view.
- * A new `query` is a new question, so declare it outside the component or with `useCallback`.
+ * Runs `query` whenever the screen gains focus, and again on each change of `topic` while it has focus.
+ * A new `query` identity discards the result, so declare it outside the component or with `useCallback`.
  */
 export function useQuery<Data>(query: Query<Data>, topic?: Topic): QueryResult<Data> {
   const handheld = useHandheld();
-  const [answer, setAnswer] = useState<{ query: Query<Data>; data?: Data; error?: string }>();
-  const latestRun = useRef(0);
+  const [result, setResult] = useState<{ query: Query<Data>; data?: Data; error?: string }>();
+  const latestRunId = useRef(0);
 
-  const load = useCallback(async () => {
-    const run = ++latestRun.current;
+  const runQuery = useCallback(async () => {
+    const runId = ++latestRunId.current;
     const outcome = await query(handheld).then(
       (data) => ({ data }),
       (error: unknown) => ({ error: describeError(error) }),
     );
-    if (run === latestRun.current) setAnswer({ query, ...outcome });
+    if (runId === latestRunId.current) setResult({ query, ...outcome });
   }, [handheld, query]);
 
   useFocusEffect(
     useCallback(() => {
-      void load();
-      return topic && handheld.subscribe(topic, load);
-    }, [handheld, load, topic]),
+      void runQuery();
+      return topic && handheld.subscribe(topic, runQuery);
+    }, [handheld, runQuery, topic]),
   );
 
-  const current = answer?.query === query ? answer : undefined;
+  const currentResult = result?.query === query ? result : undefined;
   return {
-    data: current?.data,
-    error: current?.error,
+    data: currentResult?.data,
+    error: currentResult?.error,
     reload() {
-      if (current?.error) setAnswer(undefined);
-      void load();
+      if (currentResult?.error) setResult(undefined);
+      void runQuery();
     },
   };
 }
