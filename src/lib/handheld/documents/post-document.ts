@@ -117,15 +117,16 @@ export async function postDocument(
   const violation = findRuleViolation(context, cache, document, payload);
   if (violation) return violation;
 
+  const isShortageReport = payload.entries.length === 0;
   let posting: Posting = {
     id: nextPostingId ?? generateId(),
     scope,
     replacementId: generateId(),
     authorName: sessions.requireSession().account.user.name,
     payload,
-    delivery: { ...createDelivery(), staleChecked: refetched !== null },
+    delivery: { ...createDelivery(), staleChecked: refetched !== null || isShortageReport },
   };
-  const partialShipment = payload.entries.length > 0 && findPartialShipment(document, payload.entries);
+  const partialShipment = !isShortageReport && findPartialShipment(document, payload.entries);
   if (partialShipment) {
     if (partialShipment.outcome === 'mustShipComplete' || !approver) return partialShipment;
     posting = await addApproval(context, posting, approver);
