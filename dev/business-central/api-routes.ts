@@ -69,8 +69,8 @@ function readEntitySet(state: CompanyState, entitySet: EntitySet, url: URL, sett
   const rows =
     entitySet === 'setups' ? [readSetup(state, settings.setupFault)] : ROW_READERS[entitySet](state, ...values);
   const { pageRows, nextLink } = selectPage(rows, getRowKey, url, settings.pageSize);
-  const value = pageRows.map((row) => ({ '@odata.etag': 'W/"0"', ...filter, ...row }));
-  return { status: 200, body: { value, '@odata.nextLink': nextLink } };
+  const entities = pageRows.map((row) => ({ '@odata.etag': 'W/"0"', ...filter, ...row }));
+  return { status: 200, page: { rows: entities, nextLink } };
 }
 
 function listCompanies(companies: StandInCompany[]): HttpReply {

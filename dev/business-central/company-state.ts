@@ -11,8 +11,8 @@ export interface LocationRecord {
   requiresWarehouseDocuments: boolean;
 }
 
-/** `units` includes the base unit. */
-export type ItemRecord = Required<ItemData>;
+/** Immutable, because its JSON is cached by identity. `units` includes the base unit. */
+export type ItemRecord = Readonly<Required<ItemData>>;
 
 export interface LineRecord {
   readonly id: string;

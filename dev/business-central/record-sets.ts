@@ -7,8 +7,9 @@ import { toItemJson, toLocationJson, toStockJson } from './inventory-json';
 
 const GTIN_LENGTH = 14;
 
-/** Serialising 2,000 documents on every read of a location would dominate the benchmarks. */
+// Serialising thousands of records on every read of a location would dominate the benchmarks.
 const documentRowCache = new WeakMap<DocumentRecord, RecordRow[]>();
+const itemRowCache = new WeakMap<ItemRecord, RecordRow>();
 
 const toRow = (recordType: RecordRow['recordType'], recordKey: string, content: object): RecordRow => ({
   recordType,
@@ -27,6 +28,12 @@ function getDocumentRows(state: CompanyState, document: DocumentRecord): RecordR
   return rows;
 }
 
+function getItemRow(item: ItemRecord): RecordRow {
+  const row = itemRowCache.get(item) ?? toRow('item', item.itemNo, toItemJson(item));
+  itemRowCache.set(item, row);
+  return row;
+}
+
 const padGtin = (code: string) => (/^\d{8,14}$/.test(code) ? code.padStart(GTIN_LENGTH, '0') : code);
 
 const hasCode = (item: ItemRecord, code: string) =>
@@ -41,9 +48,7 @@ export function readDocuments(state: CompanyState, documentId: string): RecordRo
 }
 
 export const readItems = (state: CompanyState, scannedCode: string): RecordRow[] =>
-  [...state.items.values()]
-    .filter((item) => hasCode(item, toCode(scannedCode)))
-    .map((item) => toRow('item', item.itemNo, toItemJson(item)));
+  [...state.items.values()].filter((item) => hasCode(item, toCode(scannedCode))).map(getItemRow);
 
 export const readStocks = (state: CompanyState, locationCode: string, itemNo: string): RecordRow[] => [
   toRow('stock', toCode(itemNo), toStockJson(state, toCode(locationCode), toCode(itemNo))),
@@ -63,7 +68,7 @@ export function readLocationRecords(state: CompanyState, locationCode: string): 
     ...[...location.bins.values()].map((bin) => toRow('bin', bin.code, bin)),
     ...documents.flatMap((document) => getDocumentRows(state, document)),
     ...[...itemNos].flatMap((itemNo) => [
-      toRow('item', itemNo, toItemJson(getRecord(state.items, itemNo, 'item'))),
+      getItemRow(getRecord(state.items, itemNo, 'item')),
       ...readStocks(state, location.code, itemNo),
     ]),
   ];

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import type { Clock } from '@dockbeam/core/clock';
@@ -8,7 +8,7 @@ import { routeApiRequest, type ApiRequest } from './api-routes';
 import { applyFault, waitForDelay } from './apply-fault';
 import { StandInCompany } from './company';
 import type { CompanyData } from './company-data';
-import { toErrorReply, type HttpReply } from './http-reply';
+import { sendReply, toErrorReply, type HttpReply } from './http-reply';
 import { ODataError } from './odata-error';
 import { RequestLimiter } from './request-limiter';
 import { DEFAULT_STAND_IN_SETTINGS, type Fault, type Operation, type StandInSettings } from './settings';
@@ -47,15 +47,6 @@ function getOperation({ method, body }: ApiRequest): Operation {
   return /"state":\s*"voided"/.test(body) ? 'void' : 'post';
 }
 
-function sendReply(response: ServerResponse, reply: HttpReply | null) {
-  if (!reply) {
-    response.destroy();
-    return;
-  }
-  response.writeHead(reply.status, { 'content-type': 'application/json', ...reply.headers });
-  response.end(typeof reply.body === 'string' ? reply.body : JSON.stringify(reply.body));
-}
-
 /** Microsoft Entra's token endpoint and a Business Central environment with the Dockbeam extension, on loopback. */
 export class BusinessCentralStandIn {
   readonly company: StandInCompany;
@@ -80,7 +71,7 @@ export class BusinessCentralStandIn {
   };
   // Only the client closes idle sockets. Otherwise a request can race the close and fail without an injected fault.
   private readonly server = createServer({ keepAliveTimeout: 0 }, async (request, response) => {
-    sendReply(response, await this.handleRequest(request).catch(toErrorReply));
+    await sendReply(response, await this.handleRequest(request).catch(toErrorReply));
   });
 
   constructor(private readonly options: StandInOptions) {

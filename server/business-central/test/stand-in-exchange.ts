@@ -23,18 +23,18 @@ export function captureStandInExchange() {
     const { tenantId, environment } = STAND_IN_CONNECTION;
     const path = `/v2.0/${tenantId}/${environment}/${buildEntitySetPath(STAND_IN_CONNECTION, entitySet)}`;
     const request = { method, url: new URL(path + query, 'http://127.0.0.1'), body: JSON.stringify(body) };
-    return routeApiRequest(request, [company], DEFAULT_STAND_IN_SETTINGS).body;
+    return routeApiRequest(request, [company], DEFAULT_STAND_IN_SETTINGS);
   }
   function readRows(entitySet) {
     const filter = Object.fromEntries(ENTITY_SETS[entitySet].filters.map((field) => [field, filterValues[field]]));
-    return sendRequest('GET', entitySet, buildFilterQuery(filter)).value;
+    return sendRequest('GET', entitySet, buildFilterQuery(filter)).page.rows;
   }
   const readContent = (type) =>
     JSON.parse(readRows('locationRecords').find((row) => row.recordType === type).recordJson);
 
   const payload = toWirePayload(posting);
   const request = { id, state: 'posted', payloadHash, operator, payload: JSON.stringify(payload) };
-  const result = JSON.parse(sendRequest('POST', 'postings', '', request).result);
+  const result = JSON.parse(sendRequest('POST', 'postings', '', request).body.result);
   const [documentContent, item, stock] = ['document', 'item', 'stock'].map(readContent);
   const objects = {
     DocumentJson: documentContent,
