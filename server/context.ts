@@ -3,6 +3,8 @@ import type { Company } from '@dockbeam/core/model/account';
 import type { FastifyBaseLogger } from 'fastify';
 import type { TokenService } from './auth/token-service';
 import type { ErpGateway } from './erp/erp';
+import type { PresenceCache } from './presence/presence-cache';
+import type { PageCache } from './snapshots/page-cache';
 import type { Store } from './store';
 import type { TaskTracker } from './task-tracker';
 import type { UserRecord } from './users/user-store';
@@ -13,6 +15,8 @@ export interface Context {
   clock: Clock;
   tokens: TokenService;
   tasks: TaskTracker;
+  pageCache: PageCache;
+  presenceCache: PresenceCache;
   log: FastifyBaseLogger;
 }
 

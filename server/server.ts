@@ -14,10 +14,11 @@ import { sendError } from './http/error-handler';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { DEFAULT_REQUESTS_PER_MINUTE, registerRateLimit } from './http/rate-limit';
-import { serializeResponse } from './http/raw-json';
 import { registerRoutes } from './http/register-routes';
 import { registerGracefulShutdown } from './http/shutdown';
 import { startMaintenance } from './maintenance';
+import { createPresenceCache } from './presence/presence-cache';
+import { createPageCache } from './snapshots/page-cache';
 import type { Store } from './store';
 import { TaskTracker } from './task-tracker';
 import { MINUTE_MS } from './time';
@@ -48,11 +49,20 @@ export function createServer(options: ServerOptions): FastifyInstance {
     frameworkErrors: sendError,
   });
   const tokens = createTokenService(options.tokenSecret, clock);
-  const context: Context = { store, erp, clock, tokens, tasks: new TaskTracker(), log: app.log };
+  const context: Context = {
+    store,
+    erp,
+    clock,
+    tokens,
+    tasks: new TaskTracker(),
+    pageCache: createPageCache(store),
+    presenceCache: createPresenceCache(store),
+    log: app.log,
+  };
 
   app.setValidatorCompiler(validatorCompiler);
-  // Handlers are typed by the contract. Validating each snapshot page again would dominate the server's CPU time.
-  app.setSerializerCompiler(() => serializeResponse);
+  // Response schemas serve only OpenAPI. The handlers are typed by them, so their results are not validated again.
+  app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('notFound', 'No such route.'), request, reply));
   app.addHook('onRequest', async (request, reply) => {
@@ -65,8 +75,9 @@ export function createServer(options: ServerOptions): FastifyInstance {
   app.register(async (api) => {
     await api.register(compress, {
       encodings: ['gzip'],
-      // One output chunk holds a whole snapshot page, which saves round trips to the thread pool.
-      zlibOptions: { level: zlibConstants.Z_BEST_SPEED, chunkSize: 64 * 1024 },
+      zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+      // A snapshot page takes under a millisecond to compress, which is less than a stream and the thread pool cost.
+      syncThreshold: 256 * 1024,
       globalDecompression: false,
     });
     registerRoutes(api, context, handlers);

@@ -20,14 +20,18 @@ export interface Stores {
   movements: MovementStore;
 }
 
+/** Independent single-query calls can be awaited together with `Promise.all`, and then share a round trip. */
 export interface Transaction extends Stores {
   /** Waits for an exclusive lock that spans all server instances and lasts until the transaction ends. */
   acquireLock(lockKey: string): Promise<void>;
 }
 
 export interface Store extends Stores {
-  /** Runs `work` atomically under the lock `lockKey`. `work` must use only `transaction` and never call the ERP. */
-  runTransaction<Result>(lockKey: string, work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Acquires `lockKeys` in order and runs `work` atomically. It must use only `transaction` and never call the ERP. */
+  runTransaction<Result>(
+    lockKeys: string | string[],
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result>;
   /** Rejects if the database does not answer. */
   checkConnection(): Promise<void>;
 }

@@ -6,8 +6,10 @@ export function registerTokenExpiry(app: FastifyInstance): () => void {
   /** The Authorization headers issued since the last expiry. Null until the first. */
   let validHeaders: Set<string | undefined> | null = null;
 
-  app.addHook('preSerialization', async (_request, _reply, payload: Partial<Tokens>) => {
-    if (payload.accessToken) validHeaders?.add(`Bearer ${payload.accessToken}`);
+  app.addHook('onSend', async ({ routeOptions }, _reply, payload) => {
+    if (!validHeaders || !routeOptions.url?.startsWith('/auth/')) return;
+    const { accessToken }: Partial<Tokens> = JSON.parse(String(payload));
+    if (accessToken) validHeaders.add(`Bearer ${accessToken}`);
   });
   app.addHook('onRequest', async ({ headers }) => {
     if (validHeaders && !validHeaders.has(headers.authorization)) delete headers.authorization;

@@ -2,14 +2,20 @@ import { workDocumentSchema } from '@dockbeam/core/model/document';
 import { itemSchema, itemStockSchema, locationLayoutSchema } from '@dockbeam/core/model/inventory';
 import { describe, expect, test } from 'vitest';
 import { SECOND_COMPANY_CONNECTION } from '../../dev/business-central/tenant';
-import { createDeferred, OPERATOR_EMAIL, startFixture, TODAY } from '../../dev/business-central/test/fixture';
+import {
+  createDeferred,
+  OPERATOR_EMAIL,
+  readWholeLocation,
+  startFixture,
+  TODAY,
+} from '../../dev/business-central/test/fixture';
 import { EXPIRY_DATE, PALLET_ID, TEST_COMPANY } from '../../dev/business-central/test/test-company';
 import { createSampleCompany } from '../../dev/sample/company';
 
 describe('reading', () => {
   test("a location's records satisfy the model's schemas", async () => {
     const { erp } = await startFixture(createSampleCompany(TODAY));
-    const contents = await erp.readLocation('MAIN');
+    const contents = await readWholeLocation(erp, 'MAIN');
     expect(contents.documents).toHaveLength(20);
     expect(contents).toEqual({
       layout: locationLayoutSchema.parse(contents.layout),
@@ -21,7 +27,7 @@ describe('reading', () => {
 
   test("a location does not include another location's documents", async () => {
     const { erp } = await startFixture();
-    expect(await erp.readLocation(' depot ')).toMatchObject({
+    expect(await readWholeLocation(erp, ' depot ')).toMatchObject({
       layout: { code: 'DEPOT', hasBins: false },
       documents: [],
     });

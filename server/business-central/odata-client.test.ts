@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { STAND_IN_CONNECTION } from '../../dev/business-central/tenant';
-import { startFixture } from '../../dev/business-central/test/fixture';
+import { readWholeLocation, startFixture } from '../../dev/business-central/test/fixture';
 
 const UNREADABLE = { kind: 'unavailable', message: expect.stringContaining('cannot read') };
 
@@ -13,9 +13,9 @@ const createPageFault = (nextLink) => ({
 describe('paging', () => {
   test('a location read in pages equals the location read at once', async () => {
     const { standIn, erp } = await startFixture();
-    const expected = await erp.readLocation('MAIN');
+    const expected = await readWholeLocation(erp, 'MAIN');
     standIn.configure({ pageSize: 4 });
-    expect(await erp.readLocation('MAIN')).toEqual(expected);
+    expect(await readWholeLocation(erp, 'MAIN')).toEqual(expected);
     // 1 location, 5 bins, 9 documents, 3 items and 3 stock records make 6 pages.
     expect(standIn.getRequestCounts().locationRecords).toBe(1 + 6);
   });

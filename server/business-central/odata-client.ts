@@ -1,6 +1,7 @@
 import type { Clock } from '@dockbeam/core/clock';
 import { parseJson } from '@dockbeam/core/json';
 import { z } from 'zod';
+import { processInTimeSlices } from '../time-slices';
 import { classifyErrorReply } from './error-replies';
 import { createUnreadableReplyFault, parseReply } from './replies';
 import { RequestScheduler, type RequestClass } from './request-scheduler';
@@ -56,7 +57,7 @@ export class ODataClient {
       visitedUrls.add(url);
       const reply: unknown = await this.scheduleRequest({ target, url }, requestClass);
       const page = parseReply(pageSchema, reply);
-      for (const value of page.value) rows.push(parseReply(rowSchema, value));
+      await processInTimeSlices(page.value, (value) => rows.push(parseReply(rowSchema, value)));
       url = page['@odata.nextLink'];
     }
     return rows;

@@ -1,5 +1,4 @@
-import type { Colleague } from '@dockbeam/core/api/documents';
-import { and, eq, getTableColumns, gt, lte, ne, sql } from 'drizzle-orm';
+import { eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import type { SsccStore } from '../pallets/sscc-store';
 import type { PresenceStore } from '../presence/presence-store';
 import { insertRows, takeExcludedValues, unnestColumns, type Database } from './queries';
@@ -16,30 +15,11 @@ export function createPresenceStore(database: Database): PresenceStore {
       set: takeExcludedValues(presenceColumns),
     })
     .prepare('upsert_presence');
-  const colleagues = database
-    .selectDistinct({
-      documentId: sql`json_array_elements_text(${presence.documentIds})`.as('documentId'),
-      userName: sql`${presence.userName}`.as('userName'),
-    })
-    .from(presence)
-    .where(
-      and(
-        eq(presence.connectionId, sql.placeholder('connectionId')),
-        eq(presence.locationCode, sql.placeholder('locationCode')),
-        ne(presence.deviceId, sql.placeholder('deviceId')),
-        gt(presence.expiresAt, sql.placeholder('now')),
-      ),
-    )
-    .as('colleagues');
-  // One JSON value is decoded much faster than a row for each of hundreds of devices.
-  const selectColleagues = database
-    .select({ list: sql<Colleague[] | null>`json_agg(colleagues)` })
-    .from(colleagues)
-    .prepare('select_colleagues');
 
   return {
     put: (record) => insertRows(upsertPresence, presenceColumns, [record]),
-    listColleagues: async (device, now) => (await selectColleagues.execute({ ...device, now }))[0]?.list ?? [],
+    listByConnection: async (connectionId) =>
+      database.select().from(presence).where(eq(presence.connectionId, connectionId)),
     async deleteExpired(now) {
       await database.delete(presence).where(lte(presence.expiresAt, now));
     },

@@ -22,9 +22,22 @@ export function createMovementStore(database: Database): MovementStore {
     .insert(movements)
     .select(sql`overriding user value select 0, * from ${unnestColumns(recordColumns)}`)
     .prepare('insert_movements');
+  const selectByPallets = database
+    .select(recordColumns)
+    .from(movements)
+    .where(
+      and(
+        eq(movements.connectionId, sql.placeholder('connectionId')),
+        equalsAny(movements.palletId, sql.placeholder('palletIds')),
+      ),
+    )
+    .orderBy(movements.postingDate, sequence)
+    .prepare('select_movements_by_pallets');
 
   return {
     insertMany: (records) => insertRows(insertMovements, recordColumns, records),
+
+    listByPallets: (connectionId, palletIds) => selectByPallets.execute({ connectionId, palletIds }),
 
     async find(connectionId, filter, limit) {
       const query = database

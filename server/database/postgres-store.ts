@@ -56,6 +56,7 @@ function createPool(databaseUrl: string, poolSize: number): pg.Pool {
     connectionString: databaseUrl,
     application_name: 'dockbeam',
     max: poolSize,
+    pipeline: true,
     keepAlive: true,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -79,14 +80,14 @@ export function createPostgresStore(databaseUrl: string, poolSize = DEFAULT_POOL
   return {
     ...createStores(database),
 
-    async runTransaction(lockKey, work) {
+    async runTransaction(lockKeys, work) {
       const client = await pool.connect().catch((cause: unknown) => {
         throw new DatabaseConnectionError('No connection to PostgreSQL is available', { cause });
       });
       const connection = connections.get(client) ?? createConnection(client);
       connections.set(client, connection);
       try {
-        await connection.runStatement(`begin; ${buildLockStatement(lockKey)}`);
+        await connection.runStatement(['begin', ...[lockKeys].flat().map(buildLockStatement)].join(';'));
         const result = await work(connection);
         await connection.runStatement('commit');
         client.release();

@@ -1,10 +1,12 @@
 import { and, arrayOverlaps, between, count, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
-import type { PostingStore } from '../postings/posting-store';
+import { hashText } from '../hash';
+import type { PostingRecord, PostingStore } from '../postings/posting-store';
 import type { DateRange } from '../reports/movement-store';
-import { getFirstRow, type Database } from './queries';
+import { encodeRow, getFirstRow, toPlaceholders, type Database } from './queries';
 import { postings, postingVoids } from './schema';
 
-const { payload: payloadColumn, ...recordColumns } = getTableColumns(postings);
+const postingColumns = getTableColumns(postings);
+const { payload: payloadColumn, ...recordColumns } = postingColumns;
 
 /** A literal, so that the planner can use the partial index. */
 const IS_OPEN = sql`${postings.openAttemptCount} > 0`;
@@ -14,6 +16,13 @@ const matchKey = (table: typeof postings | typeof postingVoids) =>
 
 const matchPosted = (connectionId: string, { from, to }: DateRange) =>
   and(eq(postings.connectionId, connectionId), between(postings.postingDate, from, to), eq(postings.state, 'posted'));
+
+const prepareUpdate = (database: Database, change: Partial<PostingRecord>, fieldNames: string) =>
+  database
+    .update(postings)
+    .set(toPlaceholders(change))
+    .where(matchKey(postings))
+    .prepare(`update_posting_${hashText(fieldNames).slice(0, 32)}`);
 
 export function createPostingStore(database: Database): PostingStore {
   const selectPosting = database
@@ -27,6 +36,19 @@ export function createPostingStore(database: Database): PostingStore {
     .where(matchKey(postings))
     .prepare('select_payload');
   const selectVoid = database.select().from(postingVoids).where(matchKey(postingVoids)).prepare('select_void');
+  const selectOpenWithPallets = database
+    .select()
+    .from(postings)
+    .where(
+      and(
+        IS_OPEN,
+        eq(postings.connectionId, sql.placeholder('connectionId')),
+        arrayOverlaps(postings.palletIds, sql.placeholder('palletIds')),
+      ),
+    )
+    .prepare('select_open_postings_with_pallets');
+  const insertPosting = database.insert(postings).values(toPlaceholders(postingColumns)).prepare('insert_posting');
+  const updatesByFieldNames = new Map<string, ReturnType<typeof prepareUpdate>>();
 
   return {
     get: (key) => getFirstRow(selectPosting.execute({ ...key })),
@@ -34,15 +56,14 @@ export function createPostingStore(database: Database): PostingStore {
     getPayload: async (key) => (await selectPayload.execute({ ...key }))[0]?.payload ?? null,
 
     async insert(posting, payload) {
-      await database.insert(postings).values({ ...posting, payload });
+      await insertPosting.execute(encodeRow(postingColumns, { ...posting, payload }));
     },
 
-    async update(key, change) {
-      await database
-        .update(postings)
-        .set(change)
-        .where(matchKey(postings))
-        .execute({ ...key });
+    async update({ companyId, id }, change) {
+      const fieldNames = Object.keys(change).join();
+      const statement = updatesByFieldNames.get(fieldNames) ?? prepareUpdate(database, change, fieldNames);
+      updatesByFieldNames.set(fieldNames, statement);
+      await statement.execute({ ...encodeRow(postingColumns, change), companyId, id });
     },
 
     listByState: async (companyId, state, limit) =>
@@ -56,11 +77,7 @@ export function createPostingStore(database: Database): PostingStore {
     listOpen: async () =>
       database.select({ companyId: postings.companyId, id: postings.id }).from(postings).where(IS_OPEN),
 
-    listOpenWithPallets: async (connectionId, palletIds) =>
-      database
-        .select()
-        .from(postings)
-        .where(and(IS_OPEN, eq(postings.connectionId, connectionId), arrayOverlaps(postings.palletIds, palletIds))),
+    listOpenWithPallets: (connectionId, palletIds) => selectOpenWithPallets.execute({ connectionId, palletIds }),
 
     listPostedWith: async (field, connectionId, range, limit) =>
       database

@@ -1,4 +1,4 @@
-import { sql, type Column, type Placeholder } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
@@ -23,6 +23,16 @@ export const getFirstRow = async <Row>(query: PromiseLike<Row[]>) => (await quer
 
 type Columns = Record<string, Column>;
 
+/** Drizzle's own encoding of a placeholder fails on null. */
+const encodeValue = (column: Column, value: unknown) => (value === null ? null : column.mapToDriverValue(value));
+
+/** The `values` or `set` of a prepared statement, for the fields of `row`. Run the statement with `encodeRow`. */
+export const toPlaceholders = <Row extends object>(row: Row) =>
+  Object.fromEntries(Object.keys(row).map((name) => [name, sql`${sql.placeholder(name)}`])) as Record<keyof Row, SQL>;
+
+export const encodeRow = (columns: Columns, row: object) =>
+  Object.fromEntries(Object.entries(row).map(([name, value]) => [name, encodeValue(columns[name]!, value)]));
+
 /** The rows of a prepared INSERT, as one array parameter per column. Run the statement with `insertRows`. */
 export function unnestColumns(columns: Columns) {
   const arrays = Object.entries(columns).map(
@@ -42,8 +52,7 @@ export async function insertRows<Name extends string>(
 ): Promise<void> {
   for (let index = 0; index < rows.length; index += ROWS_PER_BATCH) {
     const batch = rows.slice(index, index + ROWS_PER_BATCH);
-    const encodeColumn = (name: Name) =>
-      batch.map((row) => (row[name] === null ? null : columns[name].mapToDriverValue(row[name])));
+    const encodeColumn = (name: Name) => batch.map((row) => encodeValue(columns[name], row[name]));
     await statement.execute(
       Object.fromEntries((Object.keys(columns) as Name[]).map((name) => [name, encodeColumn(name)])),
     );

@@ -1,5 +1,5 @@
 import { and, count, eq, getTableColumns, gt, isNull, lt, sql } from 'drizzle-orm';
-import type { SnapshotStore, StoredRecord } from '../snapshots/snapshot-store';
+import type { RecordDigest, SnapshotStore, StoredRecord } from '../snapshots/snapshot-store';
 import { getFirstRow, insertRows, takeExcludedValues, unnestColumns, type Database } from './queries';
 import { snapshotRecords, snapshots } from './schema';
 
@@ -81,6 +81,11 @@ export function createSnapshotStore(database: Database): SnapshotStore {
     })
     .prepare('upsert_snapshot_records');
   const selectPage = preparePageQuery(database);
+  const selectCount = database
+    .select({ count: count() })
+    .from(snapshotRecords)
+    .where(IS_AFTER_VERSION)
+    .prepare('count_snapshot_records');
 
   return {
     get: (scope) => getFirstRow(selectSnapshot.execute({ ...scope })),
@@ -98,24 +103,18 @@ export function createSnapshotStore(database: Database): SnapshotStore {
       return rows as StoredRecord[];
     },
 
-    listDigests: (scope, afterVersion) =>
-      database
-        .select({ type, key, version, hash })
-        .from(snapshotRecords)
-        .where(IS_AFTER_VERSION)
-        .orderBy(version)
-        .execute({ ...scope, afterVersion }),
+    async listDigests({ connectionId, locationCode }, afterVersion) {
+      // `execute` skips Drizzle's row mapping, which blocks the event loop for tens of milliseconds on a whole location.
+      const { rows } = await database.execute<Pick<RecordDigest, keyof RecordDigest>>(sql`
+        select type, key, version::float8, hash from ${snapshotRecords}
+        where connection_id = ${connectionId} and location_code = ${locationCode} and version > ${afterVersion}
+        order by ${version}`);
+      return rows;
+    },
 
     readPage: (scope, afterVersion, limits) => selectPage.execute({ ...scope, ...limits, afterVersion }),
 
-    async countRecords(scope, afterVersion) {
-      const [row] = await database
-        .select({ count: count() })
-        .from(snapshotRecords)
-        .where(IS_AFTER_VERSION)
-        .execute({ ...scope, afterVersion });
-      return row!.count;
-    },
+    countRecords: async (scope, afterVersion) => (await selectCount.execute({ ...scope, afterVersion }))[0]!.count,
 
     putRecords: ({ connectionId, locationCode }, records) =>
       insertRows(

@@ -4,16 +4,13 @@ import type { DocumentKind } from '@dockbeam/core/model/document';
 import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
 import type { Handler } from '../http/handler';
-import { RawJson } from '../http/raw-json';
+import type { RawJson } from '../http/raw-json';
 import { getSnapshotLockKey, getVersionAt, readSnapshot, rebaseSnapshot, toChanges } from '../snapshots/records';
 import { refreshSnapshot } from '../snapshots/refresh';
-import type { PageLimits, PageSection, Snapshot, SnapshotScope } from '../snapshots/snapshot-store';
+import type { Snapshot, SnapshotScope } from '../snapshots/snapshot-store';
 import { addMs } from '../time';
 import { toAccount } from '../users/users';
 import { connectErp, resolveScope } from './location-scope';
-
-/** A handheld parses a page on the thread that also handles scans. */
-const PAGE_LIMITS: PageLimits = { maxRecords: 1_000, maxSize: 200_000 };
 
 /** A cursor above the snapshot's version was issued before the database was restored from a backup. */
 function rebaseAboveCursor({ store, clock }: Context, scope: SnapshotScope, cursor: number): Promise<Snapshot> {
@@ -27,14 +24,13 @@ function rebaseAboveCursor({ store, clock }: Context, scope: SnapshotScope, curs
   });
 }
 
-function filterSection({ type, json }: PageSection, kind?: DocumentKind) {
-  if (!kind || type !== 'documents') return new RawJson(json);
-  const documents: Changes['documents'] = JSON.parse(json);
+function filterDocuments({ bytes }: RawJson, kind: DocumentKind) {
+  const documents: Changes['documents'] = JSON.parse(bytes.toString());
   return documents.filter(({ value }) => !value || value.kind === kind);
 }
 
 export const listDocuments: Handler<'documents'> = async (context, { query }) => {
-  const { store, clock } = context;
+  const { store, clock, pageCache } = context;
   const { kind, since = 0 } = query;
   const scope = resolveScope(context, query.location);
 
@@ -48,12 +44,11 @@ export const listDocuments: Handler<'documents'> = async (context, { query }) =>
   }
   if (since > snapshot.version) snapshot = await rebaseAboveCursor(context, scope, since);
 
-  const page = since < snapshot.version ? await store.snapshots.readPage(scope, since, PAGE_LIMITS) : [];
-  const cursor = Math.max(since, ...page.map(({ lastVersion }) => lastVersion));
-  const remaining = cursor < snapshot.version ? await store.snapshots.countRecords(scope, cursor) : 0;
+  const { records, cursor, remaining } = await pageCache.getPage({ snapshot, afterVersion: since });
   return {
     ...toChanges(scope, []),
-    ...Object.fromEntries(page.map((section) => [section.type, filterSection(section, kind)])),
+    ...records,
+    ...(kind && records.documents && { documents: filterDocuments(records.documents, kind) }),
     cursor,
     more: remaining > 0,
     remaining,

@@ -4,12 +4,15 @@ import type { WorkDocument } from '@dockbeam/core/model/document';
 import type { Item, ItemStock, Location, LocationLayout } from '@dockbeam/core/model/inventory';
 import type { PostingPayload } from '@dockbeam/core/model/posting';
 
-/** Everything at one location: its open work, and every item that is on a document or in stock there. */
+/**
+ * Everything at one location: its open work, and every item that is on a document or in stock there. The generators
+ * parse one record at a time, so that a large location is never in memory as objects. They can throw `ErpFault`.
+ */
 export interface LocationContents {
   layout: LocationLayout;
-  documents: WorkDocument[];
-  items: Item[];
-  stock: ItemStock[];
+  documents: Generator<WorkDocument>;
+  items: Generator<Item>;
+  stock: Generator<ItemStock>;
 }
 
 export interface ErpPosting {

@@ -7,6 +7,7 @@ import { authorizeRequest } from '../auth/authorize';
 import type { Caller, Context } from '../context';
 import { checkArrayLimits } from './array-limits';
 import type { Handlers } from './handler';
+import { serializeResponse } from './raw-json';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -15,7 +16,7 @@ declare module 'fastify' {
 }
 
 /** The schemas and the access check of the same route guarantee the narrower types that its handler declares. */
-type UntypedHandler = (context: Context, request: unknown) => Promise<unknown>;
+type UntypedHandler = (context: Context, request: unknown) => Promise<object>;
 
 const PAYLOAD_ROUTES: RouteName[] = ['post', 'approve', 'reportFailure'];
 const PROBE_ROUTES: RouteName[] = ['health', 'ready'];
@@ -51,8 +52,12 @@ export function registerRoutes(app: FastifyInstance, context: Context, handlers:
         if (route.access === 'anyone') return;
         request.caller = await authorizeRequest(context, request.headers.authorization, route.access);
       },
-      handler: (request) =>
-        context.tasks.trackTask(handleRequest({ ...context, ...request.caller, log: request.log }, request)),
+      async handler(request, reply) {
+        const requestContext = { ...context, ...request.caller, log: request.log };
+        const body = await context.tasks.trackTask(handleRequest(requestContext, request));
+        reply.type('application/json; charset=utf-8');
+        return serializeResponse(body);
+      },
     });
   }
 }

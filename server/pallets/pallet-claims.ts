@@ -4,13 +4,13 @@ import { ApiError } from '../http/api-error';
 import type { PostingRecord } from '../postings/posting-store';
 import { toMovements } from '../reports/movements';
 import type { Stores, Transaction } from '../store';
-import { groupByPallet, listPalletMovements } from './pallet-records';
+import { groupByPallet } from './pallet-records';
 
 /** What other postings have done with the posting's pallets. An open posting counts, since it may turn out posted. */
 async function listOtherMovements(stores: Stores, { id, connectionId, palletIds }: PostingRecord) {
   // Open postings are read first: one that is completed between the two queries then appears in both, not in neither.
   const openPostings = await stores.postings.listOpenWithPallets(connectionId, palletIds);
-  const postedMovements = await listPalletMovements(stores, connectionId, palletIds);
+  const postedMovements = await stores.movements.listByPallets(connectionId, palletIds);
   const claimedMovements = openPostings
     .filter((other) => other.id !== id)
     .flatMap((other) => toMovements(other, other.payload, new Map()));

@@ -2,7 +2,6 @@ import type { PalletRecord } from '@dockbeam/core/model/inventory';
 import type { Capture } from '@dockbeam/core/model/posting';
 import type { MovementRecord } from '../reports/movement-store';
 import type { RecordId } from '../snapshots/snapshot-store';
-import type { Stores } from '../store';
 
 export const listPalletIds = (entries: Capture[]) => [...new Set(entries.flatMap(({ palletId }) => palletId ?? []))];
 
@@ -34,7 +33,3 @@ export function groupByPallet(movements: MovementRecord[]): Map<string, PalletRe
   }
   return records;
 }
-
-/** Oldest first. */
-export const listPalletMovements = async ({ movements }: Stores, connectionId: string, palletIds: string[]) =>
-  (await movements.find(connectionId, { palletIds })).reverse();

@@ -4,10 +4,10 @@ import type { Context } from '../context';
 import type { Erp, ErpOutcome } from '../erp/erp';
 import { ErpFault } from '../erp/erp-fault';
 import { ApiError } from '../http/api-error';
-import { groupByPallet, listPalletMovements } from '../pallets/pallet-records';
+import { groupByPallet } from '../pallets/pallet-records';
 import { toMovements } from '../reports/movements';
 import { patchSnapshot } from '../snapshots/patch';
-import { appendRecords, getSnapshotLockKey, hashUpdate, toStockUpdate } from '../snapshots/records';
+import { toStockUpdate } from '../snapshots/records';
 import type { RecordUpdate } from '../snapshots/snapshot-store';
 import type { Stores, Transaction } from '../store';
 import type { PostingKey, PostingRecord } from './posting-store';
@@ -27,35 +27,29 @@ export async function requirePayload({ postings }: Stores, key: PostingKey): Pro
   return payload;
 }
 
-async function publishPalletRecords({ clock }: Context, transaction: Transaction, posting: PostingRecord) {
-  if (posting.palletIds.length === 0) return;
-  await transaction.acquireLock(getSnapshotLockKey(posting));
-  const records = groupByPallet(await listPalletMovements(transaction, posting.connectionId, posting.palletIds));
-  const updates = [...records].map(([key, value]) => hashUpdate({ type: 'pallets', key, value }));
-  await appendRecords(transaction, clock, posting, updates);
-}
+/** Stores the posting's state and movements, and returns its pallets' records. The transaction must hold its lock. */
+export async function markPosted(
+  { clock, log }: Context,
+  transaction: Transaction,
+  key: PostingKey,
+  erpNumbers: string[],
+): Promise<RecordUpdate[]> {
+  const [posting, payload] = await Promise.all([requirePosting(transaction, key), requirePayload(transaction, key)]);
+  if (posting.state === 'posted') return [];
 
-function markPosted(context: Context, key: PostingKey, erpNumbers: string[]): Promise<void> {
-  return context.store.runTransaction(getPostingLockKey(key), async (transaction) => {
-    const posting = await requirePosting(transaction, key);
-    if (posting.state === 'posted') return;
-    const change = {
-      state: 'posted',
-      erpNumbers,
-      error: null,
-      openAttemptCount: 0,
-      updatedAt: context.clock.now(),
-    } as const;
-    await transaction.postings.update(key, change);
+  const change = { state: 'posted', erpNumbers, error: null, openAttemptCount: 0, updatedAt: clock.now() } as const;
+  const userIds = new Set(payload.entries.map(({ userId }) => userId));
+  const [users] = await Promise.all([
+    transaction.users.getMany(key.companyId, [...userIds]),
+    transaction.postings.update(key, change),
+  ]);
+  const userNames = new Map(users.map(({ id, name }) => [id, name]));
+  await transaction.movements.insertMany(toMovements({ ...posting, ...change }, payload, userNames));
+  log.info({ postingId: key.id }, 'posting posted');
 
-    const payload = await requirePayload(transaction, key);
-    const userIds = new Set(payload.entries.map(({ userId }) => userId));
-    const users = await transaction.users.getMany(key.companyId, [...userIds]);
-    const userNames = new Map(users.map(({ id, name }) => [id, name]));
-    await transaction.movements.insertMany(toMovements({ ...posting, ...change }, payload, userNames));
-    await publishPalletRecords(context, transaction, posting);
-    context.log.info({ postingId: key.id }, 'posting posted');
-  });
+  if (posting.palletIds.length === 0) return [];
+  const pallets = groupByPallet(await transaction.movements.listByPallets(posting.connectionId, posting.palletIds));
+  return [...pallets].map(([palletId, value]) => ({ type: 'pallets', key: palletId, value }));
 }
 
 /** A refused read says nothing about the posting, so it must not be taken for a rejection. */
@@ -65,25 +59,26 @@ export const findPostingInErp = (erp: Erp, id: string) =>
   });
 
 /**
- * Calls the ERP about a posting and stores a `posted` outcome. The snapshot is patched first, so it always reflects
- * every posting whose state is `posted`.
+ * Calls the ERP about a posting and stores a `posted` outcome. The state commits with the snapshot's patch, so the
+ * snapshot reflects every posting whose state is `posted`.
  */
-export async function fetchOutcome(
+export function fetchOutcome(
   context: Context,
   posting: PostingRecord,
   callErp: (erp: Erp) => Promise<ErpOutcome | null>,
 ): Promise<ErpOutcome | null> {
   const erp = context.erp.connect(posting.connection);
-  const outcome = await patchSnapshot(context, posting, {
+  return patchSnapshot(context, posting, {
     callErp: () => callErp(erp),
     refetchRecords: () => findPostingInErp(erp, posting.id),
     toUpdates: (result): RecordUpdate[] =>
       result?.state === 'posted'
         ? [...result.stock.map(toStockUpdate), { type: 'documents', key: posting.documentId, value: result.document }]
         : [],
+    lockKeys: [getPostingLockKey(posting)],
+    onComplete: async (transaction, result) =>
+      result?.state === 'posted' ? markPosted(context, transaction, posting, result.erpNumbers) : [],
   });
-  if (outcome?.state === 'posted') await markPosted(context, posting, outcome.erpNumbers);
-  return outcome;
 }
 
 /** Stores `error` and the change that `getChange` returns, unless the posting's state is final. */

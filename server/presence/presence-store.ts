@@ -1,11 +1,7 @@
-import type { Colleague } from '@dockbeam/core/api/documents';
 import type { SnapshotScope } from '../snapshots/snapshot-store';
 
-interface DeviceLocation extends SnapshotScope {
+export interface PresenceRecord extends SnapshotScope {
   deviceId: string;
-}
-
-export interface PresenceRecord extends DeviceLocation {
   userName: string;
   documentIds: string[];
   expiresAt: Date;
@@ -14,7 +10,7 @@ export interface PresenceRecord extends DeviceLocation {
 export interface PresenceStore {
   /** Replaces the record with the same `connectionId` and `deviceId`. */
   put(presence: PresenceRecord): Promise<void>;
-  /** The distinct pairs of document and user in the unexpired records of the location's other devices. */
-  listColleagues(device: DeviceLocation, now: Date): Promise<Colleague[]>;
+  /** Includes expired records that have not been deleted yet. */
+  listByConnection(connectionId: string): Promise<PresenceRecord[]>;
   deleteExpired(now: Date): Promise<void>;
 }

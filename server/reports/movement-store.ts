@@ -32,6 +32,8 @@ export interface MovementFilter {
 
 export interface MovementStore {
   insertMany(movements: MovementRecord[]): Promise<void>;
+  /** Oldest first. */
+  listByPallets(connectionId: string, palletIds: string[]): Promise<MovementRecord[]>;
   /** Newest first: by `postingDate`, then by order of insertion. */
   find(connectionId: string, filter: MovementFilter, limit?: number): Promise<MovementRecord[]>;
 }

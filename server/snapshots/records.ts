@@ -7,7 +7,9 @@ import type { RecordId, RecordUpdate, Snapshot, SnapshotScope, VersionedRecord }
 
 export type HashedUpdate = RecordUpdate & { hash: string | null; size: number };
 
-export const getSnapshotLockKey = (scope: SnapshotScope) => `snapshot:${scope.connectionId}:${scope.locationCode}`;
+export const formatScope = ({ connectionId, locationCode }: SnapshotScope) => `${connectionId}:${locationCode}`;
+
+export const getSnapshotLockKey = (scope: SnapshotScope) => `snapshot:${formatScope(scope)}`;
 
 export const formatRecordId = ({ type, key }: RecordId) => `${type}:${key}`;
 
@@ -42,20 +44,21 @@ export const getVersionAt = (instant: Date) => instant.getTime() * 1_000;
 
 const getNextVersion = (clock: Clock, version: number) => Math.max(version + 1, getVersionAt(clock.now()));
 
-/** Stores `updates` under new versions, in their order. The transaction must hold the snapshot's lock. */
+/** Stores `updates` under new versions, in their order. `snapshot` must have been read under its lock. */
 export async function appendRecords(
-  transaction: Transaction,
+  { snapshots }: Transaction,
   clock: Clock,
-  scope: SnapshotScope,
+  snapshot: Snapshot,
   updates: HashedUpdate[],
 ) {
   if (updates.length === 0) return;
-  const snapshot = await readSnapshot(transaction, scope);
   const firstVersion = getNextVersion(clock, snapshot.version);
   const uniqueUpdates = new Map(updates.map((update) => [formatRecordId(update), update]));
   const records = [...uniqueUpdates.values()].map((update, index) => ({ ...update, version: firstVersion + index }));
-  await transaction.snapshots.put({ ...snapshot, version: firstVersion + records.length - 1 });
-  await transaction.snapshots.putRecords(scope, records);
+  await Promise.all([
+    snapshots.put({ ...snapshot, version: firstVersion + records.length - 1 }),
+    snapshots.putRecords(snapshot, records),
+  ]);
 }
 
 /**

@@ -8,6 +8,8 @@ import { getSnapshotLockKey, readSnapshot } from './records';
 import type { Snapshot, SnapshotScope } from './snapshot-store';
 
 export const SNAPSHOT_MAX_AGE_MS = 14 * SECOND_MS;
+/** During a refresh, a snapshot is served up to this age. Requests that waited would all resume at the same moment. */
+const MAX_AGE_WHILE_REFRESHING_MS = SNAPSHOT_MAX_AGE_MS + SECOND_MS;
 export const LEASE_TIMEOUT_MS = 10 * SECOND_MS;
 const LEASE_RENEWAL_INTERVAL_MS = 3 * SECOND_MS;
 const LEASE_POLL_INTERVAL_MS = 100;
@@ -79,8 +81,10 @@ async function completeRefresh(context: Context, erp: Erp, scope: SnapshotScope,
   }
 }
 
-const isRefreshDue = (clock: Clock, { readAt, failedAt }: Snapshot) =>
-  failedAt ? !isRecent(clock, failedAt, RETRY_DELAY_MS) : !isRecent(clock, readAt, SNAPSHOT_MAX_AGE_MS);
+function isRefreshDue(clock: Clock, { readAt, failedAt, leasedAt }: Snapshot): boolean {
+  if (failedAt) return !isRecent(clock, failedAt, RETRY_DELAY_MS);
+  return !isRecent(clock, readAt, leasedAt ? MAX_AGE_WHILE_REFRESHING_MS : SNAPSHOT_MAX_AGE_MS);
+}
 
 /**
  * Returns the snapshot after refreshing it if it is too old. One refresh runs at a time across all instances.

@@ -45,6 +45,18 @@ describe('a refresh', () => {
     expect(countLocationReads(server)).toBe(1);
   });
 
+  test('does not hold up other requests while the snapshot has only just expired', async () => {
+    const { operator, supervisor, pauseErp, clock } = await startTestServer();
+    await operator.listDocuments();
+    clock.advanceTime(SNAPSHOT_MAX_AGE_MS);
+    const slowRead = pauseErp('read', 'delayRequest');
+    const refresh = operator.listDocuments();
+    await slowRead.paused;
+    expect((await supervisor.listDocuments()).ageMs).toBe(SNAPSHOT_MAX_AGE_MS);
+    slowRead.resume();
+    await refresh;
+  });
+
   test('takes over the lease of an instance that crashed', async () => {
     const server = await startTestServer();
     await server.operator.listDocuments();

@@ -1,6 +1,6 @@
 import type { SsccStore } from '../../../server/pallets/sscc-store';
 import type { PresenceRecord, PresenceStore } from '../../../server/presence/presence-store';
-import { formatRecordId } from '../../../server/snapshots/records';
+import { formatRecordId, formatScope } from '../../../server/snapshots/records';
 import type {
   PageSection,
   Snapshot,
@@ -9,8 +9,6 @@ import type {
   StoredRecord,
 } from '../../../server/snapshots/snapshot-store';
 import type { OpenTable } from './table';
-
-const formatScope = ({ connectionId, locationCode }: SnapshotScope) => `${connectionId}:${locationCode}`;
 
 function splitIntoSections(page: StoredRecord[]): PageSection[] {
   return [...new Set(page.map(({ type }) => type))].map((type) => {
@@ -66,14 +64,7 @@ export function createPresenceStore(openTable: OpenTable): PresenceStore {
   const presence = openTable<PresenceRecord>('presence');
   return {
     put: async (record) => presence.putRow(`${record.connectionId}:${record.deviceId}`, record),
-    async listColleagues(device, now) {
-      const colleagues = presence
-        .listRows(
-          (row) => formatScope(row) === formatScope(device) && row.deviceId !== device.deviceId && row.expiresAt > now,
-        )
-        .flatMap(({ documentIds, userName }) => documentIds.map((documentId) => ({ documentId, userName })));
-      return [...new Map(colleagues.map((colleague) => [JSON.stringify(colleague), colleague])).values()];
-    },
+    listByConnection: async (connectionId) => presence.listRows((row) => row.connectionId === connectionId),
     deleteExpired: async (now) => presence.deleteRows(({ expiresAt }) => expiresAt <= now),
   };
 }

@@ -37,7 +37,7 @@ export function createMemoryStore(stateFile?: string): DevStore {
   return {
     kind: 'memory',
     ...createStores(tables, saveTables),
-    runTransaction: (_lockKey, work) =>
+    runTransaction: (_lockKeys, work) =>
       transactionQueue.add(async () => {
         const undoLog: (() => void)[] = [];
         try {

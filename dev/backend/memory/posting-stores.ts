@@ -74,15 +74,17 @@ const matchesFilter = (movement: MovementRecord, filter: MovementFilter) =>
 
 export function createMovementStore(openTable: OpenTable): MovementStore {
   const movements = openTable<MovementRecord>('movements');
+  const findMovements = (connectionId: string, filter: MovementFilter) =>
+    movements
+      .listRows((movement) => movement.connectionId === connectionId && matchesFilter(movement, filter))
+      .reverse()
+      .sort(compareLatestDateFirst);
+
   return {
     async insertMany(records) {
       for (const record of records) movements.putRow(randomUUID(), record);
     },
-    find: async (connectionId, filter, limit) =>
-      movements
-        .listRows((movement) => movement.connectionId === connectionId && matchesFilter(movement, filter))
-        .reverse()
-        .sort(compareLatestDateFirst)
-        .slice(0, limit),
+    listByPallets: async (connectionId, palletIds) => findMovements(connectionId, { palletIds }).reverse(),
+    find: async (connectionId, filter, limit) => findMovements(connectionId, filter).slice(0, limit),
   };
 }

@@ -3,7 +3,7 @@ import type { WorkDocument } from '@dockbeam/core/model/document';
 import type { Capture } from '@dockbeam/core/model/posting';
 import { onTestFinished } from 'vitest';
 import { createBusinessCentralGateway } from '../../../server/business-central/gateway';
-import type { ErpPosting } from '../../../server/erp/erp';
+import type { Erp, ErpPosting } from '../../../server/erp/erp';
 import { ManualClock } from '../../manual-clock';
 import type { CompanyData } from '../company-data';
 import { createGatewayOptions } from '../gateway-options';
@@ -47,6 +47,11 @@ export function createPosting(document: WorkDocument, entries: Partial<Capture>[
     productionTolerancePct: 0,
     ...overrides,
   };
+}
+
+export async function readWholeLocation(erp: Erp, locationCode: string) {
+  const { layout, documents, items, stock } = await erp.readLocation(locationCode);
+  return { layout, documents: [...documents], items: [...items], stock: [...stock] };
 }
 
 /** Starts a stand-in for the current test, with the real connector in front of it. */
