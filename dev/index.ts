@@ -4,10 +4,8 @@ import { configureBarcodeDecoder } from './browser/barcode-decoder';
 import { startBenchmarkFloor } from './browser/benchmark-floor';
 import { browserServices } from './browser/browser-services';
 import { applyPendingReset } from './browser/device-reset';
-import { ignoreNativeDriverWarning } from './browser/native-driver-warning';
 import { DevFrame } from './panel/dev-frame';
 
 configureBarcodeDecoder();
-ignoreNativeDriverWarning();
 if (location.pathname === '/benchmark-floor') void startBenchmarkFloor();
 else void applyPendingReset().finally(() => startApp(browserServices, DevFrame));

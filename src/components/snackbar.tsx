@@ -1,13 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { Snackbar } from 'react-native-paper';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { COLUMN_WIDTH, radii } from '../theme/tokens';
+import { shadows } from '../theme/tokens';
 import { Text } from './text';
 
-const DURATION_MS = 3_500;
-// The offset clears the tab bar and page footers. Touches pass through, so a message never blocks the next tap.
-const WRAPPER_STYLE = { bottom: 80, alignItems: 'center', pointerEvents: 'none' } as const;
-const SNACKBAR_STYLE = { borderRadius: radii.button, maxWidth: COLUMN_WIDTH };
+const VISIBLE_MS = 3_500;
+const FADE_IN_MS = 160;
+const SHADOW_STYLE = { boxShadow: shadows.floating };
 
 export const snackbarSlice = createSlice({
   name: 'snackbar',
@@ -29,21 +31,36 @@ export function useSnackbar() {
 
 /** Mounted once, above the screens and below the sheets. */
 export function SnackbarHost() {
-  const dispatch = useDispatch();
   const message = useSelector(snackbarSlice.selectSlice);
-  if (!message) return null;
+  return message && <Snackbar key={message.key} text={message.text} />;
+}
+
+/** Covers the header, because the bottom of a screen holds its main actions. Touches pass through it. */
+function Snackbar({ text }: { text: string }) {
+  const dispatch = useDispatch();
+  const { top } = useSafeAreaInsets();
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: FADE_IN_MS }));
+    AccessibilityInfo.announceForAccessibility(text);
+    const timer = setTimeout(() => dispatch(snackbarSlice.actions.hideMessage()), VISIBLE_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, opacity, text]);
+
   return (
-    <Snackbar
-      key={message.key}
-      visible
-      duration={DURATION_MS}
-      onDismiss={() => dispatch(snackbarSlice.actions.hideMessage())}
-      wrapperStyle={WRAPPER_STYLE}
-      style={SNACKBAR_STYLE}
-    >
-      <Text variant="label" tone="inverse">
-        {message.text}
-      </Text>
-    </Snackbar>
+    <View className="pointer-events-none absolute w-full max-w-column self-center px-2 pt-1" style={{ top }}>
+      <Animated.View style={fadeStyle}>
+        <View
+          className="min-h-12 justify-center rounded-button border border-on-primary/40 bg-navy px-4 py-1"
+          style={SHADOW_STYLE}
+        >
+          <Text variant="label" tone="inverse">
+            {text}
+          </Text>
+        </View>
+      </Animated.View>
+    </View>
   );
 }

@@ -22,8 +22,5 @@ export const paperTheme: MD3Theme = {
     error: colors.error,
     errorContainer: colors['error-container'],
     onErrorContainer: colors['on-error-container'],
-    inverseSurface: colors.navy,
-    inverseOnSurface: colors['on-primary'],
-    inversePrimary: colors.accent,
   },
 };
