@@ -35,13 +35,13 @@ export function BlankSlate({ icon, title, sentence, action }: BlankSlateProps) {
   );
 }
 
-export function Waiting({ text }: { text?: string }) {
+export function Waiting() {
   const { t } = useTranslation();
   return (
     <View className="grow items-center justify-center gap-3 p-6">
       <ActivityIndicator aria-hidden size="large" color={colors.primary} />
       <Text role="status" variant="label" tone="quiet" className="text-center">
-        {text ?? t('common.loading')}
+        {t('common.loading')}
       </Text>
     </View>
   );

@@ -4,7 +4,6 @@ import { Icon, type IconName } from './icon';
 const LOOKS = {
   sunken: { disc: 'bg-surface-container', ink: 'on-surface' },
   tinted: { disc: 'bg-primary-container', ink: 'on-primary-container' },
-  onDark: { disc: 'bg-on-primary/20', ink: 'on-primary' },
   bare: { disc: '', ink: 'on-surface-variant' },
 } as const;
 

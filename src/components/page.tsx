@@ -7,6 +7,7 @@ import { COLUMN_WIDTH, shadows } from '../theme/tokens';
 import { IconButton } from './icon-button';
 import { CurrentRoleBadge } from './role-pill';
 import { Text } from './text';
+import { useIsScrolled } from './use-is-scrolled';
 
 /** After a restart on an inner screen there is no history, so back leads to Tasks. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -66,10 +67,17 @@ export function PageHeader({ title, subtitle, onBack = goBack, children }: PageH
   );
 }
 
+/** Scrolls, and shows a hairline under the header while content is behind it. */
 export function PageBody({ children }: { children: ReactNode }) {
+  const { isScrolled, scrollProps } = useIsScrolled();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" className="flex-1" contentContainerClassName="grow">
-      <View className="w-full max-w-column grow gap-4 self-center px-4 pb-8 pt-2">{children}</View>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      className={`mt-1 flex-1 border-t ${isScrolled ? 'border-outline-variant' : 'border-transparent'}`}
+      contentContainerClassName="grow"
+      {...scrollProps}
+    >
+      <View className="w-full max-w-column grow gap-4 self-center px-4 pb-8 pt-1">{children}</View>
     </ScrollView>
   );
 }

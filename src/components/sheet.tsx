@@ -85,11 +85,15 @@ function SheetSurface({ title, onClose, children, actions, holdsList }: SheetPro
           {holdsList ? (
             <View className="flex-1">{children}</View>
           ) : (
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-4">
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName={`gap-3 px-5 ${actions ? 'pb-2' : 'pb-4'}`}
+            >
               {children}
             </ScrollView>
           )}
-          {actions && <View className="gap-2 px-5 pb-4">{actions}</View>}
+          {actions && <View className="gap-2 px-5 pb-4 pt-2">{actions}</View>}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>

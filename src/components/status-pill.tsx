@@ -12,7 +12,7 @@ export interface StatusLook {
 export function StatusPill({ signal, icon, label }: StatusLook & { label: string }) {
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-1 ${SIGNALS[signal].ground}`}
+      className={`max-w-full flex-row items-center gap-1 self-start rounded-card px-2 py-1 ${SIGNALS[signal].ground}`}
     >
       <Icon name={icon} size={14} color={SIGNALS[signal].ink} />
       <Text variant="caption" tone={signal} className="shrink">

@@ -1,11 +1,6 @@
 import { View } from 'react-native';
+import { getInitials } from './initials';
 import { Text } from './text';
-
-function getInitials(name: string) {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  // Array.from splits by code point, so a surrogate pair stays intact.
-  return words.map((word) => Array.from(word)[0]).join('');
-}
 
 export function UserAvatar({ name }: { name: string }) {
   return (

@@ -40,6 +40,7 @@ export const gradients = {
   band: [colors.primary, colors.navy],
   // Primary holds for the first half so that white text on it stays readable.
   action: [colors.primary, colors.primary, colors.accent],
+  edgeFade: [`${colors.background}00`, colors.background],
 } as const;
 
 export const shadows = {

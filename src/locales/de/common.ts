@@ -13,6 +13,7 @@ export const common: Translation['common'] = {
   erase: 'Löschen',
   keypad: 'Ziffernblock',
   showMore: 'Mehr anzeigen ({{hiddenCount}})',
+  moreOptions: 'Weitere Optionen',
   scan: 'Scannen',
   scanWithCamera: 'Mit Kamera scannen',
   clearSearch: 'Suche löschen',

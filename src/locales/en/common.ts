@@ -11,6 +11,7 @@ export const common = {
   erase: 'Erase',
   keypad: 'Keypad',
   showMore: 'Show more ({{hiddenCount}})',
+  moreOptions: 'More options',
   scan: 'Scan',
   scanWithCamera: 'Scan with camera',
   clearSearch: 'Clear search',

@@ -13,6 +13,7 @@ export const common: Translation['common'] = {
   erase: 'Borrar',
   keypad: 'Teclado numérico',
   showMore: 'Ver más ({{hiddenCount}})',
+  moreOptions: 'Más opciones',
   scan: 'Escanear',
   scanWithCamera: 'Escanear con cámara',
   clearSearch: 'Borrar búsqueda',

@@ -13,6 +13,7 @@ export const common: Translation['common'] = {
   erase: 'Wissen',
   keypad: 'Cijfertoetsen',
   showMore: 'Meer tonen ({{hiddenCount}})',
+  moreOptions: 'Meer opties',
   scan: 'Scannen',
   scanWithCamera: 'Scannen met camera',
   clearSearch: 'Zoekopdracht wissen',
