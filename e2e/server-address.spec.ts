@@ -56,12 +56,17 @@ test('a typed address is not used unless it is confirmed', async ({ app, stack, 
   await expect(app.getButton(`Server: ${getHost(stack)}`)).toBeVisible();
 });
 
-test('text that is no address is rejected', async ({ app }) => {
+test('a mistyped address is rejected with the cause', async ({ app, stack }) => {
+  const expectedErrors: [string, RegExp][] = [
+    ['https://', /^That is not a server address/],
+    [`${stack.url}/typo`, /^No Dockbeam server answers at this address/],
+  ];
   await app.pressButton(/^Server: /);
-  await getField(app, 'Server address').fill('https://');
-  await app.pressButton('Continue');
-
-  await expect(app.getText(/^That is not a server address/)).toBeVisible();
+  for (const [address, expectedError] of expectedErrors) {
+    await getField(app, 'Server address').fill(address);
+    await app.pressButton('Continue');
+    await expect(app.getText(expectedError)).toBeVisible();
+  }
   await auditScreen(app.page, 'server');
 });
 

@@ -3,7 +3,7 @@ import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 import { captureReceipt } from './support/scenarios';
 import { auditScreen } from './support/screen-audit';
-import { getField, openSettingsScreen } from './support/supervisor';
+import { getField, openSettingsScreen, pressSheetButton } from './support/supervisor';
 
 const NEW_PASSWORD = 'a longer pass phrase';
 
@@ -41,10 +41,13 @@ test('the keyboard alone signs in, ignoring the case and padding of the email', 
   await expect(app.getButton(/^Receive, /)).toBeVisible();
 });
 
-test('an unreachable server shows the network error', async ({ app }) => {
-  await app.fillCredentials(OPERATOR);
+test('signing out offline warns that signing in will fail until the server is reachable', async ({ app }) => {
+  await app.signIn();
   await app.setOffline(true);
-  await app.pressButton('Sign in');
+  await openSettingsScreen(app, 'Sign out');
+  await expect(app.sheet).toContainText('Nobody can sign in on this handheld until it can.');
+  await pressSheetButton(app, 'Sign out');
+  await app.submitSignIn(OPERATOR);
 
   await expect(app.getText(/^Network error: the server cannot be reached/)).toBeVisible();
   await expect(app.getButton('Sign in')).toBeEnabled();
@@ -94,6 +97,7 @@ test('a password change needs the current password and a matching repetition', a
 
   await submitPasswordChange(app, 'incorrect');
   await expect(app.getText('The current password is incorrect.')).toBeVisible();
+  await expect(getField(app, 'Current password')).toBeFocused();
   await auditScreen(app.page, 'password');
 });
 

@@ -42,6 +42,7 @@ test('an email address that is in use is rejected and the form is kept', async (
   await app.pressButton('Save');
 
   await expect(app.getText('That email address is already in use.')).toBeVisible();
+  await expect(getField(app, 'Email')).toBeFocused();
   await expect(getField(app, 'Name')).toHaveValue(NEW_USER.name);
 });
 

@@ -1,7 +1,9 @@
-import { useFormik, type FormikValues } from 'formik';
+import { useFormik, type FormikHelpers, type FormikValues } from 'formik';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import type { z } from 'zod';
+import { describeError } from './describe-error';
+import { ApiError } from './handheld/api/api-error';
 import { useAction } from './use-action';
 
 type FieldName<Values> = keyof Values & string;
@@ -11,15 +13,16 @@ interface ZodFormOptions<Values, Output> {
   initialValues: NoInfer<Values>;
   /** One translated message per field that can fail `schema`. */
   errorMessages: Partial<Record<FieldName<NoInfer<Values>>, string>>;
-  /** Receives the parsed values. A rejection becomes `submitError`. */
+  /** The field beside which to show an `ApiError` from `onSubmit`, by error code. */
+  fieldByErrorCode?: Partial<Record<ApiError['code'], FieldName<NoInfer<Values>>>>;
+  /** Receives the parsed values. A rejection that belongs to no field becomes `submitError`. */
   onSubmit: (output: Output) => unknown;
 }
 
 /** Formik, validated by the zod schema that the server also uses. Field errors appear after the first submit. */
 export function useZodForm<Values extends FormikValues, Output>(options: ZodFormOptions<Values, Output>) {
-  const { schema, initialValues, onSubmit } = options;
+  const { schema, initialValues, fieldByErrorCode, onSubmit } = options;
   const errorMessages: Partial<Record<string, string>> = options.errorMessages;
-  const submission = useAction(onSubmit);
   const inputs = useRef<Partial<Record<keyof Values, TextInput | null>>>({});
 
   function validateValues(values: Values) {
@@ -27,13 +30,20 @@ export function useZodForm<Values extends FormikValues, Output>(options: ZodForm
     return Object.fromEntries(issues.map(({ path, message }) => [path[0], errorMessages[String(path[0])] ?? message]));
   }
 
-  const formik = useFormik<Values>({
-    initialValues,
-    validate: validateValues,
-    onSubmit: (values) => submission.run(schema.parse(values)),
+  const focusField = (name: FieldName<Values>) => inputs.current[name]?.focus();
+
+  const submission = useAction(async (values: Values, { setFieldError }: FormikHelpers<Values>) => {
+    try {
+      await onSubmit(schema.parse(values));
+    } catch (error) {
+      const fieldName = error instanceof ApiError && fieldByErrorCode?.[error.code];
+      if (!fieldName) throw error;
+      setFieldError(fieldName, describeError(error));
+      focusField(fieldName);
+    }
   });
 
-  const focusField = (name: FieldName<Values>) => inputs.current[name]?.focus();
+  const formik = useFormik<Values>({ initialValues, validate: validateValues, onSubmit: submission.run });
 
   const setValue = <Name extends FieldName<Values>>(name: Name, value: Values[Name]) =>
     void formik.setFieldValue(name, value);
@@ -74,6 +84,7 @@ export function useZodForm<Values extends FormikValues, Output>(options: ZodForm
     isSubmitting: submission.busy,
     submitError: submission.error,
     setValue,
+    setValues: (values: Values) => void formik.setValues(values),
     getError,
     validateFields,
     submitForm,

@@ -32,6 +32,7 @@ export function PasswordScreen() {
       newPassword: t('forms.passwordInvalid', LIMITS.passwordLength),
       repeatedPassword: t('session.password.mismatch'),
     },
+    fieldByErrorCode: { wrongPassword: 'currentPassword' },
     async onSubmit({ currentPassword, newPassword }) {
       await session.changePassword(currentPassword, newPassword);
       showSnackbar(t('session.password.changed'));

@@ -11,6 +11,7 @@ import { goBack, Page, PageBody, PageFooter, PageHeader } from '../../components
 import { useSnackbar } from '../../components/snackbar';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
+import { ApiError } from '../../lib/handheld/api/api-error';
 import type { ServerCheck } from '../../lib/handheld/types/handheld';
 import { useHandheld } from '../../lib/runtime';
 import { useScanner } from '../../lib/scan-input/scan-provider';
@@ -19,6 +20,9 @@ import { useAction } from '../../lib/use-action';
 import { useDecodedScans } from '../../lib/use-decoded-scans';
 import { getServerHost } from './server-host';
 import { SwitchServerSheet } from './switch-server-sheet';
+
+/** What a mistyped address causes. The general messages for these codes do not mention the address. */
+const WRONG_ADDRESS_CODES: ApiError['code'][] = ['network', 'timeout', 'notFound'];
 
 /** The `address` parameter carries a set-up code that was scanned on another screen. */
 export function ServerScreen() {
@@ -32,7 +36,10 @@ export function ServerScreen() {
   const [candidate, setCandidate] = useState<ServerCheck | null>(null);
 
   const addressCheck = useAction(async (uncheckedAddress: string) => {
-    const server = await session.checkServer(uncheckedAddress);
+    const server = await session.checkServer(uncheckedAddress).catch((error: unknown) => {
+      if (!(error instanceof ApiError) || !WRONG_ADDRESS_CODES.includes(error.code)) throw error;
+      throw ApiError.refused('noServerAtAddress', t('session.server.notFound'));
+    });
     if (server.url !== serverUrl) return setCandidate(server);
     showSnackbar(t('session.server.unchanged', { host: server.host }));
     goBack();

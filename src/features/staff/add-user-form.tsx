@@ -26,6 +26,7 @@ export function AddUserForm() {
       email: t('forms.emailInvalid'),
       password: t('forms.passwordInvalid', LIMITS.passwordLength),
     },
+    fieldByErrorCode: { emailTaken: 'email' },
     async onSubmit(body) {
       const { name } = await callApi('addUser', { body });
       showSnackbar(t('staff.added', { name }));

@@ -35,6 +35,7 @@ export const session: Translation['session'] = {
     notSetupCode: 'Dieser Barcode ist kein Setup-Code.',
     address: 'Serveradresse',
     addressPlaceholder: 'dockbeam.example.com',
+    notFound: 'Unter dieser Adresse antwortet kein Dockbeam-Server. Adresse und WLAN prüfen.',
     check: 'Weiter',
     confirmTitle: 'Zu {{host}} wechseln?',
     confirmMessage: 'Passwörter und Scans gehen an diese Adresse. Nur fortfahren, wenn sie Ihrer Firma gehört.',

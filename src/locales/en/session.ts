@@ -33,6 +33,7 @@ export const session = {
     notSetupCode: 'That barcode is not a set-up code.',
     address: 'Server address',
     addressPlaceholder: 'dockbeam.example.com',
+    notFound: 'No Dockbeam server answers at this address. Check the address and the Wi-Fi.',
     check: 'Continue',
     confirmTitle: 'Switch to {{host}}?',
     confirmMessage: 'Passwords and scans will go to this address. Continue only if it is your company’s.',

@@ -35,6 +35,7 @@ export const session: Translation['session'] = {
     notSetupCode: 'No es un código de alta.',
     address: 'Dirección del servidor',
     addressPlaceholder: 'dockbeam.example.com',
+    notFound: 'Ningún servidor de Dockbeam responde en esta dirección. Comprueba la dirección y el wifi.',
     check: 'Continuar',
     confirmTitle: '¿Cambiar a {{host}}?',
     confirmMessage: 'Las contraseñas y las lecturas irán a esta dirección. Continúa solo si es la de tu empresa.',

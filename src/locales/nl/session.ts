@@ -35,6 +35,7 @@ export const session: Translation['session'] = {
     notSetupCode: 'Deze barcode is geen koppelcode.',
     address: 'Serveradres',
     addressPlaceholder: 'dockbeam.example.com',
+    notFound: 'Op dit adres antwoordt geen Dockbeam-server. Controleer het adres en de wifi.',
     check: 'Doorgaan',
     confirmTitle: 'Overstappen op {{host}}?',
     confirmMessage: 'Wachtwoorden en scans gaan naar dit adres. Ga alleen door als het van je bedrijf is.',
