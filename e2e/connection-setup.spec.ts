@@ -52,7 +52,11 @@ test.describe('without a connection', () => {
     await app.submitSignIn(SUPERVISOR);
     await app.pressButton('Save');
 
-    await expect(app.page.getByRole('alert')).toHaveText([/tenant ID/, /environment’s name/, /Pick the company/]);
+    await expect(app.page.getByRole('alert')).toHaveText([/tenant ID/, /environment’s name/]);
+
+    await getField(app, 'Tenant').fill(STAND_IN_CONNECTION.tenantId);
+    await getField(app, 'Environment').fill(STAND_IN_CONNECTION.environment);
+    await expect(app.page.getByRole('alert')).toHaveText([/Pick the company/]);
   });
 
   test('an operator is told to ask a supervisor', async ({ app }) => {
@@ -90,6 +94,17 @@ test.describe('with a connection', () => {
       productionTolerancePct: 1.5,
       gs1Prefix: '0614141',
     });
+  });
+
+  test('a save after another supervisor’s save asks again and keeps both changes', async ({ app, stack }) => {
+    await getSwitch(app, 'Require lot').click();
+    await (await connectSupervisor(stack.url)).saveSettings({ perUnitScan: true });
+    await app.pressButton('Save');
+    await expect(app.getText(/^Someone else changed the setup/)).toBeVisible();
+    await expect(getSwitch(app, 'Scan every unit')).toBeChecked();
+
+    await saveSetup(app);
+    expect((await fetchSavedCompany(stack.url)).settings).toMatchObject({ requireLot: true, perUnitScan: true });
   });
 
   test('a tolerance above 20 is rejected with the range', async ({ app }) => {

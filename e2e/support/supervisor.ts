@@ -1,4 +1,5 @@
 import type { RouteRequest } from '@dockbeam/core/api/routes';
+import type { CompanySettings } from '@dockbeam/core/model/account';
 import type { DocumentKind } from '@dockbeam/core/model/document';
 import type { Capture, ShortReason } from '@dockbeam/core/model/posting';
 import { randomUUID } from 'node:crypto';
@@ -52,6 +53,16 @@ export async function connectSupervisor(serverUrl: string) {
 
   return {
     fetchCompany: async () => (await api.callRoute('account', {})).company,
+
+    saveSettings: (change: Partial<CompanySettings>) =>
+      api.callRoute('saveCompany', {
+        body: { connection: session.company.connection!, settings: { ...session.company.settings, ...change } },
+      }),
+
+    async updateUser(userEmail: string, body: RouteRequest<'updateUser'>['body']) {
+      const { users } = await api.callRoute('users', {});
+      await api.callRoute('updateUser', { params: { id: users.find((user) => user.email === userEmail)!.id }, body });
+    },
 
     addUser: (body: RouteRequest<'addUser'>['body']) => api.callRoute('addUser', { body }),
 

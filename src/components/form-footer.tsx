@@ -6,13 +6,13 @@ import { PageFooter } from './page';
 interface FormFooterProps {
   label: string;
   form: { isSubmitting: boolean; submitError: string | null; submitForm: () => void };
-  /** The error of a picker row. Unlike a text field, a row cannot take focus to scroll into view. */
-  pickerError?: string;
+  /** An error that has no text field to appear beside. It takes precedence over `form.submitError`. */
+  formError?: string;
 }
 
 /** Keeps the submit button and its error above the keyboard, at any scroll position. */
-export function FormFooter({ label, form, pickerError }: FormFooterProps) {
-  const error = pickerError ?? form.submitError;
+export function FormFooter({ label, form, formError }: FormFooterProps) {
+  const error = formError ?? form.submitError;
   return (
     <PageFooter>
       {error ? <Notice signal="bad" text={error} /> : <OfflineNotice />}

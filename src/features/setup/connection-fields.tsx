@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import type { ErpConnection } from '@dockbeam/core/model/account';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OptionGroup, OptionRow } from '../../components/option-row';
@@ -10,23 +11,35 @@ import { fetchErpChoices } from './erp-choices';
 import { CompanyPicker, DefaultLocationPicker } from './erp-pickers';
 import type { SetupValues } from './setup-form';
 
-/** The Company record stores only the ERP company's id. */
-async function fetchSavedCompanyName(handheld: Handheld) {
-  const connection = handheld.getStatus().account?.company.connection;
-  if (!connection) return null;
-  const { tenantId, environment, erpCompanyId } = connection;
-  const { companies } = await fetchErpChoices(handheld, { tenantId, environment });
-  return companies.find(({ id }) => id === erpCompanyId)?.name ?? null;
+interface ConnectionFieldsProps {
+  form: ZodForm<SetupValues>;
+  savedConnection: ErpConnection | null;
 }
 
-export function ConnectionFields({ form }: { form: ZodForm<SetupValues> }) {
+export function ConnectionFields({ form, savedConnection }: ConnectionFieldsProps) {
   const { t } = useTranslation();
   const { values, setValue } = form;
   const [openPicker, setOpenPicker] = useState<'company' | 'location' | null>(null);
-  const [pickedCompanyName, setPickedCompanyName] = useState<string>();
-  const savedCompanyName = useServerQuery(fetchSavedCompanyName).data;
-  const companyName = pickedCompanyName ?? savedCompanyName ?? values.erpCompanyId;
+  const [pickedCompany, setPickedCompany] = useState<{ id: string; name: string }>();
+  // The Company record stores only the ERP company's id, so its name comes from the ERP.
+  const companiesQuery = useServerQuery(
+    useCallback(
+      async (handheld: Handheld) => {
+        if (!savedConnection) return [];
+        const { tenantId, environment } = savedConnection;
+        return (await fetchErpChoices(handheld, { tenantId, environment })).companies;
+      },
+      [savedConnection],
+    ),
+  );
   const pickerProps = { connection: values, onClose: () => setOpenPicker(null) };
+
+  function describeCompany() {
+    if (!values.erpCompanyId) return t('setup.company.none');
+    const company = [pickedCompany, ...(companiesQuery.data ?? [])].find((known) => known?.id === values.erpCompanyId);
+    const isLoading = !companiesQuery.data && !companiesQuery.error;
+    return company?.name ?? t(isLoading ? 'common.loading' : 'setup.company.nameUnavailable');
+  }
 
   function openCompanyPicker() {
     if (form.validateFields(['tenantId', 'environment'])) setOpenPicker('company');
@@ -37,7 +50,7 @@ export function ConnectionFields({ form }: { form: ZodForm<SetupValues> }) {
   }
 
   function selectCompany(id: string, name: string) {
-    setPickedCompanyName(name);
+    setPickedCompany({ id, name });
     setValue('erpCompanyId', id);
   }
 
@@ -61,11 +74,11 @@ export function ConnectionFields({ form }: { form: ZodForm<SetupValues> }) {
         <OptionRow
           icon="domain"
           title={t('setup.company.title')}
-          description={companyName || t('setup.company.none')}
+          description={describeCompany()}
           onPress={openCompanyPicker}
         />
         <OptionRow
-          icon="map-marker"
+          icon="warehouse"
           title={t('setup.location.title')}
           description={values.defaultLocation ?? t('setup.location.none')}
           onPress={openLocationPicker}

@@ -21,6 +21,6 @@ export function toLocationChoice({ code, name, unsupportedKinds }: Location): Ch
     value: code,
     label: code,
     description: joinFacts(name, flows && i18n.t('setup.location.unsupported', { flows })),
-    icon: 'map-marker',
+    icon: 'warehouse',
   };
 }

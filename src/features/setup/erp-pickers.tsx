@@ -45,7 +45,7 @@ export function DefaultLocationPicker({ connection, ...pickerProps }: ErpPickerP
           value: null,
           label: t('setup.location.none'),
           description: t('setup.location.noneDescription'),
-          icon: 'map-marker-off',
+          icon: 'account-question',
         },
       ];
     },

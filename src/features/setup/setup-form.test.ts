@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from '@dockbeam/core/model/account';
 import { describe, expect, test } from 'vitest';
-import { getTestKey, gs1PrefixTextSchema, percentTextSchema, setupFormSchema } from './setup-form';
+import { getTestKey, gs1PrefixTextSchema, mergeEdits, percentTextSchema, setupFormSchema } from './setup-form';
 
 const CONNECTION = {
   tenantId: 'example.onmicrosoft.com',
@@ -54,4 +54,30 @@ describe('getTestKey', () => {
       expect(getTestKey({ ...VALUES, ...change })).not.toBe(getTestKey(VALUES));
     },
   );
+});
+
+describe('mergeEdits', () => {
+  const mergeChanges = (ownChanges, otherChanges) =>
+    mergeEdits(VALUES, { ...VALUES, ...ownChanges }, { ...VALUES, ...otherChanges });
+
+  test('combines changes to different settings', () => {
+    expect(mergeChanges({ requireLot: true }, { overReceiptPct: 5 })).toEqual({
+      ...VALUES,
+      requireLot: true,
+      overReceiptPct: 5,
+    });
+  });
+
+  test('keeps the edited value of a setting that both changed', () => {
+    expect(mergeChanges({ overReceiptPct: 10 }, { overReceiptPct: 5 }).overReceiptPct).toBe(10);
+  });
+
+  test('takes the other connection if the edited one is unchanged', () => {
+    expect(mergeChanges({ requireLot: true }, { environment: 'Sandbox' }).environment).toBe('Sandbox');
+  });
+
+  test('does not mix two changed connections', () => {
+    const merged = mergeChanges({ environment: 'Sandbox' }, { tenantId: 'other.example', defaultLocation: 'EAST' });
+    expect(merged).toEqual({ ...VALUES, environment: 'Sandbox' });
+  });
 });

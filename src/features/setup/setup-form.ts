@@ -5,6 +5,7 @@ import {
   type ErpConnection,
 } from '@dockbeam/core/model/account';
 import { z } from 'zod';
+import { getChangedFields } from '../../lib/changed-fields';
 
 /** Flat, because Formik errors and the error messages are keyed by top-level field name. */
 export const setupFormSchema = z
@@ -16,7 +17,7 @@ export const setupFormSchema = z
 export type SetupValues = z.input<typeof setupFormSchema>;
 export type Setup = z.output<typeof setupFormSchema>;
 
-export const getInitialValues = ({ connection, settings }: Company): SetupValues => ({
+export const toFormValues = ({ connection, settings }: Company | Setup): SetupValues => ({
   tenantId: connection?.tenantId ?? '',
   environment: connection?.environment ?? '',
   erpCompanyId: connection?.erpCompanyId ?? '',
@@ -42,3 +43,15 @@ export const getConnectionKey = ({ tenantId, environment, erpCompanyId }: ErpCon
 /** Changes whenever an input of the connection test does. */
 export const getTestKey = (values: SetupValues) =>
   [getConnectionKey(values), values.defaultLocation, values.overReceiptPct].join('/');
+
+/** Applies the changes from `base` to `edited` over `latest`, which another supervisor saved. */
+export function mergeEdits(base: SetupValues, edited: SetupValues, latest: SetupValues): SetupValues {
+  // Parts of two connections do not make a third, so a changed connection is kept whole, with its location.
+  const { tenantId, environment, erpCompanyId, defaultLocation } = edited;
+  const hasConnectionChanged = getConnectionKey(edited) !== getConnectionKey(base);
+  return {
+    ...latest,
+    ...getChangedFields(base, edited),
+    ...(hasConnectionChanged && { tenantId, environment, erpCompanyId, defaultLocation }),
+  };
+}

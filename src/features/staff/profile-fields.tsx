@@ -56,7 +56,7 @@ export function AssignmentRows({ values, onRoleChange, onLocationChange }: Assig
         )}
       />
       <SheetRow
-        icon="map-marker"
+        icon="warehouse"
         title={t('staff.location.title')}
         description={values.locationCode ?? t('staff.location.none')}
         renderSheet={(sheetProps) => (

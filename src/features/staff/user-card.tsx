@@ -31,7 +31,7 @@ export function UserCard({ user }: { user: User }) {
         <View className="mt-2 flex-row flex-wrap gap-1">
           {!user.active && <StatusPill signal="bad" icon="account-off" label={t('staff.deactivated')} />}
           <RolePill userRole={user.role} />
-          {user.locationCode && <StatusPill signal="quiet" icon="map-marker" label={user.locationCode} />}
+          {user.locationCode && <StatusPill signal="quiet" icon="warehouse" label={user.locationCode} />}
           {user.badge !== 'none' && (
             <StatusPill {...BADGE_STYLES[user.badge]} label={t(`staff.badge.states.${user.badge}`)} />
           )}

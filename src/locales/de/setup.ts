@@ -23,6 +23,7 @@ export const setup: Translation['setup'] = {
   },
   company: {
     title: 'Mandant',
+    nameUnavailable: 'Gespeichert; der Name wurde nicht geladen',
     none: 'Aus der Liste wählen',
     invalid: 'Den Mandanten wählen.',
     empty: 'Diese Umgebung hat keine Mandanten. Zuerst einen in Business Central anlegen.',

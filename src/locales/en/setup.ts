@@ -21,6 +21,7 @@ export const setup = {
   },
   company: {
     title: 'Company',
+    nameUnavailable: 'Saved; the name could not be loaded',
     none: 'Pick from the list',
     invalid: 'Pick the company.',
     empty: 'This environment has no companies. Create one in Business Central first.',

@@ -23,6 +23,7 @@ export const setup: Translation['setup'] = {
   },
   company: {
     title: 'Empresa',
+    nameUnavailable: 'Guardada; no se pudo cargar el nombre',
     none: 'Elige de la lista',
     invalid: 'Elige la empresa.',
     empty: 'Este entorno no tiene empresas. Crea primero una en Business Central.',

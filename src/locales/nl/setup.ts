@@ -23,6 +23,7 @@ export const setup: Translation['setup'] = {
   },
   company: {
     title: 'Bedrijf',
+    nameUnavailable: 'Opgeslagen; de naam is niet geladen',
     none: 'Kies uit de lijst',
     invalid: 'Kies het bedrijf.',
     empty: 'Deze omgeving heeft geen bedrijven. Maak er eerst een in Business Central.',
