@@ -46,14 +46,15 @@ test('an email address that is in use is rejected and the form is kept', async (
   await expect(getField(app, 'Name')).toHaveValue(NEW_USER.name);
 });
 
-test('the list shows an edit after it is saved', async ({ app }) => {
+test('an edit saves the changed fields and no others', async ({ app, stack }) => {
   await getRow(app, OPERATOR.name).click();
   await getField(app, 'Name').fill('Omar Jansen');
   await pickChoice(app, 'Role', 'Supervisor');
   await auditScreen(app.page, 'staff-edit');
+  await (await connectSupervisor(stack.url)).updateUser(OPERATOR.email, { locationCode: 'DEPOT' });
   await app.pressButton('Save');
 
-  await expect(getRow(app, 'Omar Jansen')).toContainText('Supervisor');
+  await expect(getRow(app, 'Omar Jansen')).toContainText(/Supervisor.*DEPOT/);
 });
 
 test('a user signs in with the password that a supervisor set', async ({ app, launchDevice }) => {
@@ -73,7 +74,7 @@ test('deactivation ends the user’s access until they are reactivated', async (
   await getRow(app, OPERATOR.name).click();
   await getRow(app, 'Deactivate').click();
   await pressSheetButton(app, 'Deactivate');
-  await expect(app.sheet).toBeHidden();
+  await expect(app.getText(`${OPERATOR.name} can no longer sign in`)).toBeVisible();
 
   await operatorDevice.page.reload();
   await operatorDevice.submitSignIn(OPERATOR);

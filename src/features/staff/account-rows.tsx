@@ -52,21 +52,24 @@ export function ResetPasswordRow({ user, onUserChange }: UserRowProps) {
 export function ActivationRow({ user, onUserChange }: UserRowProps) {
   const { t } = useTranslation();
   const { callApi } = useHandheld();
+  const showSnackbar = useSnackbar();
   const action = user.active ? 'deactivate' : 'reactivate';
 
   async function toggleActive() {
     onUserChange(await callApi('updateUser', { params: { id: user.id }, body: { active: !user.active } }));
+    showSnackbar(t(user.active ? 'staff.deactivate.done' : 'staff.added', { name: user.name }));
   }
 
   return (
     <SheetRow
       icon={user.active ? 'account-off' : 'account-check'}
-      hue="brick"
+      hue={user.active ? 'brick' : 'teal'}
       title={t(`staff.${action}.title`)}
       description={t(`staff.${action}.description`)}
       renderSheet={(sheetProps) => (
         <ConfirmSheet
           {...sheetProps}
+          title={t(`staff.${action}.question`)}
           danger={user.active}
           message={t(`staff.${action}.message`, { name: user.name })}
           confirmLabel={t(`staff.${action}.title`)}

@@ -111,6 +111,7 @@ export function RevokeBadgeRow({ user, onUserChange }: UserRowProps) {
       renderSheet={(sheetProps) => (
         <ConfirmSheet
           {...sheetProps}
+          title={t('staff.badge.revokeQuestion')}
           danger
           message={t('staff.badge.revokeMessage', { name: user.name })}
           confirmLabel={t('staff.badge.revoke')}

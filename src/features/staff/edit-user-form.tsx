@@ -7,12 +7,14 @@ import { OptionGroup } from '../../components/option-row';
 import { PageBody } from '../../components/page';
 import { useSnackbar } from '../../components/snackbar';
 import { UnsavedChangesGuard } from '../../components/unsaved-changes-guard';
+import { getChangedFields } from '../../lib/changed-fields';
 import { useHandheld } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';
 import { useZodForm } from '../../lib/use-zod-form';
 import { ActivationRow, ResetPasswordRow } from './account-rows';
 import { IssueBadgeRow, RevokeBadgeRow } from './badge-rows';
 import { AssignmentRows, NameField } from './profile-fields';
+import { UserCard } from './user-card';
 
 const profileSchema = newUserSchema.pick({ name: true, role: true, locationCode: true });
 
@@ -24,13 +26,15 @@ export function EditUserForm({ initialUser }: { initialUser: User }) {
   const [user, setUser] = useState(initialUser);
   const [isSaved, setIsSaved] = useState(false);
   const isSignedInUser = useStatus((status) => status.account?.user.id === user.id);
+  const [initialValues] = useState({ name: user.name, role: user.role, locationCode: user.locationCode });
 
   const form = useZodForm({
     schema: profileSchema,
-    initialValues: { name: user.name, role: user.role, locationCode: user.locationCode },
+    initialValues,
     errorMessages: { name: t('staff.nameInvalid', { max: personNameSchema.maxLength }) },
-    async onSubmit(body) {
-      await callApi('updateUser', { params: { id: user.id }, body });
+    async onSubmit(values) {
+      // An unchanged field is not sent, because another supervisor may have changed it since this screen loaded.
+      await callApi('updateUser', { params: { id: user.id }, body: getChangedFields(initialValues, values) });
       showSnackbar(t('staff.saved'));
       setIsSaved(true);
     },
@@ -39,6 +43,7 @@ export function EditUserForm({ initialUser }: { initialUser: User }) {
   return (
     <>
       <PageBody>
+        <UserCard user={user} />
         <NameField {...form.getTextFieldProps('name')} />
         <AssignmentRows
           values={form.values}

@@ -36,7 +36,7 @@ function EditUserPage({ userId }: { userId: string }) {
 
   return (
     <Page>
-      <PageHeader title={t('staff.edit')} subtitle={query.data?.email} />
+      <PageHeader title={t('staff.edit')} />
       <Loaded query={query}>{(user) => <EditUserForm initialUser={user} />}</Loaded>
     </Page>
   );

@@ -57,7 +57,12 @@ export function StaffScreen() {
             <CardList
               data={filterUsers(users, filter, searchText)}
               keyExtractor={(user) => user.id}
-              renderItem={(user) => <UserCard user={user} />}
+              renderItem={(user) => (
+                <UserCard
+                  user={user}
+                  onPress={() => router.push({ pathname: '/staff-member', params: { id: user.id } })}
+                />
+              )}
               ListEmptyComponent={
                 <BlankSlate
                   icon="account-search"

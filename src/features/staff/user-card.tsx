@@ -1,5 +1,4 @@
 import type { User } from '@dockbeam/core/model/account';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/card';
@@ -13,19 +12,17 @@ const BADGE_STYLES: Record<Exclude<User['badge'], 'none'>, StatusLook> = {
   locked: { signal: 'bad', icon: 'lock' },
 };
 
-export function UserCard({ user }: { user: User }) {
+/** With `onPress` it is a list row, in which a long email address is truncated. */
+export function UserCard({ user, onPress }: { user: User; onPress?: () => void }) {
   const { t } = useTranslation();
   return (
-    <Card
-      className="flex-row gap-3 p-3"
-      onPress={() => router.push({ pathname: '/staff-member', params: { id: user.id } })}
-    >
+    <Card className="flex-row gap-3 p-3" onPress={onPress}>
       <UserAvatar name={user.name} />
       <View className="flex-1">
         <Text variant="title" numberOfLines={2}>
           {user.name}
         </Text>
-        <Text variant="bodySmall" tone="quiet" numberOfLines={1}>
+        <Text variant="bodySmall" tone="quiet" numberOfLines={onPress ? 1 : undefined}>
           {user.email}
         </Text>
         <View className="mt-2 flex-row flex-wrap gap-1">

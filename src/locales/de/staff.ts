@@ -48,17 +48,21 @@ export const staff: Translation['staff'] = {
     revoke: 'Ausweis widerrufen',
     revoked: 'Der Ausweis ist widerrufen',
     revokeDescription: 'Bei Verlust',
+    revokeQuestion: 'Ausweis widerrufen?',
     revokeMessage: 'Der Ausweis von {{name}} wird sofort ungültig. Das Passwort gilt weiter.',
   },
   deactivate: {
     title: 'Deaktivieren',
     description: 'Wenn jemand ausgeschieden ist',
+    question: 'Person deaktivieren?',
+    done: '{{name}} kann sich nicht mehr anmelden',
     message:
       '{{name}} wird überall abgemeldet und kann sich nicht mehr anmelden. Scans und Buchungen bleiben erhalten.',
   },
   reactivate: {
     title: 'Reaktivieren',
     description: 'Kann sich zurzeit nicht anmelden',
+    question: 'Person reaktivieren?',
     message: '{{name}} kann sich wieder mit Passwort anmelden.',
   },
 };

@@ -46,16 +46,20 @@ export const staff = {
     revoke: 'Revoke badge',
     revoked: 'Badge revoked',
     revokeDescription: 'For a lost one',
+    revokeQuestion: 'Revoke the badge?',
     revokeMessage: 'The badge of {{name}} stops working at once. Their password still works.',
   },
   deactivate: {
     title: 'Deactivate',
     description: 'For someone who has left',
+    question: 'Deactivate this person?',
+    done: '{{name}} can no longer sign in',
     message: '{{name}} is signed out everywhere and can no longer sign in. Their scans and postings are kept.',
   },
   reactivate: {
     title: 'Reactivate',
     description: 'Cannot sign in at present',
+    question: 'Reactivate this person?',
     message: '{{name}} can sign in again with their password.',
   },
 };

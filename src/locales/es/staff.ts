@@ -52,17 +52,21 @@ export const staff: Translation['staff'] = {
     revoke: 'Anular tarjeta',
     revoked: 'Tarjeta anulada',
     revokeDescription: 'En caso de pérdida',
+    revokeQuestion: '¿Anular la tarjeta?',
     revokeMessage: 'La tarjeta de {{name}} deja de funcionar al instante. Su contraseña sigue valiendo.',
   },
   deactivate: {
     title: 'Desactivar',
     description: 'Para quien ha dejado la empresa',
+    question: '¿Desactivar a esta persona?',
+    done: '{{name}} ya no puede iniciar sesión',
     message:
       'Se cierran todas las sesiones de {{name}}, que ya no podrá entrar. Sus lecturas y registros se conservan.',
   },
   reactivate: {
     title: 'Reactivar',
     description: 'Ahora no puede iniciar sesión',
+    question: '¿Reactivar a esta persona?',
     message: '{{name}} podrá volver a iniciar sesión con su contraseña.',
   },
 };

@@ -56,16 +56,20 @@ export const staff: Translation['staff'] = {
     revoke: 'Badge intrekken',
     revoked: 'Badge ingetrokken',
     revokeDescription: 'Bij verlies',
+    revokeQuestion: 'Badge intrekken?',
     revokeMessage: 'De badge van {{name}} werkt direct niet meer. Het wachtwoord blijft geldig.',
   },
   deactivate: {
     title: 'Deactiveren',
     description: 'Voor wie uit dienst is',
+    question: 'Deze persoon deactiveren?',
+    done: '{{name}} kan zich niet meer aanmelden',
     message: '{{name}} wordt overal afgemeld en kan zich niet meer aanmelden. Scans en boekingen blijven bewaard.',
   },
   reactivate: {
     title: 'Heractiveren',
     description: 'Kan zich nu niet aanmelden',
+    question: 'Deze persoon heractiveren?',
     message: '{{name}} kan zich weer aanmelden met het eigen wachtwoord.',
   },
 };
