@@ -101,8 +101,13 @@ test.describe("a failed posting on a supervisor's handheld", () => {
     await expect(supervisorApp.getQueueRow('PO-1')).toContainText(OPERATOR.name);
   });
 
-  test("Retry posts it, and both handhelds show the ERP's number", async ({ app, stack }) => {
+  test("Retry reports each outcome, and both handhelds show the ERP's number", async ({ app, stack }) => {
+    void stack.erp.injectFault('post', { type: 'reject', message: 'The period is still closed.' });
     await supervisorApp.pressButton('Retry');
+    await expect(supervisorApp.getText('PO-1 failed again.')).toBeVisible();
+
+    await supervisorApp.pressButton('Retry');
+    await expect(supervisorApp.getText('PO-1 is posted.')).toBeVisible();
     await expect(supervisorApp.getQueueRow('PO-1')).toContainText('ERP no.');
     await app.pressButton('Refresh');
 

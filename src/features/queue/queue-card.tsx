@@ -32,6 +32,7 @@ interface QueueCardProps {
 export function QueueCard({ row, onOpenSheet }: QueueCardProps) {
   const { t } = useTranslation();
   const queueAction = useQueueAction(row, onOpenSheet);
+  const hasEntries = row.entryCount > 0;
 
   return (
     <Card testID="queue-row" className="gap-2 p-3">
@@ -43,11 +44,13 @@ export function QueueCard({ row, onOpenSheet }: QueueCardProps) {
             {joinFacts(t(`flows.${row.kind}`), row.partnerName)}
           </Text>
         </View>
-        <IconButton
-          icon="format-list-bulleted"
-          label={t('queue.showEntries')}
-          onPress={() => onOpenSheet({ type: 'entries', row })}
-        />
+        {hasEntries && (
+          <IconButton
+            icon="format-list-bulleted"
+            label={t('queue.showEntries')}
+            onPress={() => onOpenSheet({ type: 'entries', row })}
+          />
+        )}
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
         <StatusPill {...STATE_STYLES[row.state]} label={t(`queue.states.${row.state}`)} />
@@ -60,7 +63,7 @@ export function QueueCard({ row, onOpenSheet }: QueueCardProps) {
       </View>
       <Text variant="caption" tone="quiet">
         {joinFacts(
-          t('review.entryCount', { count: row.entryCount }),
+          hasEntries ? t('review.entryCount', { count: row.entryCount }) : t('queue.shortageReport'),
           row.authorName,
           formatMoment(row.postedAt ?? row.createdAt),
         )}

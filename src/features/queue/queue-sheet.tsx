@@ -1,21 +1,13 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/card';
-import { CardList } from '../../components/card-list';
 import { ConfirmSheet } from '../../components/confirm-sheet';
-import { Loaded } from '../../components/loaded';
-import { Sheet } from '../../components/sheet';
 import { useSnackbar } from '../../components/snackbar';
-import { Text } from '../../components/text';
-import { joinFacts } from '../../lib/format';
 import type { QueueRow, ReopenResult } from '../../lib/handheld/types/queue';
 import { useHandheld } from '../../lib/runtime';
-import { useQuery } from '../../lib/use-query';
 import { openDocumentReview } from '../documents/open-document';
 import { ChangesSheet } from '../review/changes-sheet';
-import { EntryCells } from '../review/entry-cells';
 import { ApproverSheet } from '../session/approver-sheet';
 import { describeOutcome } from './describe-outcome';
+import { EntriesSheet } from './entries-sheet';
 
 export type QueueSheetRequest =
   | { type: 'entries' | 'discard' | 'writeOff' | 'approve'; row: QueueRow }
@@ -27,6 +19,11 @@ export function QueueSheet({ request, onClose }: { request: QueueSheetRequest; o
   const showSnackbar = useSnackbar();
   const { row } = request;
   const number = row.documentNumber;
+
+  async function writeOffEntries() {
+    await queue.writeOffEntries(row.id);
+    showSnackbar(t('queue.outcomes.writtenOff', { number }));
+  }
 
   switch (request.type) {
     case 'entries':
@@ -49,7 +46,7 @@ export function QueueSheet({ request, onClose }: { request: QueueSheetRequest; o
           title={t('queue.writeOff.title', { number })}
           message={t('queue.writeOff.message', { count: row.entryCount })}
           confirmLabel={t('queue.actions.writeOff')}
-          onConfirm={() => queue.writeOffEntries(row.id)}
+          onConfirm={writeOffEntries}
           onClose={onClose}
         />
       );
@@ -76,27 +73,4 @@ export function QueueSheet({ request, onClose }: { request: QueueSheetRequest; o
         />
       );
   }
-}
-
-function EntriesSheet({ row, onClose }: { row: QueueRow; onClose: () => void }) {
-  const { t } = useTranslation();
-  const entriesQuery = useQuery(useCallback((handheld) => handheld.queue.listEntries(row.id), [row.id]));
-  return (
-    <Sheet holdsList title={t('queue.entriesTitle', { number: row.documentNumber })} onClose={onClose}>
-      <Loaded query={entriesQuery}>
-        {(entries) => (
-          <CardList
-            data={entries}
-            keyExtractor={(entry) => entry.capture.id}
-            renderItem={({ capture, line }) => (
-              <Card className="gap-1 p-3">
-                <Text variant="title">{joinFacts(line.itemNo, line.itemName)}</Text>
-                <EntryCells capture={capture} uom={line.uom} />
-              </Card>
-            )}
-          />
-        )}
-      </Loaded>
-    </Sheet>
-  );
 }

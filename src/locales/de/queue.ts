@@ -23,13 +23,14 @@ export const queue: Translation['queue'] = {
   otherDevice: 'Anderes Gerät',
   erpNumbers: 'ERP-Nr. {{numbers}}',
   showEntries: 'Einträge anzeigen',
+  shortageReport: 'Fehlmengenmeldung',
   entriesTitle: 'Einträge zu {{number}}',
   askSupervisor: {
     failed: 'Die Einträge bleiben erhalten. Die Lagerleitung kann die Buchung wiederholen, ändern oder verwerfen.',
     unposted: 'Die Einträge bleiben erhalten. Die Lagerleitung kann sie auf diesem Gerät löschen.',
   },
   blocked: 'Wartet auf eine frühere Buchung dieses Fertigungsauftrags, die zu klären ist.',
-  attemptFailed: 'Versuch {{attempt}} kam nicht durch, der nächste folgt automatisch. {{reason}}',
+  attemptFailed: 'Versuch {{attempt}} wurde nicht bestätigt, der nächste folgt automatisch. {{reason}}',
   unposted: {
     documentClosed: 'Das ERP hat den Beleg geschlossen, bevor diese Einträge gebucht wurden.',
     lineClosed: 'Das ERP hat die Zeile geschlossen oder geändert, bevor diese Einträge gebucht wurden.',
@@ -38,17 +39,21 @@ export const queue: Translation['queue'] = {
   },
   outcomes: {
     discarded: 'Buchung verworfen. {{number}} ist wieder in Arbeit.',
+    writtenOff: 'Die Einträge zu {{number}} sind gelöscht.',
     posted: '{{number}} hat das ERP doch erreicht und ist gebucht.',
     settledElsewhere: '{{name}} hat {{number}} schon geklärt.',
   },
+  retried: { posted: '{{number}} ist gebucht.', failed: '{{number}} ist erneut fehlgeschlagen.' },
   discard: {
     title: 'Buchung für {{number}} verwerfen?',
+    message_zero: 'Die Fehlmengen bleiben erhalten, und der Beleg ist wieder in Arbeit.',
     message_one: '{{count}} Eintrag bleibt erhalten, und der Beleg ist wieder in Arbeit.',
     message_other: '{{count}} Einträge bleiben erhalten, und der Beleg ist wieder in Arbeit.',
     action: 'Buchung verwerfen',
   },
   writeOff: {
     title: 'Einträge zu {{number}} löschen?',
+    message_zero: 'Die Fehlmengenmeldung wird endgültig gelöscht.',
     message_one: '{{count}} Eintrag wird endgültig gelöscht und nie ans ERP gesendet.',
     message_other: '{{count}} Einträge werden endgültig gelöscht und nie ans ERP gesendet.',
   },

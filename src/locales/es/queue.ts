@@ -23,13 +23,14 @@ export const queue: Translation['queue'] = {
   otherDevice: 'Otro terminal',
   erpNumbers: 'N.º ERP {{numbers}}',
   showEntries: 'Ver lecturas',
+  shortageReport: 'Aviso de faltas',
   entriesTitle: 'Lecturas de {{number}}',
   askSupervisor: {
     failed: 'Las lecturas se conservan. Un supervisor puede reintentar, editar o descartar este registro.',
     unposted: 'Las lecturas se conservan. Un supervisor puede eliminarlas en este terminal.',
   },
   blocked: 'Espera a un registro anterior de esta orden de producción que está por resolver.',
-  attemptFailed: 'El intento {{attempt}} ha fallado; el siguiente se hará automáticamente. {{reason}}',
+  attemptFailed: 'El intento {{attempt}} no se ha confirmado; el siguiente se hará automáticamente. {{reason}}',
   unposted: {
     documentClosed: 'El ERP cerró el documento antes de que se registraran estas lecturas.',
     lineClosed: 'El ERP cerró o cambió la línea antes de que se registraran estas lecturas.',
@@ -38,17 +39,21 @@ export const queue: Translation['queue'] = {
   },
   outcomes: {
     discarded: 'Registro descartado. {{number}} vuelve a estar en curso.',
+    writtenOff: 'Se han eliminado las lecturas de {{number}}.',
     posted: '{{number}} sí llegó al ERP y está registrado.',
     settledElsewhere: '{{name}} ya ha resuelto {{number}}.',
   },
+  retried: { posted: '{{number}} se ha registrado.', failed: '{{number}} ha vuelto a fallar.' },
   discard: {
     title: '¿Descartar el registro de {{number}}?',
+    message_zero: 'Se conservan las faltas y el documento vuelve a estar en curso.',
     message_one: 'Se conserva {{count}} lectura y el documento vuelve a estar en curso.',
     message_other: 'Se conservan {{count}} lecturas y el documento vuelve a estar en curso.',
     action: 'Descartar registro',
   },
   writeOff: {
     title: '¿Eliminar las lecturas de {{number}}?',
+    message_zero: 'El aviso de faltas se elimina definitivamente.',
     message_one: '{{count}} lectura se elimina para siempre y no llegará al ERP.',
     message_other: '{{count}} lecturas se eliminan para siempre y no llegarán al ERP.',
   },

@@ -23,13 +23,14 @@ export const queue: Translation['queue'] = {
   otherDevice: 'Andere handheld',
   erpNumbers: 'ERP-nr. {{numbers}}',
   showEntries: 'Registraties tonen',
+  shortageReport: 'Mancomelding',
   entriesTitle: 'Registraties van {{number}}',
   askSupervisor: {
     failed: 'De registraties blijven bewaard. Een teamleider kan de boeking opnieuw proberen, wijzigen of verwerpen.',
     unposted: 'De registraties blijven bewaard. Een teamleider kan ze op deze handheld verwijderen.',
   },
   blocked: 'Wacht op een eerdere boeking van deze productieorder waarvoor actie nodig is.',
-  attemptFailed: 'Poging {{attempt}} is niet gelukt; de volgende start vanzelf. {{reason}}',
+  attemptFailed: 'Poging {{attempt}} is niet bevestigd; de volgende start vanzelf. {{reason}}',
   unposted: {
     documentClosed: 'Het ERP sloot het document voordat deze registraties waren geboekt.',
     lineClosed: 'Het ERP sloot of wijzigde de regel voordat deze registraties waren geboekt.',
@@ -38,17 +39,21 @@ export const queue: Translation['queue'] = {
   },
   outcomes: {
     discarded: 'Boeking verworpen. {{number}} staat weer op Bezig.',
+    writtenOff: 'De registraties van {{number}} zijn verwijderd.',
     posted: '{{number}} had het ERP toch bereikt en is geboekt.',
     settledElsewhere: '{{name}} heeft {{number}} al afgehandeld.',
   },
+  retried: { posted: '{{number}} is geboekt.', failed: '{{number}} is opnieuw mislukt.' },
   discard: {
     title: 'Boeking voor {{number}} verwerpen?',
+    message_zero: 'De manco’s blijven bewaard en het document gaat terug naar Bezig.',
     message_one: '{{count}} registratie blijft bewaard en het document gaat terug naar Bezig.',
     message_other: '{{count}} registraties blijven bewaard en het document gaat terug naar Bezig.',
     action: 'Boeking verwerpen',
   },
   writeOff: {
     title: 'Het werk aan {{number}} verwijderen?',
+    message_zero: 'De mancomelding wordt definitief verwijderd.',
     message_one: '{{count}} registratie wordt definitief verwijderd en komt nooit in het ERP.',
     message_other: '{{count}} registraties worden definitief verwijderd en komen nooit in het ERP.',
   },
