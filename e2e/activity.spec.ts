@@ -5,11 +5,15 @@ import { auditScreen } from './support/screen-audit';
 import { connectSupervisor, openSupervisorScreen } from './support/supervisor';
 import { EXPIRY_DATE, getSscc, TODAY } from './support/warehouse';
 
-test('a period without postings shows the empty state', async ({ app }) => {
+test('a period is empty until something is reported, if only a shortage', async ({ app, stack }) => {
   await openSupervisorScreen(app, 'Activity');
 
   await expect(app.getHeading('No postings in this period')).toBeVisible();
   await auditScreen(app.page, 'activity-empty');
+
+  await (await connectSupervisor(stack.url)).postEntries('prodPick', [], { shortReason: 'damaged' });
+  await app.pressButton('Refresh');
+  await expect(app.getByTestId('report-card')).toContainText('10 PCS short');
 });
 
 test.describe('with postings', () => {

@@ -1,4 +1,4 @@
-import { addDays, localDate } from '@dockbeam/core/dates';
+import { addDays } from '@dockbeam/core/dates';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,8 +11,8 @@ import { Notice } from '../../components/notice';
 import { Page, PageHeader } from '../../components/page';
 import { formatDay } from '../../lib/format';
 import type { Handheld } from '../../lib/handheld/types/handheld';
-import { useServices } from '../../lib/runtime';
 import { useServerQuery } from '../../lib/use-server-query';
+import { useToday } from '../../lib/use-today';
 import { buildDailyCounts, type Activity, type DailyCounts } from './daily-counts';
 import { EXCEPTION_LISTS, ExceptionCard, type ExceptionList, type ExceptionRow } from './exception-card';
 import { PostingsChart } from './postings-chart';
@@ -21,20 +21,20 @@ const PERIOD_DAY_COUNTS = [7, 14, 30] as const;
 
 export function ActivityScreen() {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const [dayCount, setDayCount] = useState<number>(PERIOD_DAY_COUNTS[0]);
-  const to = localDate(clock.now());
+  const to = useToday();
   const from = addDays(to, 1 - dayCount);
   const query = useServerQuery(
     useCallback(({ callApi }: Handheld) => callApi('activity', { query: { from, to } }), [from, to]),
   );
-  const hasPostings = Boolean(query.data?.counts.length);
+  // A shortage report is listed but not counted as a posting.
+  const hasActivity = Boolean(query.data?.counts.length || query.data?.shorts.length);
   const refreshAction = { label: t('common.refresh'), onPress: query.reload };
 
   return (
     <Page>
       <PageHeader title={t('activity.title')} subtitle={`${formatDay(from)} – ${formatDay(to)}`}>
-        {hasPostings && <IconButton large icon="refresh" {...refreshAction} />}
+        {hasActivity && <IconButton large look="bare" icon="refresh" {...refreshAction} />}
       </PageHeader>
       <View className="w-full max-w-column self-center">
         <FilterPills
@@ -46,7 +46,7 @@ export function ActivityScreen() {
       </View>
       <Loaded query={query}>
         {(activity) =>
-          !hasPostings ? (
+          !hasActivity ? (
             <BlankSlate
               icon="chart-bar"
               title={t('activity.empty.title')}
@@ -77,7 +77,7 @@ function ActivityReport({ activity, days }: { activity: Activity; days: DailyCou
       ListEmptyComponent={<Notice signal="good" text={t(`activity.lists.${selectedList}.empty`)} />}
       ListHeaderComponent={
         <View className="gap-2 pb-2">
-          <PostingsChart days={days} />
+          {activity.counts.length > 0 && <PostingsChart days={days} />}
           <View className="-mx-4">
             <FilterPills
               label={t('activity.lists.label')}
