@@ -11,19 +11,21 @@ function getCharacterName(character: string) {
 
 /** Shows `text` with each control character and space replaced by its highlighted ASCII name. */
 export function ReceivedText({ text }: { text: string }) {
+  const segments = text.split(INVISIBLE_CHARACTER).filter(Boolean);
+  // Sibling elements, because a name nested in the text could be split by a line break.
   return (
-    <View className="rounded-input bg-surface-container p-3">
-      <Text testID="received-text" variant="label">
-        {text.split(INVISIBLE_CHARACTER).map((segment, index) =>
-          INVISIBLE_CHARACTER.test(segment) ? (
-            <Text key={index} variant="label" tone="inverse" className="bg-navy px-1">
-              {`‹${getCharacterName(segment)}›`}
-            </Text>
-          ) : (
-            segment
-          ),
-        )}
-      </Text>
+    <View testID="received-text" className="flex-row flex-wrap rounded-input bg-surface-container p-3">
+      {segments.map((segment, index) =>
+        INVISIBLE_CHARACTER.test(segment) ? (
+          <Text key={index} variant="label" tone="inverse" className="mx-0.5 rounded bg-navy px-1">
+            {`‹${getCharacterName(segment)}›`}
+          </Text>
+        ) : (
+          <Text key={index} variant="label" className="max-w-full">
+            {segment}
+          </Text>
+        ),
+      )}
     </View>
   );
 }

@@ -30,6 +30,9 @@ export function ScanDetails({ scan: { received, origin, barcode } }: { scan: Sca
       <Card className="gap-2 p-3">
         <ReceivedText text={received} />
         <DetailRow label={t('scanner.test.origin')} value={t(`scanner.origins.${origin}`)} />
+        {barcode.reading === 'plain' && (
+          <DetailRow label={t('scanner.test.format')} value={t('scanner.test.plainCode')} />
+        )}
         {fields.map(([name, value]) => (
           <DetailRow key={name} label={t(`scanner.fields.${name}`)} value={FIELD_FORMATTERS[name](value)} />
         ))}

@@ -58,7 +58,7 @@ export const settings: Translation['settings'] = {
   setup: { title: 'Einrichtung', description: 'Business Central und Scanregeln' },
   staff: { title: 'Personal', description: 'Benutzer, Rollen und Ausweise' },
   addHandheld: { title: 'Gerät hinzufügen', description: 'Setup-Code anzeigen' },
-  recall: { title: 'Rückverfolgung', description: 'Charge oder Palette verfolgen' },
+  recall: { title: 'Rückruf', description: 'Charge oder Palette verfolgen' },
   activity: { title: 'Aktivität', description: 'Buchungen, Fehlmengen und Freigaben' },
   language: 'Sprache',
   scannerTest: { title: 'Scannertest', description: 'Sehen, was der Scanner sendet' },

@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const recall: Translation['recall'] = {
-  title: 'Rückverfolgung',
+  title: 'Rückruf',
   search: 'Charge oder Palette',
   submit: 'Verfolgen',
   instruction: 'Chargen- oder Palettenetikett scannen',
@@ -22,7 +22,7 @@ export const recall: Translation['recall'] = {
   directions: { label: 'Richtung', forward: 'Vorwärts', backward: 'Rückwärts' },
   summary: {
     vendors: 'Lieferanten',
-    productionOrders: 'Fertigungsaufträge',
+    productionOrders: 'Aufträge der Fertigung',
     lotsMade: 'Gefertigte Chargen',
     lotsUsed: 'Verbrauchte Chargen',
     customers: 'Kunden',

@@ -19,6 +19,8 @@ export const scanner: Translation['scanner'] = {
     print: 'Drucken',
     received: 'Empfangen',
     origin: 'Gelesen mit',
+    format: 'Format',
+    plainCode: 'Einfacher Code, kein GS1',
     passed: 'Der Scanner ist richtig eingerichtet.',
     otherBarcode: 'Der Barcode wurde gelesen. Für eine vollständige Prüfung den Testbarcode scannen.',
     possiblyLostSeparator:
@@ -60,7 +62,7 @@ export const scanner: Translation['scanner'] = {
     netWeightLb: 'Nettogewicht (lb)',
   },
   separator: {
-    title: 'Ersatztrennzeichen',
+    title: 'Ersatz-Trennzeichen',
     hint: 'Für Scanner, die kein GS-Zeichen senden können: wählen, was sie stattdessen senden. GS selbst funktioniert immer.',
     none: 'Keines',
     tilde: 'Tilde ( ~ )',

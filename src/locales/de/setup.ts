@@ -29,7 +29,7 @@ export const setup: Translation['setup'] = {
     empty: 'Diese Umgebung hat keine Mandanten. Zuerst einen in Business Central anlegen.',
   },
   location: {
-    title: 'Standardlagerort',
+    title: 'Standard-Lagerort',
     none: 'Kein Standard',
     noneDescription: 'Jede Person wählt einen Lagerort',
     unsupported: 'Nicht buchbar: {{flows}}',
@@ -68,7 +68,7 @@ export const setup: Translation['setup'] = {
         'Wie viel mehr als bestellt angenommen werden darf. Business Central braucht einen Eingangsüberschuss-Code, der das erlaubt.',
     },
     productionTolerancePct: {
-      title: 'Fertigungstoleranz',
+      title: 'Toleranz für Fertigung',
       message: 'Wie weit Verbrauch und Istmeldung die Menge des Fertigungsauftrags überschreiten dürfen.',
     },
   },
@@ -131,7 +131,7 @@ export const setup: Translation['setup'] = {
     },
     unknownLocation: {
       cause: 'Dieser Mandant hat keinen Lagerort „{{detail}}“.',
-      resolution: 'Den Standardlagerort aus der Liste wählen.',
+      resolution: 'Den Standard-Lagerort aus der Liste wählen.',
     },
     unsupportedLocation: {
       cause:

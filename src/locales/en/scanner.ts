@@ -17,6 +17,8 @@ export const scanner = {
     print: 'Print',
     received: 'What arrived',
     origin: 'Read by',
+    format: 'Format',
+    plainCode: 'Plain code, not GS1',
     passed: 'The scanner is set up correctly.',
     otherBarcode: 'This barcode was read. Scan the test barcode for a full check.',
     possiblyLostSeparator: 'The lot holds a date, so a separator may be lost. Scan the test barcode to find out.',

@@ -19,6 +19,8 @@ export const scanner: Translation['scanner'] = {
     print: 'Imprimir',
     received: 'Datos recibidos',
     origin: 'Leído con',
+    format: 'Formato',
+    plainCode: 'Código simple, no GS1',
     passed: 'El escáner está bien configurado.',
     otherBarcode: 'Se ha leído el código. Escanea el de prueba para una comprobación completa.',
     possiblyLostSeparator:

@@ -19,6 +19,8 @@ export const scanner: Translation['scanner'] = {
     print: 'Printen',
     received: 'Ontvangen',
     origin: 'Gelezen met',
+    format: 'Formaat',
+    plainCode: 'Gewone code, geen GS1',
     passed: 'De scanner is goed ingesteld.',
     otherBarcode: 'De barcode is gelezen. Scan de testbarcode voor een volledige controle.',
     possiblyLostSeparator:

@@ -29,7 +29,7 @@ export const setup: Translation['setup'] = {
     empty: 'Deze omgeving heeft geen bedrijven. Maak er eerst een in Business Central.',
   },
   location: {
-    title: 'Standaardvestiging',
+    title: 'Vaste vestiging',
     none: 'Geen standaard',
     noneDescription: 'Elke gebruiker kiest een vestiging',
     unsupported: 'Kan niet boeken: {{flows}}',
@@ -131,7 +131,7 @@ export const setup: Translation['setup'] = {
     },
     unknownLocation: {
       cause: 'Dit bedrijf heeft geen vestiging ‘{{detail}}’.',
-      resolution: 'Kies de standaardvestiging uit de lijst.',
+      resolution: 'Kies de vaste vestiging uit de lijst.',
     },
     unsupportedLocation: {
       cause: 'Vestiging {{detail}} gebruikt voorraadopslag of voorraadpicks, die Dockbeam niet kan boeken.',
