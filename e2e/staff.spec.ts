@@ -62,7 +62,9 @@ test('a user signs in with the password that a supervisor set', async ({ app, la
   await getRow(app, 'Set a new password').click();
   await getField(app, 'New password').fill(NEW_USER.password);
   await pressSheetButton(app, 'Set password');
-  await expect(app.getText('New password set')).toBeVisible();
+  const messageBox = await app.getText('New password set').boundingBox();
+  const saveButtonBox = await app.getButton('Save').boundingBox();
+  expect(messageBox!.y + messageBox!.height, 'the snackbar clears the footer').toBeLessThan(saveButtonBox!.y);
 
   const otherDevice = await launchDevice();
   await otherDevice.signIn({ ...OPERATOR, password: NEW_USER.password });

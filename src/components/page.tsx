@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, shadows } from '../theme/tokens';
 import { IconButton } from './icon-button';
 import { CurrentRoleBadge } from './role-pill';
+import { SnackbarAnchor } from './snackbar';
 import { Text } from './text';
 import { useIsScrolled } from './use-is-scrolled';
 
@@ -87,8 +88,10 @@ const FOOTER_SHADOW = { boxShadow: shadows.bar };
 /** Holds a screen's main actions in thumb reach, whatever is scrolled. */
 export function PageFooter({ children }: { children: ReactNode }) {
   return (
-    <View className="bg-surface" style={FOOTER_SHADOW}>
-      <View className="w-full max-w-column gap-2 self-center px-4 py-2">{children}</View>
-    </View>
+    <SnackbarAnchor>
+      <View className="bg-surface" style={FOOTER_SHADOW}>
+        <View className="w-full max-w-column gap-2 self-center px-4 py-2">{children}</View>
+      </View>
+    </SnackbarAnchor>
   );
 }

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { RoundCameraButton } from '../../components/camera-button';
 import { ConnectionStrip } from '../../components/connection-strip';
 import { Icon, type IconName } from '../../components/icon';
+import { SnackbarAnchor } from '../../components/snackbar';
 import { Text } from '../../components/text';
 import { useStatus } from '../../lib/status-slice';
 import { shadows } from '../../theme/tokens';
@@ -20,7 +21,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedRouteName = state.routes[state.index]?.name;
 
   return (
-    <View>
+    <SnackbarAnchor bottomInset={insets.bottom}>
       <ConnectionStrip className="pr-20" />
       <View className="bg-surface" style={{ boxShadow: shadows.bar, paddingBottom: insets.bottom }}>
         <View className="h-[62px] w-full max-w-column flex-row self-center pr-2">
@@ -41,7 +42,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
           </View>
         </View>
       </View>
-    </View>
+    </SnackbarAnchor>
   );
 }
 
