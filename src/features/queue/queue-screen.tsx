@@ -75,8 +75,7 @@ export function QueueScreen() {
           <CardList
             data={rows.filter((row) => filter === 'all' || FILTER_BY_STATE[row.state] === filter)}
             keyExtractor={(row) => row.id}
-            // The key resets the card's error state when FlashList recycles the cell for another row.
-            renderItem={(row) => <QueueCard key={row.id} row={row} onOpenSheet={setSheetRequest} />}
+            renderItem={(row) => <QueueCard row={row} onOpenSheet={setSheetRequest} />}
             refreshing={refreshAction.busy}
             onRefresh={refreshAction.run}
             ListEmptyComponent={emptyState}
