@@ -45,8 +45,10 @@ describe('a void', () => {
     });
   });
 
-  test('finds a posting posted whose record was lost in a restore', async () => {
-    const { operator, supervisor, createPosting, store } = await startTestServer();
+  test('finds a posting posted whose record was lost in a restore, also for a caller without a location', async () => {
+    const { operator, supervisor, createPosting, store } = await startTestServer({
+      settings: { defaultLocation: null },
+    });
     const posting = createPosting('receive', 'PO-1');
     const { erpNumbers } = await operator.sendPosting(posting);
     await runWithConnection(store.databaseUrl, (client) => client.query('delete from postings'));
