@@ -17,6 +17,7 @@ describe('admits', () => {
   test.each([
     ['a receipt within the tolerance', { entries: [{ qty: '11' }], settings: { overReceiptPct: 10 } }],
     ['a date that has passed since the scan', { entries: [{ expiryDate: '2027-01-07', scanDate: '2027-01-07' }] }],
+    ['a shortage report', { entries: [], shorts: [{ lineId: 'line-1' }] }],
     ['a receipt in another bin', OTHER_BIN],
     ['a pick from another bin, where allowed', { ...OTHER_BIN, kind: 'prodPick', settings: { allowOtherBin: true } }],
     ['a parcel, where allowed', { kind: 'ship', settings: { palletOptional: true } }],
@@ -54,6 +55,7 @@ describe('refuses', () => {
     ["bin B2 is not the line's B1", { ...OTHER_BIN, kind: 'prodPick' }],
     ['cannot be posted from a handheld', { lines: [{ unsupported: 'serialTracked' }] }],
     ['belongs to no line', { entries: [{ lineId: 'line-9' }] }],
+    ['is empty', { entries: [] }],
     ['lists a line twice', { lines: [{}, { id: 'line-1' }] }],
     ['lists an entry twice', { entries: [{ id: ID }, { id: ID }] }],
     ['short twice', { shorts: Array(2).fill({ lineId: 'line-1' }) }],

@@ -16,6 +16,7 @@ interface LineEntry {
 const hasDuplicates = (ids: string[]) => new Set(ids).size < ids.length;
 
 function findStructureViolation({ lines, entries, shorts }: PostingPayload): string | null {
+  if (entries.length === 0 && shorts.length === 0) return 'The posting is empty.';
   const lineIds = new Set(lines.map(({ id }) => id));
   if (lineIds.size < lines.length) return 'The posting lists a line twice.';
   if (hasDuplicates(entries.map(({ id }) => id))) return 'The posting lists an entry twice.';

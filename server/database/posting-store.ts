@@ -1,4 +1,4 @@
-import { and, arrayOverlaps, between, count, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, between, count, desc, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
 import { hashText } from '../hash';
 import type { PostingRecord, PostingStore } from '../postings/posting-store';
 import type { DateRange } from '../reports/movement-store';
@@ -91,7 +91,7 @@ export function createPostingStore(database: Database): PostingStore {
       database
         .select({ date: postings.postingDate, kind: postings.kind, postings: count() })
         .from(postings)
-        .where(matchPosted(connectionId, range))
+        .where(and(matchPosted(connectionId, range), gt(postings.entryCount, 0)))
         .groupBy(postings.postingDate, postings.kind)
         .orderBy(postings.postingDate, postings.kind),
 

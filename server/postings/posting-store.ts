@@ -73,7 +73,7 @@ export interface PostingStore {
     range: DateRange,
     limit: number,
   ): Promise<PostingRecord[]>;
-  /** In ascending order of date and kind. */
+  /** In ascending order of date and kind. Shortage reports, which have no entries, are not counted. */
   countPostedByDay(connectionId: string, range: DateRange): Promise<Activity['counts']>;
   getVoid(key: PostingKey): Promise<VoidRecord | null>;
   /** Inserts or replaces. */

@@ -3,6 +3,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { SECOND_COMPANY_CONNECTION } from '../../dev/business-central/tenant';
 import { OPERATOR } from '../../dev/sample/accounts';
 import { expectError, signIn, startTestServer } from '../test/fixture';
+import { TODAY } from '../test/warehouse';
 import { MINUTE_MS } from '../time';
 import { ATTEMPT_LIFETIME_MS } from './settle';
 
@@ -71,6 +72,28 @@ describe('a posting', () => {
     await saveSetup({ connection: SECOND_COMPANY_CONNECTION });
     await expectError(operator.sendPosting(createPosting('receive', 'PO-1')), 'otherConnection');
     expect(erp.getRequestCounts().postings).toBe(0);
+  });
+});
+
+describe('a shortage report', () => {
+  function sendShortageReport({ operator, createPosting }) {
+    const shorts = [{ lineId: '10000', reason: 'notFound', userId: operator.session.user.id }];
+    return operator.sendPosting(createPosting('ship', 'SO-1', [{}], { entries: [], shorts }));
+  }
+
+  test('is posted without the ERP', async () => {
+    const server = await startTestServer();
+    expect(await sendShortageReport(server)).toMatchObject({ state: 'posted', erpNumbers: [] });
+    expect(server.erp.getRequestCounts().postings).toBe(0);
+  });
+
+  test('appears in the activity report as a short pick and not as a posting', async () => {
+    const server = await startTestServer();
+    await sendShortageReport(server);
+    expect(await server.supervisor.callRoute('activity', { query: { from: TODAY, to: TODAY } })).toMatchObject({
+      counts: [],
+      shorts: [{ itemNo: 'SALT', missingQty: '10' }],
+    });
   });
 });
 

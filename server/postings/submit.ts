@@ -6,7 +6,7 @@ import { ErpFault } from '../erp/erp-fault';
 import { ApiError, convertErpFault } from '../http/api-error';
 import { checkPalletClaims } from '../pallets/pallet-claims';
 import type { Transaction } from '../store';
-import { fetchOutcome, recordError, requirePosting } from './outcome';
+import { fetchOutcome, markPosted, recordError, requirePosting } from './outcome';
 import type { PostingKey, PostingRecord } from './posting-store';
 import { createOtherConnectionError, getPostingLockKey, receivePosting, type Submission } from './receive';
 import { settlePosting } from './settle';
@@ -36,11 +36,15 @@ function admitPosting(context: CallerContext, key: PostingKey, submission: Submi
     if (voidRecord?.state === 'pending') return { posting, refusal: createVoidedError() };
 
     const refusal = await findRefusal(context, transaction, posting, submission.payload);
-    if (!refusal) {
-      const openAttemptCount = posting.openAttemptCount + 1;
-      await transaction.postings.update(key, { openAttemptCount, sentAt: context.clock.now(), checkedAt: null });
+    if (refusal) return { posting, refusal };
+    if (posting.entryCount === 0) {
+      // A shortage report books nothing, so it is complete without the ERP.
+      await markPosted(context, transaction, key, []);
+      return { posting: await requirePosting(transaction, key), refusal: null };
     }
-    return { posting, refusal };
+    const openAttemptCount = posting.openAttemptCount + 1;
+    await transaction.postings.update(key, { openAttemptCount, sentAt: context.clock.now(), checkedAt: null });
+    return { posting, refusal: null };
   });
 }
 

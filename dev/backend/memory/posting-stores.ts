@@ -45,7 +45,7 @@ export function createPostingStore(openTable: OpenTable): PostingStore {
         .sort((a, b) => compareLatestDateFirst(a, b) || compareLatestUpdateFirst(a, b))
         .slice(0, limit),
     async countPostedByDay(connectionId, range) {
-      const rows = listPosted(connectionId, range);
+      const rows = listPosted(connectionId, range).filter(({ entryCount }) => entryCount > 0);
       const dates = [...new Set(rows.map(({ postingDate }) => postingDate))].sort();
       const counts = dates.flatMap((date) =>
         DOCUMENT_KINDS.toSorted().map((kind) => ({
