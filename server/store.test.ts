@@ -49,6 +49,18 @@ describe.each(['memory', 'postgres'])('the %s store', (kind) => {
     });
   });
 
+  test("former settings list a connection's recent revisions in order", async () => {
+    const record = { connectionId: CONNECTION_ID, settings: DEFAULT_SETTINGS, replacedAt: LATER };
+    const changes = [
+      { revision: 3 },
+      { revision: 2 },
+      { revision: 1, replacedAt: EARLIER },
+      { revision: 4, connectionId: randomUUID() },
+    ];
+    for (const change of changes) await store.companies.insertFormerSettings({ ...record, ...change });
+    expect(await listValues(store.companies.listFormerSettings(CONNECTION_ID, EARLIER), 'revision')).toEqual([2, 3]);
+  });
+
   describe('accounts', () => {
     const user = buildUser();
     const session = {

@@ -3,10 +3,18 @@ import { DEFAULT_SETTINGS } from '../model/account';
 import { createCapture, createLine, createUuid, PALLET_1 } from '../test/fixtures';
 import { findPayloadViolation } from './admission';
 
-const findViolation = ({ kind = 'receive', lines = [{}], entries = [{}], shorts = [], settings = {} }) =>
+const findViolation = ({
+  kind = 'receive',
+  lines = [{}],
+  entries = [{}],
+  shorts = [],
+  settings = {},
+  getScanSettings = () => settings,
+}) =>
   findPayloadViolation(
     { kind, postingDate: '2030-01-01', lines: lines.map(createLine), entries: entries.map(createCapture), shorts },
     { ...DEFAULT_SETTINGS, ...settings },
+    (entry) => ({ ...DEFAULT_SETTINGS, ...getScanSettings(entry) }),
   );
 
 const ID = createUuid(1);
@@ -38,6 +46,39 @@ describe('admits', () => {
     ['unit scans on one pallet', { entries: Array(2).fill({ ...ON_PALLET, perUnit: true }) }],
   ])('%s', (_, posting) => {
     expect(findViolation(posting)).toBeNull();
+  });
+});
+
+describe('after a change of settings', () => {
+  const BEFORE = { scannedAt: '2027-01-07T08:00:00Z' };
+  const AFTER = { scannedAt: '2027-01-07T09:00:00Z' };
+  const changeSettings = (formerSettings, settings) => ({
+    settings,
+    getScanSettings: ({ scannedAt }) => (scannedAt === BEFORE.scannedAt ? formerSettings : settings),
+  });
+  const LOT_NOW_REQUIRED = changeSettings({}, { requireLot: true });
+  const TOLERANCE_REMOVED = changeSettings({ overReceiptPct: 10 }, {});
+
+  test.each([
+    ['an earlier entry without a lot', LOT_NOW_REQUIRED, [BEFORE, { ...AFTER, lotNo: 'L1' }]],
+    ['an earlier over-receipt', TOLERANCE_REMOVED, [{ ...BEFORE, qty: '11' }]],
+    ['an entry that only the former settings refused', changeSettings({ requireLot: true }, {}), [BEFORE]],
+  ])('admits %s', (_, change, entries) => {
+    expect(findViolation({ ...change, entries })).toBeNull();
+  });
+
+  test.each([
+    ['lot number is required', LOT_NOW_REQUIRED, [BEFORE, AFTER]],
+    [
+      'over the limit of 10',
+      TOLERANCE_REMOVED,
+      [
+        { ...AFTER, qty: '1' },
+        { ...BEFORE, qty: '10' },
+      ],
+    ],
+  ])('refuses a later entry with "%s"', (expectedText, change, entries) => {
+    expect(findViolation({ ...change, entries })).toContain(expectedText);
   });
 });
 

@@ -3,15 +3,18 @@ import type { CompanySettings } from '../model/account';
 import type { DocLine, DocumentKind } from '../model/document';
 import type { Capture, PostingPayload } from '../model/posting';
 import { MultiMap, toCompositeKey } from '../multi-map';
-import { isMultipleOf } from '../quantity';
+import { exceeds, isMultipleOf } from '../quantity';
 import { getMandatoryBin, isExpiryRequired, isLotRequired, isOutbound, isPalletRequired } from './flows';
-import { findOverLimitLines } from './line-limit';
+import { findOverLimitLines, getLineLimit } from './line-limit';
 import { allowsRepeatedLabel } from './pallet-reuse';
 
 interface LineEntry {
   line: DocLine;
   entry: Capture;
 }
+
+/** Returns the company's settings at the time of the entry's scan. */
+export type GetScanSettings = (entry: Capture) => CompanySettings;
 
 const hasDuplicates = (ids: string[]) => new Set(ids).size < ids.length;
 
@@ -63,11 +66,33 @@ function findExpiryConflict(lineEntries: LineEntry[]): string | null {
   return null;
 }
 
+function findLimitViolation(
+  payload: PostingPayload,
+  settings: CompanySettings,
+  getScanSettings: GetScanSettings,
+): string | null {
+  // A line's total was last checked at its last scan.
+  const entries = [...payload.entries].sort((a, b) => Date.parse(a.scannedAt) - Date.parse(b.scannedAt));
+  const lastEntries = new Map(entries.map((entry) => [entry.lineId, entry]));
+  for (const { line, capturedQty, limit } of findOverLimitLines(payload, entries, settings)) {
+    const limitAtScan = getLineLimit(payload.kind, line, getScanSettings(lastEntries.get(line.id)!));
+    if (exceeds(capturedQty, limitAtScan)) {
+      return `Item ${line.itemNo}: ${capturedQty} ${line.uom} is over the limit of ${limit}.`;
+    }
+  }
+  return null;
+}
+
 /**
- * The first rule that the payload breaks by itself, as text for the user, or null. Expiry dates are compared with each
- * entry's `scanDate`, so time in a queue never invalidates a posting. Stock is left to the ERP.
+ * The first rule that the payload breaks by itself, as text for the user, or null. Time in a queue never invalidates a
+ * posting: expiry dates are compared with each entry's `scanDate`, and an entry may satisfy either `settings` or those
+ * that it was scanned under. Stock is left to the ERP.
  */
-export function findPayloadViolation(payload: PostingPayload, settings: CompanySettings): string | null {
+export function findPayloadViolation(
+  payload: PostingPayload,
+  settings: CompanySettings,
+  getScanSettings: GetScanSettings,
+): string | null {
   const structureViolation = findStructureViolation(payload);
   if (structureViolation) return structureViolation;
 
@@ -79,13 +104,14 @@ export function findPayloadViolation(payload: PostingPayload, settings: CompanyS
   });
   for (const lineEntry of lineEntries) {
     const violation = findEntryViolation(kind, lineEntry, settings);
-    if (violation) return `Item ${lineEntry.line.itemNo}: ${violation}`;
+    if (violation && findEntryViolation(kind, lineEntry, getScanSettings(lineEntry.entry))) {
+      return `Item ${lineEntry.line.itemNo}: ${violation}`;
+    }
   }
 
-  const [overLimit] = findOverLimitLines(payload, entries, settings);
-  if (overLimit) {
-    const { line, capturedQty, limit } = overLimit;
-    return `Item ${line.itemNo}: ${capturedQty} ${line.uom} is over the limit of ${limit}.`;
-  }
-  return findRepeatedLabel(kind, lineEntries) ?? (isOutbound(kind) ? null : findExpiryConflict(lineEntries));
+  return (
+    findLimitViolation(payload, settings, getScanSettings) ??
+    findRepeatedLabel(kind, lineEntries) ??
+    (isOutbound(kind) ? null : findExpiryConflict(lineEntries))
+  );
 }

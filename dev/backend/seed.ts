@@ -2,6 +2,7 @@ import type { Company, CompanySettings } from '@dockbeam/core/model/account';
 import { createBadgeFields } from '../../server/auth/badges';
 import { createCompany, saveCompanySetup } from '../../server/company/companies';
 import type { Store } from '../../server/store';
+import { systemClock } from '../../server/system-clock';
 import { createUser } from '../../server/users/users';
 import { STAND_IN_CONNECTION } from '../business-central/tenant';
 import { OPERATOR, SUPERVISOR } from '../sample/accounts';
@@ -24,7 +25,7 @@ export async function seedSampleCompany(
   await store.users.update(supervisor.id, createBadgeFields(SUPERVISOR.badge, SUPERVISOR.pin));
   await store.users.update(operator.id, createBadgeFields(OPERATOR.badge, OPERATOR.pin));
   if (!connected) return company;
-  return saveCompanySetup(store, company.id, {
+  return saveCompanySetup({ store, clock: systemClock }, company.id, {
     connection: STAND_IN_CONNECTION,
     settings: { ...SAMPLE_SETTINGS, ...settings },
   });

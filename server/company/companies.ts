@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ParsedRequest } from '@dockbeam/core/api/routes';
 import { DEFAULT_SETTINGS, type Company, type ErpConnection } from '@dockbeam/core/model/account';
 import { v5 as createNameBasedUuid } from 'uuid';
+import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
 import type { Store, Stores } from '../store';
 import { createUser, type NewUser } from '../users/users';
@@ -38,7 +39,7 @@ const deriveConnectionId = (companyId: string, { tenantId, environment, erpCompa
 
 /** Refuses to overwrite a save that came after `revision`, unless that stored the same values, as after a lost reply. */
 export function saveCompanySetup(
-  store: Store,
+  { store, clock }: Pick<Context, 'store' | 'clock'>,
   companyId: string,
   { connection, settings, revision }: ParsedRequest<'saveCompany'>['body'],
 ): Promise<Company> {
@@ -48,6 +49,14 @@ export function saveCompanySetup(
     if (revision !== undefined && revision !== company.revision) {
       if (isDeepStrictEqual(company, { ...company, ...setup })) return company;
       throw new ApiError('companyChanged', 'Someone else changed the setup in the meantime.');
+    }
+    if (company.connection) {
+      await transaction.companies.insertFormerSettings({
+        connectionId: company.connection.id,
+        revision: company.revision,
+        settings: company.settings,
+        replacedAt: clock.now(),
+      });
     }
     const updatedCompany = { ...company, ...setup, revision: company.revision + 1 };
     await transaction.companies.put(updatedCompany);

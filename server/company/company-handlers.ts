@@ -8,7 +8,7 @@ const toFinding = ({ advice, message }: ErpFault): ConnectionFinding =>
   advice.finding ?? { code: 'unreachable', message, detail: message };
 
 export const companyHandlers: Handlers<keyof typeof companyRoutes> = {
-  saveCompany: ({ store, company }, { body }) => saveCompanySetup(store, company.id, body),
+  saveCompany: (context, { body }) => saveCompanySetup(context, context.company.id, body),
 
   async testConnection({ erp, company }, { body }) {
     const connection = body.connection ?? requireConnection(company);

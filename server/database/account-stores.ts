@@ -3,15 +3,33 @@ import type { SessionStore, SignInFailureStore } from '../auth/auth-stores';
 import type { CompanyStore } from '../company/company-store';
 import type { UserStore } from '../users/user-store';
 import { equalsAny, getFirstRow, type Database } from './queries';
-import { companies, sessions, signInFailures, users } from './schema';
+import { companies, formerSettings, sessions, signInFailures, users } from './schema';
 
-export const createCompanyStore = (database: Database): CompanyStore => ({
-  get: (id) => getFirstRow(database.select().from(companies).where(eq(companies.id, id))),
-  listAll: async () => database.select().from(companies),
-  async put(company) {
-    await database.insert(companies).values(company).onConflictDoUpdate({ target: companies.id, set: company });
-  },
-});
+export function createCompanyStore(database: Database): CompanyStore {
+  const selectFormerSettings = database
+    .select()
+    .from(formerSettings)
+    .where(
+      and(
+        eq(formerSettings.connectionId, sql.placeholder('connectionId')),
+        gt(formerSettings.replacedAt, sql.placeholder('replacedAfter')),
+      ),
+    )
+    .orderBy(formerSettings.revision)
+    .prepare('select_former_settings');
+
+  return {
+    get: (id) => getFirstRow(database.select().from(companies).where(eq(companies.id, id))),
+    listAll: async () => database.select().from(companies),
+    async put(company) {
+      await database.insert(companies).values(company).onConflictDoUpdate({ target: companies.id, set: company });
+    },
+    async insertFormerSettings(record) {
+      await database.insert(formerSettings).values(record);
+    },
+    listFormerSettings: (connectionId, replacedAfter) => selectFormerSettings.execute({ connectionId, replacedAfter }),
+  };
+}
 
 export function createUserStore(database: Database): UserStore {
   const selectUsers = () => database.select().from(users);

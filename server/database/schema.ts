@@ -20,6 +20,17 @@ export const companies = pgTable('companies', {
   settings: json().$type<Company['settings']>().notNull(),
 });
 
+export const formerSettings = pgTable(
+  'former_settings',
+  {
+    connectionId: uuid().notNull(),
+    revision: integer().notNull(),
+    settings: json().$type<Company['settings']>().notNull(),
+    replacedAt: createTimestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ name: 'former_settings_pkey', columns: [table.connectionId, table.revision] })],
+);
+
 const createCompanyIdColumn = () =>
   uuid()
     .notNull()

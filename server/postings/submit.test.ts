@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { addDays, DAY_MS } from '@dockbeam/core/dates';
 import { describe, expect, test, vi } from 'vitest';
 import { SECOND_COMPANY_CONNECTION } from '../../dev/business-central/tenant';
 import { OPERATOR } from '../../dev/sample/accounts';
+import { FORMER_SETTINGS_LIFETIME_MS } from '../company/scan-settings';
 import { expectError, signIn, startTestServer } from '../test/fixture';
 import { TODAY } from '../test/warehouse';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import { ATTEMPT_LIFETIME_MS } from './settle';
 
 /** Sends a receipt whose first attempt meets `fault` in the ERP. */
@@ -72,6 +74,47 @@ describe('a posting', () => {
     await saveSetup({ connection: SECOND_COMPANY_CONNECTION });
     await expectError(operator.sendPosting(createPosting('receive', 'PO-1')), 'otherConnection');
     expect(erp.getRequestCounts().postings).toBe(0);
+  });
+});
+
+describe('a stricter setting', () => {
+  async function saveSettingsLater({ clock, saveSetup }, settings) {
+    clock.advanceTime(SECOND_MS);
+    await saveSetup({ settings });
+  }
+
+  test('does not apply to a posting that was scanned before it', async () => {
+    const server = await startTestServer();
+    const posting = server.createPosting('receive', 'PO-1');
+    await saveSettingsLater(server, { requireLot: true });
+    expect((await server.operator.sendPosting(posting)).state).toBe('posted');
+  });
+
+  test('does not lower the tolerance that the ERP applies to an earlier scan', async () => {
+    const server = await startTestServer({ settings: { productionTolerancePct: 10, palletOptional: true } });
+    const posting = server.createPosting('output', 'MO-1', [{ lotNo: 'L1', qty: '11' }]);
+    await saveSettingsLater(server, { productionTolerancePct: 0 });
+    expect((await server.operator.sendPosting(posting)).state).toBe('posted');
+  });
+
+  test('applies to a posting that was scanned after it', async () => {
+    const server = await startTestServer();
+    await saveSettingsLater(server, { requireLot: true });
+    await expectError(server.operator.sendPosting(server.createPosting('receive', 'PO-1')), 'ruleBroken');
+  });
+
+  test('applies to a scan time from before the company was set up', async () => {
+    const { operator, createPosting } = await startTestServer({ settings: { requireLot: true } });
+    const posting = createPosting('receive', 'PO-1', [{ scannedAt: '2000-01-01T00:00:00Z' }]);
+    await expectError(operator.sendPosting(posting), 'ruleBroken');
+  });
+
+  test('applies to any scan time once the former settings have expired', async () => {
+    const server = await startTestServer();
+    const posting = server.createPosting('receive', 'PO-1');
+    await saveSettingsLater(server, { requireLot: true });
+    server.controls.setDate(addDays(TODAY, FORMER_SETTINGS_LIFETIME_MS / DAY_MS + 1));
+    await expectError((await signIn(server.url, OPERATOR)).sendPosting(posting), 'ruleBroken');
   });
 });
 

@@ -109,7 +109,7 @@ export async function startTestServer(options: StackOptions = {}) {
     /** Another company's supervisor, connected to the stand-in's second company. */
     async signInToOtherCompany() {
       const other = await createCompany(store, 'Other Company', OTHER_COMPANY_SUPERVISOR);
-      await saveCompanySetup(store, other.company.id, {
+      await saveCompanySetup({ store, clock }, other.company.id, {
         connection: SECOND_COMPANY_CONNECTION,
         settings: SAMPLE_SETTINGS,
       });

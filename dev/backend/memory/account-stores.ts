@@ -1,16 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import type { Company } from '@dockbeam/core/model/account';
 import type { SessionRecord, SessionStore, SignInFailureStore } from '../../../server/auth/auth-stores';
-import type { CompanyStore } from '../../../server/company/company-store';
+import type { CompanyStore, FormerSettings } from '../../../server/company/company-store';
 import type { UserRecord, UserStore } from '../../../server/users/user-store';
 import type { OpenTable } from './table';
 
 export function createCompanyStore(openTable: OpenTable): CompanyStore {
   const companies = openTable<Company>('companies');
+  const formerSettings = openTable<FormerSettings>('formerSettings');
   return {
     get: async (id) => companies.getRow(id),
     listAll: async () => companies.listRows(),
     put: async (company) => companies.putRow(company.id, company),
+    insertFormerSettings: async (record) => formerSettings.putRow(`${record.connectionId}:${record.revision}`, record),
+    listFormerSettings: async (connectionId, replacedAfter) =>
+      formerSettings
+        .listRows((row) => row.connectionId === connectionId && row.replacedAt > replacedAfter)
+        .sort((a, b) => a.revision - b.revision),
   };
 }
 

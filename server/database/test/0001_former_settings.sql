@@ -1,0 +1,2 @@
+-- The rows that this schema version adds to the earlier files' data. Never edit it.
+INSERT INTO public.former_settings VALUES ('1c9cab55-4c9c-5d7e-80bf-ff77f5f6dc6a', 1, '{"defaultLocation":"MAIN","requireBin":true,"requireLot":false,"requireExpiry":false,"overReceiptPct":10,"perUnitScan":false,"anyLineOrder":false,"allowOtherBin":false,"palletOptional":false,"earliestExpiryFirst":"off","binScanAcceptsQty":false,"productionTolerancePct":0,"gs1Prefix":"9521234"}', '2027-03-01 19:22:45.752+00');
