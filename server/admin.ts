@@ -10,6 +10,7 @@ const USAGE = `Usage: npm run admin -- COMMAND
   create-company --company NAME --email ADDRESS --name NAME   Create a company and its first supervisor
   reset-password --email ADDRESS                              Set a user's password
   finish-restore --skip-ssccs COUNT                           Run once after restoring a backup
+  write-off-postings --environment NAME --name NAME           End the postings that wait for a deleted ERP
 
 Passwords are read from the terminal or from standard input.`;
 
@@ -19,6 +20,7 @@ runCommand(async () => {
     options: {
       company: { type: 'string' },
       email: { type: 'string' },
+      environment: { type: 'string' },
       name: { type: 'string' },
       'skip-ssccs': { type: 'string' },
     },

@@ -1,5 +1,5 @@
 import { text as readText } from 'node:stream/consumers';
-import { emailSchema, newPasswordSchema, personNameSchema } from '@dockbeam/core/model/account';
+import { emailSchema, erpConnectionSchema, newPasswordSchema, personNameSchema } from '@dockbeam/core/model/account';
 import { read as readFromTerminal } from 'read';
 import { z } from 'zod';
 import { hashPassword } from '../auth/passwords';
@@ -8,6 +8,7 @@ import type { Store } from '../store';
 import { systemClock } from '../system-clock';
 import { updateUser } from '../users/users';
 import { finishRestore } from './finish-restore';
+import { writeOffPostings } from './write-off-postings';
 
 /** Resolves to the message to print. */
 type AdminCommand = (store: Store, options: Record<string, string | undefined>) => Promise<string>;
@@ -56,8 +57,33 @@ const runFinishRestore: AdminCommand = async (store, options) => {
   return `Ended all sessions and skipped ${skippedSsccCount} SSCCs per GS1 prefix. Handhelds will reload their documents.`;
 };
 
+const ENTRY_COLUMNS = [
+  'postingId',
+  'postingDate',
+  'kind',
+  'documentNumber',
+  'itemNo',
+  'variantCode',
+  'binCode',
+  'lotNo',
+  'expiryDate',
+  'palletId',
+  'qty',
+  'uom',
+] as const;
+
+const runWriteOffPostings: AdminCommand = async (store, options) => {
+  const environment = parseOption('--environment', erpConnectionSchema.shape.environment, options.environment);
+  const userName = parseOption('--name', personNameSchema, options.name);
+  const entries = await writeOffPostings(store, systemClock, { environment, userName });
+  if (entries.length === 0) return `No posting of a former connection to ${environment} has an unknown outcome.`;
+  console.table(entries, ENTRY_COLUMNS);
+  return 'Wrote off these entries. Business Central may have booked them: check before anyone scans the goods again.';
+};
+
 export const ADMIN_COMMANDS = new Map([
   ['create-company', runCreateCompany],
   ['reset-password', runResetPassword],
   ['finish-restore', runFinishRestore],
+  ['write-off-postings', runWriteOffPostings],
 ]);

@@ -1,3 +1,4 @@
+import type { ConnectionFinding } from '@dockbeam/core/api/company';
 import type { RouteResponse } from '@dockbeam/core/api/routes';
 import type { CallerContext, Context } from '../context';
 import type { ErpPosting } from '../erp/erp';
@@ -9,6 +10,14 @@ import type { PostingRecord } from './posting-store';
 import type { Submission } from './receive';
 import { settlePosting } from './settle';
 import { buildPostedStatus } from './status';
+
+const MISSING_COMPANY_FINDINGS: ConnectionFinding['code'][] = ['unknownTenant', 'unknownEnvironment', 'unknownCompany'];
+
+/** False if the ERP rolled the attempt back, or has no such company. After any other fault the outcome is unknown. */
+function mayHaveCommitted({ kind, advice }: ErpFault): boolean {
+  if (kind === 'setup') return !MISSING_COMPANY_FINDINGS.some((code) => code === advice.finding?.code);
+  return kind === 'unavailable';
+}
 
 /** Fails the posting after an attempt that is known to have booked nothing. */
 async function closeAttempt(context: Context, posting: PostingRecord, error: ApiError): Promise<ApiError> {
@@ -28,7 +37,7 @@ async function sendPosting(context: Context, posting: PostingRecord, erpPosting:
   } catch (fault) {
     if (!(fault instanceof ErpFault)) throw fault;
     const error = convertErpFault(fault);
-    if (error.code !== 'erpUnavailable') return closeAttempt(context, posting, error);
+    if (!mayHaveCommitted(fault)) return closeAttempt(context, posting, error);
     await recordError(context, posting, error.toBody(), () => ({}));
     return error;
   }

@@ -13,6 +13,9 @@ const createReplacement = () => ({ outcome: 'replaced', replacementId: randomUUI
 const reportFailure = (client, { id, payload }, code = 'timeout') =>
   client.callRoute('reportFailure', { params: { id }, body: { payload, error: { code, message: 'Gave up.' } } });
 
+const NO_ENVIRONMENT_REPLY = { type: 'rawReply', status: 404, body: { error: { code: 'NoEnvironment', message: '' } } };
+const deleteEnvironment = (erp) => erp.configure({ chooseFault: () => NO_ENVIRONMENT_REPLY });
+
 describe('a void', () => {
   test('keeps a posting that has not arrived yet from posting', async () => {
     const { operator, supervisor, createPosting, erp } = await startTestServer();
@@ -91,6 +94,27 @@ describe('a void', () => {
     await saveSetup({ connection: SECOND_COMPANY_CONNECTION });
     expect((await sendVoid(supervisor, createPosting('receive', 'PO-1'))).state).toBe('discarded');
     expect(erp.getRequestCounts().postings).toBe(0);
+  });
+
+  test('of a posting that was sent only to a deleted environment succeeds once the connection has changed', async () => {
+    const { operator, supervisor, createPosting, saveSetup, erp } = await startTestServer();
+    const posting = createPosting('receive', 'PO-1');
+    deleteEnvironment(erp);
+    await expectError(operator.sendPosting(posting), 'erpUnavailable');
+    await expectError(sendVoid(supervisor, posting), 'erpUnavailable');
+    await saveSetup({ connection: SECOND_COMPANY_CONNECTION });
+    expect((await sendVoid(supervisor, posting)).state).toBe('discarded');
+  });
+
+  test('of a posting that a deleted environment may have booked is refused', async () => {
+    const { operator, supervisor, createPosting, saveSetup, controls, erp } = await startTestServer();
+    const posting = createPosting('receive', 'PO-1');
+    controls.failNextErpPosting('commitThenDrop');
+    await expectError(operator.sendPosting(posting), 'erpUnavailable');
+    deleteEnvironment(erp);
+    await expectError(operator.sendPosting(posting), 'erpUnavailable');
+    await saveSetup({ connection: SECOND_COMPANY_CONNECTION });
+    await expectError(sendVoid(supervisor, posting), 'erpUnavailable');
   });
 
   test('is open to an operator if the ERP found the posting stale', async () => {

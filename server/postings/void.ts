@@ -4,7 +4,7 @@ import { requireSupervisor } from '../auth/authorize';
 import type { CallerContext, Context } from '../context';
 import type { Erp, ErpOutcome } from '../erp/erp';
 import { fetchOutcome } from './outcome';
-import type { PostingKey, PostingRecord, VoidRecord } from './posting-store';
+import type { PostingKey, PostingRecord, PostingStore, VoidRecord } from './posting-store';
 import { getPostingLockKey } from './receive';
 
 /** A former connection may no longer exist, so it is asked only if it can have posted the id. */
@@ -24,6 +24,12 @@ async function voidInErp(context: Context, voidRecord: VoidRecord): Promise<ErpO
   return posting ? fetchOutcome(context, posting, sendVoid) : sendVoid(context.erp.connect(voidRecord.connection));
 }
 
+/** The transaction of `postings` must hold the posting's lock. */
+export async function confirmVoid(postings: PostingStore, voidRecord: Omit<VoidRecord, 'state'>, now: Date) {
+  await postings.putVoid({ ...voidRecord, state: 'confirmed' });
+  await postings.update(voidRecord, { state: 'voided', openAttemptCount: 0, updatedAt: now });
+}
+
 /** Claims the id in the ERP, or finds it posted. Safe to repeat after an interruption. */
 export async function completeVoid(context: Context, voidRecord: VoidRecord): Promise<void> {
   const outcome = await voidInErp(context, voidRecord);
@@ -32,8 +38,7 @@ export async function completeVoid(context: Context, voidRecord: VoidRecord): Pr
       await postings.putVoid({ ...voidRecord, state: 'tooLate', erpNumbers: outcome.erpNumbers });
       return;
     }
-    await postings.putVoid({ ...voidRecord, state: 'confirmed' });
-    await postings.update(voidRecord, { state: 'voided', openAttemptCount: 0, updatedAt: context.clock.now() });
+    await confirmVoid(postings, voidRecord, context.clock.now());
     context.log.info({ postingId: voidRecord.id, outcome: voidRecord.request.outcome }, 'posting voided');
   });
 }
@@ -44,6 +49,9 @@ export async function voidPosting(context: CallerContext, key: PostingKey, reque
   const voidRecord = await store.runTransaction(getPostingLockKey(key), async ({ postings }) => {
     const posting = await postings.get(key);
     const earlierVoid = await postings.getVoid(key);
+    if (earlierVoid?.state === 'pending') {
+      return { ...earlierVoid, connection: selectConnection(company, earlierVoid.request, posting) };
+    }
     if (earlierVoid || posting?.state === 'posted') return earlierVoid;
     if (!posting?.isStale) requireSupervisor(context);
 
