@@ -38,7 +38,7 @@ test('the look-up finds a bin, a lot, a pallet and an item name offline', async 
   await app.scanBarcodes('A-02');
   await expect(app.getByTestId('stock-row')).toHaveText([/50 PCS.*B-OTHER/]);
   await app.scanBarcodes('b-early');
-  await expect(app.getByTestId('stock-row')).toHaveText([/A-01.*2 PCS/]);
+  await expect(app.getByTestId('stock-row')).toHaveText([/2 PCS.*A-01/]);
   await app.scanBarcodes(buildLabel({ sscc: getSscc(900) }));
   await expect(app.getByTestId('stock-row')).toHaveText([/Oat bars.*40 PCS/]);
   await page.getByRole('searchbox').fill('granola');

@@ -7,6 +7,8 @@ const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 32 
 const WINDOW_HEIGHT_PER_ROW = 140;
 /** In viewport heights: the visible one, and two on either side. */
 const WINDOW_SIZE = 5;
+/** Small, so that a scan or a tap never waits long for off-screen rows to mount. */
+const ROWS_PER_BATCH = 3;
 
 interface CardListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'> {
   renderItem: (item: Item) => ReactElement;
@@ -21,7 +23,7 @@ export function CardList<Item>({ renderItem, ...listProps }: CardListProps<Item>
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
         initialNumToRender={visibleRowCount}
-        maxToRenderPerBatch={visibleRowCount}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
         windowSize={WINDOW_SIZE}
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => <View className="pb-2">{renderItem(item)}</View>}

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/card';
 import { Icon } from '../../components/icon';
@@ -7,6 +6,7 @@ import { StatusPill, type StatusLook } from '../../components/status-pill';
 import { Text } from '../../components/text';
 import { formatDate, joinFacts } from '../../lib/format';
 import type { DocumentSummary } from '../../lib/handheld/types/documents';
+import { i18n } from '../../lib/i18n';
 import { useToday } from '../../lib/use-today';
 import { ColleaguesPill } from './colleagues-pill';
 import { DocumentProgress } from './document-progress';
@@ -26,7 +26,6 @@ interface DocumentCardProps {
 }
 
 export const DocumentCard = memo(function DocumentCard({ document, showKind }: DocumentCardProps) {
-  const { t } = useTranslation();
   const status = document.needsAttention ? 'needsAttention' : document.status;
   return (
     <Card className="gap-1 p-4" onPress={() => openDocument(document.id)}>
@@ -34,10 +33,10 @@ export const DocumentCard = memo(function DocumentCard({ document, showKind }: D
         <Text variant="titleLarge" className="shrink">
           {document.number}
         </Text>
-        <StatusPill {...STATUS_STYLES[status]} label={t(`documents.status.${status}`)} />
+        <StatusPill {...STATUS_STYLES[status]} label={i18n.t(`documents.status.${status}`)} />
       </View>
       <Text variant="bodySmall" numberOfLines={2}>
-        {joinFacts(showKind && t(`flows.${document.kind}`), document.partnerName)}
+        {joinFacts(showKind && i18n.t(`flows.${document.kind}`), document.partnerName)}
       </Text>
       {document.dueDate && <DueDate dueDate={document.dueDate} />}
       <ColleaguesPill documentId={document.id} />
@@ -47,7 +46,6 @@ export const DocumentCard = memo(function DocumentCard({ document, showKind }: D
 });
 
 function DueDate({ dueDate }: { dueDate: string }) {
-  const { t } = useTranslation();
   const today = useToday();
   const isOverdue = dueDate < today;
   const upcomingKey = dueDate === today ? 'documents.dueToday' : 'documents.dueOn';
@@ -59,7 +57,7 @@ function DueDate({ dueDate }: { dueDate: string }) {
         color={isOverdue ? 'on-error-container' : 'on-surface-variant'}
       />
       <Text variant="caption" tone={isOverdue ? 'bad' : 'quiet'} className="flex-1">
-        {t(isOverdue ? 'documents.overdue' : upcomingKey, { date: formatDate(dueDate) })}
+        {i18n.t(isOverdue ? 'documents.overdue' : upcomingKey, { date: formatDate(dueDate) })}
       </Text>
     </View>
   );

@@ -1,36 +1,25 @@
 import { documentKindSchema, type DocumentKind } from '@dockbeam/core/model/document';
-import { normaliseCode } from '@dockbeam/core/model/fields';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BlankSlate, Waiting } from '../../components/blank-slate';
 import { Button } from '../../components/button';
 import { CameraButton } from '../../components/camera-button';
-import { CardList } from '../../components/card-list';
 import { ConnectionStrip } from '../../components/connection-strip';
 import { FilterPills } from '../../components/filter-pills';
 import { IconButton } from '../../components/icon-button';
-import { Loaded } from '../../components/loaded';
 import { Notice } from '../../components/notice';
 import { Page, PageHeader } from '../../components/page';
 import { SearchField } from '../../components/search-field';
-import type { DocumentSummary } from '../../lib/handheld/types/documents';
 import { useHandheld } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';
-import { filterByText } from '../../lib/text-search';
-import { useAction } from '../../lib/use-action';
 import { useDocumentPolling } from '../../lib/use-document-polling';
-import { useQuery } from '../../lib/use-query';
 import { useToday } from '../../lib/use-today';
 import { NotFoundScreen } from '../shell/not-found-screen';
-import { DocumentCard } from './document-card';
-import { DOCUMENT_FILTERS, matchesFilter, type DocumentFilter } from './document-filters';
+import { DOCUMENT_FILTERS, findSearchMatch, type DocumentFilter } from './document-filters';
+import { DocumentResults } from './document-results';
 import { openDocument } from './open-document';
 import { useDocumentListScans } from './use-document-list-scans';
-import { useLoadState } from './use-load-state';
-
-const getSearchText = (document: DocumentSummary) => `${document.number} ${document.partnerName}`;
 
 export function DocumentListScreen() {
   const { data: kind } = documentKindSchema.safeParse(useLocalSearchParams().kind);
@@ -39,49 +28,42 @@ export function DocumentListScreen() {
 
 function DocumentList({ kind }: { kind: DocumentKind }) {
   const { t } = useTranslation();
+  const { documents } = useHandheld();
   const today = useToday();
   const locationCode = useStatus((status) => status.locationCode);
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
   const [filter, setFilter] = useState<DocumentFilter>('all');
   const { itemFilter, scanError, clearScanResult } = useDocumentListScans(kind);
-  const documentsQuery = useQuery(
-    useCallback((handheld) => handheld.documents.listByKind(kind), [kind]),
-    'documents',
+  const criteria = useMemo(
+    () => ({ filter, searchText, documentIds: itemFilter?.documentIds, today }),
+    [filter, searchText, itemFilter, today],
   );
-  const refreshAction = useAction(useHandheld().documents.refreshDocuments);
+  const deferredCriteria = useDeferredValue(criteria);
+  const [isRefreshing, setIsRefreshing] = useState(false);
   useDocumentPolling();
 
-  const filteredDocuments = useMemo(
-    () =>
-      (documentsQuery.data ?? []).filter(
-        (document) => matchesFilter(document, filter, today) && (itemFilter?.documentIds.has(document.id) ?? true),
-      ),
-    [documentsQuery.data, filter, today, itemFilter],
-  );
-  const visibleDocuments = useMemo(
-    () => filterByText(filteredDocuments, deferredSearchText, getSearchText),
-    [filteredDocuments, deferredSearchText],
-  );
+  const refreshDocuments = useCallback(async () => {
+    setIsRefreshing(true);
+    await documents.refreshDocuments();
+    setIsRefreshing(false);
+  }, [documents]);
 
-  function openSearchMatch() {
-    if (searchText.trim() === '') return;
-    const matches = filterByText(filteredDocuments, searchText, getSearchText);
-    const match =
-      matches.length === 1 ? matches[0] : matches.find(({ number }) => number === normaliseCode(searchText));
-    if (match) openDocument(match.id);
-  }
-
-  function resetFilters() {
+  const resetCriteria = useCallback(() => {
     setSearchText('');
     setFilter('all');
     clearScanResult();
+  }, [clearScanResult]);
+
+  async function openSearchMatch() {
+    // The list reports a failed query.
+    const match = findSearchMatch(await documents.listByKind(kind).catch(() => []), criteria);
+    if (match) openDocument(match.id);
   }
 
   return (
     <Page>
       <PageHeader title={t(`flows.${kind}`)} subtitle={locationCode}>
-        <IconButton large look="bare" icon="refresh" label={t('common.refresh')} onPress={refreshAction.run} />
+        <IconButton large look="bare" icon="refresh" label={t('common.refresh')} onPress={refreshDocuments} />
       </PageHeader>
       <ConnectionStrip className="mb-1" />
       <View className="w-full max-w-column self-center">
@@ -115,46 +97,13 @@ function DocumentList({ kind }: { kind: DocumentKind }) {
           )}
         </View>
       </View>
-      <Loaded query={documentsQuery}>
-        {(documents) => (
-          <CardList
-            data={visibleDocuments}
-            keyExtractor={(document) => document.id}
-            renderItem={(document) => <DocumentCard document={document} />}
-            refreshing={refreshAction.busy}
-            onRefresh={refreshAction.run}
-            ListEmptyComponent={
-              documents.length === 0 ? (
-                <NoDocuments isRefreshing={refreshAction.busy} onRefresh={refreshAction.run} />
-              ) : (
-                <BlankSlate
-                  icon="magnify"
-                  title={t('documents.noMatch.title')}
-                  sentence={t('documents.noMatch.sentence')}
-                  action={{ label: t('documents.showAll'), onPress: resetFilters }}
-                />
-              )
-            }
-          />
-        )}
-      </Loaded>
+      <DocumentResults
+        kind={kind}
+        criteria={deferredCriteria}
+        isRefreshing={isRefreshing}
+        onRefresh={refreshDocuments}
+        onResetCriteria={resetCriteria}
+      />
     </Page>
-  );
-}
-
-function NoDocuments({ isRefreshing, onRefresh }: { isRefreshing: boolean; onRefresh: () => void }) {
-  const { t } = useTranslation();
-  const loadState = useLoadState();
-  if (loadState === 'loading') return <Waiting />;
-
-  const hasData = loadState === 'loaded';
-  const textKey = hasData ? 'documents.empty' : 'documents.notLoaded';
-  return (
-    <BlankSlate
-      icon={hasData ? 'check-all' : 'cloud-off-outline'}
-      title={t(`${textKey}.title`)}
-      sentence={t(`${textKey}.sentence`)}
-      action={{ label: t('common.refresh'), onPress: onRefresh, busy: isRefreshing }}
-    />
   );
 }

@@ -1,5 +1,5 @@
 import type { DocumentKind } from '@dockbeam/core/model/document';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHandheld } from '../../lib/runtime';
 import type { Scan, Tone } from '../../lib/scan-input/scan';
@@ -19,6 +19,7 @@ export function useDocumentListScans(kind: DocumentKind) {
   const handheld = useHandheld();
   const { closeCamera } = useScanner();
   const [result, setResult] = useState<ScanResult>({});
+  const clearScanResult = useCallback(() => setResult({}), []);
 
   async function handleScan({ barcode }: Scan): Promise<Tone> {
     const numberMatches = await handheld.documents.findByNumber(barcode.text);
@@ -47,5 +48,5 @@ export function useDocumentListScans(kind: DocumentKind) {
   }
 
   useScans(handleScan, { instruction: t('documents.scanInstruction'), feedback: result.feedback });
-  return { itemFilter: result.itemFilter, scanError: result.feedback?.text, clearScanResult: () => setResult({}) };
+  return { itemFilter: result.itemFilter, scanError: result.feedback?.text, clearScanResult };
 }

@@ -1,10 +1,10 @@
 import { exceeds } from '@dockbeam/core/quantity';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusPill, type StatusLook } from '../../components/status-pill';
 import { Text } from '../../components/text';
 import { formatQuantity, joinFacts } from '../../lib/format';
+import { i18n } from '../../lib/i18n';
 import type { LineStatus, LineView } from '../../lib/work/types';
 import { describeTracking } from '../review/describe-tracking';
 
@@ -30,16 +30,18 @@ export function formatLineTotalWithUnit(lineView: Pick<LineView, 'doneQty' | 'li
 
 /** A line's item, status and total, as listed in the Lines sheet and in Review. */
 export const LineSummary = memo(function LineSummary({ lineView }: { lineView: LineView }) {
-  const { t } = useTranslation();
   const { line, index, doneQty, shortReason } = lineView;
   const status = lineView.status === 'complete' && exceeds(doneQty, line.expectedQty) ? 'over' : lineView.status;
-  const statusLabel = joinFacts(t(`steps.lineStatus.${status}`), shortReason && t(`steps.shortReasons.${shortReason}`));
+  const statusLabel = joinFacts(
+    i18n.t(`steps.lineStatus.${status}`),
+    shortReason && i18n.t(`steps.shortReasons.${shortReason}`),
+  );
   return (
     <View className="gap-1">
       <Text variant="title">{line.itemName}</Text>
       <Text variant="caption" tone="quiet">
         {joinFacts(
-          t('steps.lineNumber', { position: index + 1 }),
+          i18n.t('steps.lineNumber', { position: index + 1 }),
           line.itemNo,
           line.variantCode,
           describeTracking({ binCode: line.binCode }),
@@ -51,7 +53,7 @@ export const LineSummary = memo(function LineSummary({ lineView }: { lineView: L
       </View>
       {line.unsupported && (
         <Text variant="bodySmall" tone="quiet">
-          {t(`feedback.lineUnsupported.${line.unsupported}`)}
+          {i18n.t(`feedback.lineUnsupported.${line.unsupported}`)}
         </Text>
       )}
     </View>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Section } from '../../components/section';
@@ -15,16 +15,10 @@ import { useWorkSession } from './work-session-context';
 export function ManualEntrySheet({ onInput, onClose }: { onInput: WorkSession['submitInput']; onClose: () => void }) {
   const { t } = useTranslation();
   const session = useWorkSession();
-  const currentStep = useWorkView((view) => view.currentStep);
+  const step = useWorkView((view) => view.currentStep);
   const uom = useWorkView((view) => view.focus?.line.uom ?? '');
-  const [step] = useState(currentStep);
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
-
-  // A scan can complete the step while the sheet is open.
-  useEffect(() => {
-    if (currentStep !== step) onClose();
-  }, [currentStep, step, onClose]);
 
   async function submitValue(input: WorkInput) {
     await onInput(input);
