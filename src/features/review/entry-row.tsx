@@ -41,7 +41,7 @@ export function EntryRow({ entry, canPrint, onDelete }: EntryRowProps) {
     >
       <Card testID="review-entry" className="px-3 py-2">
         <EntryCells capture={capture} uom={line.uom} hideBin={capture.binCode === line.binCode}>
-          {canPrint && <PrintLabelButton entry={entry} />}
+          {canPrint && <PrintLabelButton iconOnly entry={entry} />}
           {canDelete && (
             <IconButton
               look="bare"

@@ -7,13 +7,17 @@ import { Icon, type IconName } from '../../components/icon';
 import { SnackbarAnchor } from '../../components/snackbar';
 import { Text } from '../../components/text';
 import { useStatus } from '../../lib/status-slice';
-import { shadows } from '../../theme/tokens';
+import { shadows, typeScale } from '../../theme/tokens';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tasks', icon: 'view-grid-outline', selectedIcon: 'view-grid' },
   { routeName: 'queue', labelKey: 'queue', icon: 'cloud-upload-outline', selectedIcon: 'cloud-upload' },
   { routeName: 'settings', labelKey: 'settings', icon: 'cog-outline', selectedIcon: 'cog' },
 ] as const;
+
+const [fontSize, lineHeight] = typeScale.caption;
+/** Three labels and the camera button share 320 dp, so the labels follow the text size only a little. */
+const LABEL_SIZE_PROPS = { style: { fontSize, lineHeight }, maxFontSizeMultiplier: 1.1 };
 
 export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -68,13 +72,13 @@ function TabButton({ label, icon, isSelected, badgeCount, onPress }: TabButtonPr
         <Icon name={icon} color={isSelected ? 'primary' : 'on-surface-variant'} />
         {badgeCount > 0 && (
           <View className="absolute -top-1 left-4 min-w-4 items-center rounded-full bg-on-error-container px-1">
-            <Text variant="caption" tone="inverse" numberOfLines={1}>
+            <Text variant="caption" tone="inverse" numberOfLines={1} {...LABEL_SIZE_PROPS}>
               {badgeCount}
             </Text>
           </View>
         )}
       </View>
-      <Text variant="caption" tone={isSelected ? 'info' : 'quiet'} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="caption" tone={isSelected ? 'info' : 'quiet'} numberOfLines={1} {...LABEL_SIZE_PROPS}>
         {label}
       </Text>
     </Pressable>

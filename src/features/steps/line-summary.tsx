@@ -28,6 +28,11 @@ export function formatLineTotalWithUnit(lineView: Pick<LineView, 'doneQty' | 'li
   return `${formatLineTotal(lineView)} ${lineView.line.uom}`;
 }
 
+/** The lots that the ERP has chosen for `line`, for example "Lot L1, L2". Empty if there are none. */
+export function describeAssignedLots(line: LineView['line']) {
+  return describeTracking({ lotNo: line.assignedLots.map(({ lotNo }) => lotNo).join(', ') });
+}
+
 /** A line's item, status and total, as listed in the Lines sheet and in Review. */
 export const LineSummary = memo(function LineSummary({ lineView }: { lineView: LineView }) {
   const { line, index, doneQty, shortReason } = lineView;
@@ -45,6 +50,7 @@ export const LineSummary = memo(function LineSummary({ lineView }: { lineView: L
           line.itemNo,
           line.variantCode,
           describeTracking({ binCode: line.binCode }),
+          describeAssignedLots(line),
         )}
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">

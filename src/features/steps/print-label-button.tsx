@@ -1,5 +1,6 @@
 import { isSscc } from '@dockbeam/core/barcode/keys';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/icon-button';
 import { useSnackbar } from '../../components/snackbar';
 import { useHandheld, useServices } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';
@@ -8,7 +9,7 @@ import { buildPalletLabel } from '../labels/pallet-label';
 import { ToolbarButton } from './toolbar-button';
 
 /** Prints the GS1 logistic label of an output entry. Renders nothing for an entry without an SSCC. */
-export function PrintLabelButton({ entry: { capture, line } }: { entry: EntryView }) {
+export function PrintLabelButton({ entry: { capture, line }, iconOnly }: { entry: EntryView; iconOnly?: boolean }) {
   const { t } = useTranslation();
   const handheld = useHandheld();
   const { paperwork } = useServices();
@@ -24,11 +25,10 @@ export function PrintLabelButton({ entry: { capture, line } }: { entry: EntryVie
     await paperwork.print(html, page);
   }
 
-  return (
-    <ToolbarButton
-      icon="printer"
-      label={t('steps.print')}
-      onPress={() => printLabel(palletId).catch(() => showSnackbar(t('steps.printFailed')))}
-    />
-  );
+  const buttonProps = {
+    icon: 'printer',
+    label: t('steps.print'),
+    onPress: () => printLabel(palletId).catch(() => showSnackbar(t('steps.printFailed'))),
+  } as const;
+  return iconOnly ? <IconButton look="bare" {...buttonProps} /> : <ToolbarButton {...buttonProps} />;
 }

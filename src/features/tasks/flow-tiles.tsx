@@ -15,12 +15,16 @@ const TILE_ROWS: DocumentKind[][] = [['receive', 'prodPick'], ['consumption', 'o
 
 /** Scaled with the text size, so that large text gets one column instead of a label broken mid-word. */
 const MIN_TILE_WIDTH = 136;
+/** The page's margins and the gap between two tiles. */
+const HORIZONTAL_SPACING = 44;
 
 const loadCounts = (handheld: Handheld) => handheld.documents.countByKind();
 
 export function FlowTiles({ isCompact }: { isCompact: boolean }) {
   const hasData = useLoadState() === 'loaded';
   const { data: counts } = useQuery(loadCounts, 'documents');
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleColumn = (width - HORIZONTAL_SPACING) / 2 < MIN_TILE_WIDTH * fontScale;
 
   return TILE_ROWS.map((kinds) => (
     <View key={kinds[0]} className={`flex-row flex-wrap ${isCompact ? 'gap-2' : 'gap-3'}`}>
@@ -30,7 +34,7 @@ export function FlowTiles({ isCompact }: { isCompact: boolean }) {
           kind={kind}
           openCount={hasData ? counts?.[kind] : undefined}
           isCompact={isCompact}
-          isFullWidth={kinds.length === 1}
+          isFullWidth={isSingleColumn || kinds.length === 1}
         />
       ))}
     </View>
@@ -47,11 +51,10 @@ interface FlowTileProps {
 
 const FlowTile = memo(function FlowTile({ kind, openCount, isCompact, isFullWidth }: FlowTileProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const name = t(`flows.${kind}`);
   const nameText = <Text variant={isCompact ? 'label' : 'title'}>{name}</Text>;
   return (
-    <View className="grow basis-[8.5rem]" style={{ minWidth: MIN_TILE_WIDTH * fontScale }}>
+    <View className={isFullWidth ? 'w-full' : 'grow basis-[8.5rem]'}>
       <Card
         label={openCount === undefined ? name : t('tasks.tileLabel', { name, openCount })}
         onPress={() => router.navigate({ pathname: '/flow/[kind]', params: { kind } })}
