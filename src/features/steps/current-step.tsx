@@ -1,10 +1,12 @@
 import { memo } from 'react';
-import type { WorkInput } from '../../lib/work/types';
+import type { WorkInput, WorkView } from '../../lib/work/types';
 import { KeypadPanel } from './keypad-panel';
 import { selectKeypadStep } from './keypad-step';
 import { LastEntry } from './last-entry';
+import { RetainedView } from './retained-view';
 import { ScanPanel } from './scan-panel';
-import { useWorkView } from './steps-slice';
+
+const selectExpectsScan = (view: WorkView) => selectKeypadStep(view) === null;
 
 interface CurrentStepProps {
   isCompact: boolean;
@@ -13,11 +15,12 @@ interface CurrentStepProps {
 }
 
 export const CurrentStep = memo(function CurrentStep({ isCompact, onInput, onManualEntry }: CurrentStepProps) {
-  const expectsScan = useWorkView((view) => selectKeypadStep(view) === null);
   return (
     <>
-      {expectsScan && <ScanPanel isCompact={isCompact} onInput={onInput} onManualEntry={onManualEntry} />}
-      {expectsScan && <LastEntry />}
+      <RetainedView selectIsVisible={selectExpectsScan} className={`grow ${isCompact ? 'gap-1' : 'gap-3'}`}>
+        <ScanPanel isCompact={isCompact} onInput={onInput} onManualEntry={onManualEntry} />
+        <LastEntry />
+      </RetainedView>
       <KeypadPanel isCompact={isCompact} onInput={onInput} />
     </>
   );

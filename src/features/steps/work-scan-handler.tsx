@@ -7,6 +7,7 @@ import type { WorkSession, WorkView } from '../../lib/work/types';
 import { describeTracking } from '../review/describe-tracking';
 import { describeFeedback, selectInstruction } from './describe-feedback';
 import { formatLineTotalWithUnit } from './line-summary';
+import { findStepValue } from './step-values';
 import { useWorkView } from './steps-slice';
 import { useWorkSession } from './work-session-context';
 
@@ -14,7 +15,7 @@ import { useWorkSession } from './work-session-context';
 function buildCameraPrompt(view: WorkView): ScanPrompt {
   const { focus, feedback } = view;
   if (!focus) return {};
-  const binCode = view.steps.find(({ step }) => step === 'bin')?.value ?? focus.line.binCode;
+  const binCode = findStepValue(view, 'bin') ?? focus.line.binCode;
   return {
     instruction: selectInstruction(view),
     detail: joinFacts(describeTracking({ binCode }), formatLineTotalWithUnit(focus), focus.line.itemName),

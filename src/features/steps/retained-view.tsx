@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Provider, useStore } from 'react-redux';
+import type { WorkView } from '../../lib/work/types';
+import { useWorkView } from './steps-slice';
+
+const HIDDEN_STYLE = { display: 'none' } as const;
+
+interface RetainedViewProps extends Omit<ViewProps, 'style'> {
+  selectIsVisible: (view: WorkView) => boolean;
+}
+
+/**
+ * A view that is hidden rather than unmounted, for parts that come and go with each step: mounting them again would
+ * take longer than the rest of the scan. While it is hidden, its descendants get no store notifications.
+ */
+export function RetainedView({ selectIsVisible, ...viewProps }: RetainedViewProps) {
+  const isVisible = useWorkView(selectIsVisible);
+  const store = useStore<{ steps: WorkView }>();
+  const gatedStore = useMemo(
+    () => ({
+      ...store,
+      subscribe: (listener: () => void) => store.subscribe(() => selectIsVisible(store.getState().steps) && listener()),
+    }),
+    [store, selectIsVisible],
+  );
+  return (
+    <Provider store={gatedStore}>
+      <View {...viewProps} style={isVisible ? undefined : HIDDEN_STYLE} />
+    </Provider>
+  );
+}
