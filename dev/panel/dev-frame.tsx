@@ -25,7 +25,7 @@ export function DevFrame({ children }: { children: ReactNode }) {
       {isWide && (
         <View className="max-w-[900px] flex-1 justify-center py-4">
           <View className="max-h-[860px] flex-1 overflow-hidden rounded-panel bg-background">
-            <Suspense fallback={<Waiting text="Building the dev panel…" />}>
+            <Suspense fallback={<Waiting />}>
               <DevPanel />
             </Suspense>
           </View>
