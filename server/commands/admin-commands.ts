@@ -1,5 +1,11 @@
 import { text as readText } from 'node:stream/consumers';
-import { emailSchema, erpConnectionSchema, newPasswordSchema, personNameSchema } from '@dockbeam/core/model/account';
+import {
+  companySettingsSchema,
+  emailSchema,
+  erpConnectionSchema,
+  newPasswordSchema,
+  personNameSchema,
+} from '@dockbeam/core/model/account';
 import { read as readFromTerminal } from 'read';
 import { z } from 'zod';
 import { hashPassword } from '../auth/passwords';
@@ -14,7 +20,7 @@ import { writeOffPostings } from './write-off-postings';
 type AdminCommand = (store: Store, options: Record<string, string | undefined>) => Promise<string>;
 
 function parseOption<Value>(name: string, schema: z.ZodType<Value>, text: string | undefined): Value {
-  if (text === undefined) throw new Error(`${name} is required.`);
+  if (!text?.trim()) throw new Error(`${name} is required.`);
   const result = schema.safeParse(text);
   if (!result.success) throw new Error(`${name}: ${result.error.issues[0]?.message}`);
   return result.data;
@@ -52,8 +58,15 @@ const runResetPassword: AdminCommand = async (store, options) => {
 };
 
 const runFinishRestore: AdminCommand = async (store, options) => {
-  const skippedSsccCount = parseOption('--skip-ssccs', z.coerce.number().int().min(0), options['skip-ssccs']);
-  await finishRestore(store, systemClock, skippedSsccCount);
+  const skippedSsccCount = parseOption(
+    '--skip-ssccs',
+    z.coerce.number('must be a number without separators').int().min(0),
+    options['skip-ssccs'],
+  );
+  const prefixText = options['gs1-prefix'];
+  const gs1Prefix =
+    prefixText === undefined ? null : parseOption('--gs1-prefix', companySettingsSchema.shape.gs1Prefix, prefixText);
+  await finishRestore(store, systemClock, skippedSsccCount, gs1Prefix);
   return `Ended all sessions and skipped ${skippedSsccCount} SSCCs per GS1 prefix. Handhelds will reload their documents.`;
 };
 

@@ -17,6 +17,12 @@ test('skips the SSCCs that were reserved after the backup', async () => {
   expect(ssccs).toEqual([makeSscc(gs1Prefix, 500)]);
 });
 
+test('skips the SSCCs of a prefix that the backup does not have', async () => {
+  const { store, clock } = await startTestServer();
+  await finishRestore(store, clock, 500, '9529999');
+  expect(await store.ssccs.incrementCounter('9529999', 1)).toBe(501);
+});
+
 test('makes handhelds replace all their records', async () => {
   const { store, clock, url, operator } = await startTestServer();
   const firstLoad = await operator.listDocuments();

@@ -55,6 +55,7 @@ export async function appendRecords(
   const firstVersion = getNextVersion(clock, snapshot.version);
   const uniqueUpdates = new Map(updates.map((update) => [formatRecordId(update), update]));
   const records = [...uniqueUpdates.values()].map((update, index) => ({ ...update, version: firstVersion + index }));
+  // If `put` fails, so does the first batch of `putRecords`, so no later batch can run after the rollback.
   await Promise.all([
     snapshots.put({ ...snapshot, version: firstVersion + records.length - 1 }),
     snapshots.putRecords(snapshot, records),
