@@ -1,4 +1,5 @@
 import { text as readText } from 'node:stream/consumers';
+import { LIMITS } from '@dockbeam/core/limits';
 import {
   companySettingsSchema,
   emailSchema,
@@ -19,12 +20,21 @@ import { writeOffPostings } from './write-off-postings';
 /** Resolves to the message to print. */
 type AdminCommand = (store: Store, options: Record<string, string | undefined>) => Promise<string>;
 
-function parseOption<Value>(name: string, schema: z.ZodType<Value>, text: string | undefined): Value {
-  if (!text?.trim()) throw new Error(`${name} is required.`);
+/** Digits only, so that "10.000" is not read as 10. */
+const countSchema = z
+  .string()
+  .regex(/^\d{1,12}$/)
+  .transform(Number);
+
+function parseValue<Value>(label: string, text: string | undefined, schema: z.ZodType<Value>, expected: string): Value {
+  if (!text?.trim()) throw new Error(`${label} is required.`);
   const result = schema.safeParse(text);
-  if (!result.success) throw new Error(`${name}: ${result.error.issues[0]?.message}`);
+  if (!result.success) throw new Error(`${label} must be ${expected}.`);
   return result.data;
 }
+
+const parseEmail = (text?: string) => parseValue('--email', text, emailSchema, 'an e-mail address');
+const parseName = (label: string, text?: string) => parseValue(label, text, personNameSchema, 'at most 100 characters');
 
 async function promptForPassword(): Promise<string> {
   const password = await readFromTerminal({ prompt: 'Password:', silent: true, replace: '*' });
@@ -38,19 +48,20 @@ async function readPassword(): Promise<string> {
   const password = process.stdin.isTTY
     ? await promptForPassword()
     : (await readText(process.stdin)).replace(/\r?\n$/, '');
-  return parseOption('Password', newPasswordSchema, password);
+  const { min, max } = LIMITS.passwordLength;
+  return parseValue('The password', password, newPasswordSchema, `${min} to ${max} characters long`);
 }
 
 const runCreateCompany: AdminCommand = async (store, options) => {
-  const companyName = parseOption('--company', personNameSchema, options.company);
-  const email = parseOption('--email', emailSchema, options.email);
-  const name = parseOption('--name', personNameSchema, options.name);
+  const companyName = parseName('--company', options.company);
+  const email = parseEmail(options.email);
+  const name = parseName('--name', options.name);
   await createCompany(store, companyName, { email, name, password: await readPassword() });
   return `Created ${companyName}. Sign in to the app as ${email} to connect it to Business Central.`;
 };
 
 const runResetPassword: AdminCommand = async (store, options) => {
-  const email = parseOption('--email', emailSchema, options.email);
+  const email = parseEmail(options.email);
   const user = await store.users.findByEmail(email);
   if (!user) throw new Error(`No user has the address ${email}.`);
   await updateUser(store, user.companyId, user.id, { passwordHash: await hashPassword(await readPassword()) });
@@ -58,14 +69,17 @@ const runResetPassword: AdminCommand = async (store, options) => {
 };
 
 const runFinishRestore: AdminCommand = async (store, options) => {
-  const skippedSsccCount = parseOption(
+  const skippedSsccCount = parseValue(
     '--skip-ssccs',
-    z.coerce.number('must be a number without separators').int().min(0),
     options['skip-ssccs'],
+    countSchema,
+    'a number without separators',
   );
   const prefixText = options['gs1-prefix'];
   const gs1Prefix =
-    prefixText === undefined ? null : parseOption('--gs1-prefix', companySettingsSchema.shape.gs1Prefix, prefixText);
+    prefixText === undefined
+      ? null
+      : parseValue('--gs1-prefix', prefixText, companySettingsSchema.shape.gs1Prefix, '4 to 12 digits');
   await finishRestore(store, systemClock, skippedSsccCount, gs1Prefix);
   return `Ended all sessions and skipped ${skippedSsccCount} SSCCs per GS1 prefix. Handhelds will reload their documents.`;
 };
@@ -86,8 +100,13 @@ const ENTRY_COLUMNS = [
 ] as const;
 
 const runWriteOffPostings: AdminCommand = async (store, options) => {
-  const environment = parseOption('--environment', erpConnectionSchema.shape.environment, options.environment);
-  const userName = parseOption('--name', personNameSchema, options.name);
+  const environment = parseValue(
+    '--environment',
+    options.environment,
+    erpConnectionSchema.shape.environment,
+    'the name of a Business Central environment',
+  );
+  const userName = parseName('--name', options.name);
   const entries = await writeOffPostings(store, systemClock, { environment, userName });
   if (entries.length === 0) return `No posting of a former connection to ${environment} has an unknown outcome.`;
   console.table(entries, ENTRY_COLUMNS);
