@@ -3,7 +3,7 @@ const GTIN_SHAPE = /^(\d{8}|\d{12,14})$/;
 const SSCC_SHAPE = /^\d{18}$/;
 
 /** GS1's mod-10 digit for a key that does not have it yet. */
-export function checkDigit(digits: string): string {
+function checkDigit(digits: string): string {
   let total = 0;
   for (let index = digits.length - 1, weight = 3; index >= 0; index--, weight = 4 - weight) {
     total += (digits.charCodeAt(index) - ZERO) * weight;

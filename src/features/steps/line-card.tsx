@@ -6,7 +6,7 @@ import { joinFacts } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 import type { WorkView } from '../../lib/work/types';
 import { describeTracking } from '../review/describe-tracking';
-import { formatLineTotal } from './line-summary';
+import { describeAssignedLots, formatLineTotal } from './line-summary';
 import { useWorkView } from './steps-slice';
 import { ViewText } from './view-text';
 
@@ -26,6 +26,7 @@ function selectLineDetails({ focus, lineCount }: WorkView) {
   return joinFacts(
     itemNo,
     variantCode,
+    describeAssignedLots(focus.line),
     toBinCode && i18n.t('steps.toBin', { binCode: toBinCode }),
     i18n.t('steps.linePosition', { position: focus.index + 1, lineCount }),
   );
