@@ -81,7 +81,11 @@ export async function connectSupervisor(serverUrl: string) {
       const { documents } = await api.callRoute('documents', { query: { kind, fresh: 'true' } });
       const document = documents.find(({ value }) => value)!.value!;
       const payload = buildPayload(document, entries, author, new Date(`${date}T12:00`));
-      if (shortReason) payload.shorts = [{ lineId: document.lines[0]!.id, reason: shortReason, userId: author.userId }];
+      if (shortReason) {
+        const line = document.lines[0]!;
+        payload.lines = [line];
+        payload.shorts = [{ lineId: line.id, reason: shortReason, userId: author.userId }];
+      }
       const postingId = randomUUID();
       const signed = kind === 'ship' ? await api.callRoute('approve', { body: { postingId, payload } }) : null;
       await api.callRoute('post', {
