@@ -140,6 +140,15 @@ describe('the dev routes', () => {
     expect((await postReceipt()).state).toBe('posted');
   });
 
+  test.each([
+    ['halveQuantities', ['5']],
+    ['close', []],
+  ])('apply the change %s to an ERP document', async (change, expectedQuantities) => {
+    const { callDevRoute, erp } = await startSignedIn();
+    await callDevRoute('erp/change-document', { documentId: erp.company.getDocumentId('receive', 'PO-1'), change });
+    expect(erp.company.listDocuments().map(({ lines }) => lines[0].expectedQty)).toEqual(expectedQuantities);
+  });
+
   test('reset to a company with no connection', async () => {
     const stack = await startSignedIn();
     await stack.postReceipt();
