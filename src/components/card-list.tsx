@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View, type FlatListProps } from 'react-native';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 32 };
@@ -12,14 +12,24 @@ const ROWS_PER_BATCH = 3;
 
 interface CardListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'> {
   renderItem: (item: Item) => ReactElement;
+  /** The search or filter that produced `data`. The list scrolls to its top when this changes. */
+  criteria?: unknown;
 }
 
 /** A virtualised list with the page's margins and maximum width. The first render mounts only the visible rows. */
-export function CardList<Item>({ renderItem, ...listProps }: CardListProps<Item>) {
+export function CardList<Item>({ renderItem, criteria, ...listProps }: CardListProps<Item>) {
   const visibleRowCount = Math.round(useWindowDimensions().height / WINDOW_HEIGHT_PER_ROW);
+  const listRef = useRef<FlatList<Item>>(null);
+  const previousCriteria = useRef(criteria);
+  useEffect(() => {
+    if (previousCriteria.current !== criteria) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    previousCriteria.current = criteria;
+  }, [criteria]);
+
   return (
     <View className="w-full max-w-column flex-1 self-center">
       <FlatList
+        ref={listRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
         initialNumToRender={visibleRowCount}

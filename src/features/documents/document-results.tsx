@@ -35,6 +35,7 @@ export const DocumentResults = memo(function DocumentResults(props: DocumentResu
       {(documents) => (
         <CardList
           data={matches}
+          criteria={criteria}
           keyExtractor={(document) => document.id}
           renderItem={(document) => <DocumentCard document={document} />}
           refreshing={isRefreshing}

@@ -59,8 +59,7 @@ export function LookupScreen() {
 
   function renderContent() {
     if (deferredTypedCode !== '') return <SearchResults text={deferredTypedCode} onSelectItem={showCodeAction.run} />;
-    // The key resets the scroll position for each new barcode.
-    if (lookup) return <LookupList key={lookup.barcode.raw} {...lookup} onSelectItem={showCodeAction.run} />;
+    if (lookup) return <LookupList {...lookup} onSelectItem={showCodeAction.run} />;
     return (
       <PageBody>
         <BlankSlate
@@ -118,6 +117,7 @@ function LookupList({ barcode, items, onSelectItem }: Lookup & ItemSelectionProp
   return (
     <CardList
       data={items}
+      criteria={barcode.raw}
       renderItem={(item) => <LookupListRow item={item} onSelectItem={onSelectItem} />}
       ListEmptyComponent={
         <BlankSlate

@@ -64,6 +64,7 @@ export function LinesSheet({ onInput, onClose }: { onInput: (input: WorkInput) =
       </View>
       <CardList
         data={matchingLines}
+        criteria={deferredSearchText}
         keyExtractor={({ line }) => line.id}
         renderItem={renderLine}
         ListEmptyComponent={<Notice signal="quiet" text={t('documents.noMatch.title')} />}
