@@ -13,7 +13,7 @@ export function openNodeSql(filePath?: string): NodeSql {
   const database = new sqlite.Database(filePath);
   return {
     exec: async (script) => setImmediate(database.exec(script)),
-    run: async (statement, params) => void (await setImmediate(database.run(statement, params))),
+    run: async (statement, params) => setImmediate(database.run(statement, params)),
     all: async <Row>(statement: string, params: SqlValue[]) => setImmediate(database.all(statement, params) as Row[]),
     recoverFromCrash() {
       if (database.inTransaction) database.exec('ROLLBACK');

@@ -14,7 +14,7 @@ export async function openSqlite(): Promise<SqlDriver> {
   async function runStatement(sql: string, params: SqlValue[]) {
     const statement = preparedStatements.get(sql) ?? (await database.prepareAsync(sql));
     preparedStatements.set(sql, statement);
-    await statement.executeAsync(params);
+    return statement.executeAsync(params);
   }
 
   return {

@@ -1,7 +1,7 @@
 import { makeSscc } from '@dockbeam/core/barcode/keys';
 import { describe, expect, test } from 'vitest';
 import { OPERATOR, SUPERVISOR } from '../../../../dev/sample/accounts';
-import { neverRespond, respondWithError } from '../test/test-device';
+import { neverRespond, respondWithError, TODAY } from '../test/test-device';
 import {
   captureAndPost,
   FIRST_LINE,
@@ -125,6 +125,21 @@ describe('a document with only shorts', () => {
     await device.setAirplaneMode(true);
     await postDocument(device, documentId);
     expect(await listRows(device)).toMatchObject([{ state: 'queued', entryCount: 0 }]);
+  });
+
+  test("reaches the supervisor's activity report, even while the ERP is unavailable", async () => {
+    const { device, documentId, addDevice, controls } = await startWithShort();
+    const { handheld } = await addDevice(SUPERVISOR);
+    controls.setErpSwitches({ unavailable: true });
+    await postDocument(device, documentId);
+    const { shorts } = await handheld.callApi('activity', { query: { from: TODAY, to: TODAY } });
+    expect(shorts).toMatchObject([{ documentNumber: 'PO-1', itemNo: 'A', missingQty: '10', reason: 'notFound' }]);
+  });
+
+  test('is open again after the report', async () => {
+    const { device, documentId } = await startWithShort();
+    await postDocument(device, documentId);
+    expect(await readWork(device, documentId)).toMatchObject({ readOnly: false, shorts: [] });
   });
 
   test('has nothing to post once the ERP has closed it', async () => {

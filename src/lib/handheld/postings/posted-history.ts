@@ -29,10 +29,10 @@ export class PostedHistory {
     private readonly clock: Clock,
   ) {}
 
-  insertPosted(connection: Connection, posting: Posting, { postedAt, erpNumbers }: PostedResult): Promise<void> {
+  async insertPosted(connection: Connection, posting: Posting, { postedAt, erpNumbers }: PostedResult): Promise<void> {
     const { id, scope, payload } = posting;
     const summary: PostedSummary = { ...summarizePosting(posting), postedAt, erpNumbers };
-    return connection.run(
+    await connection.run(
       'REPLACE INTO posted_history (company, id, stored_at, summary, payload) VALUES (?, ?, ?, ?, ?)',
       [
         getCompanyKey(scope.serverUrl, scope.companyId),

@@ -4,7 +4,7 @@ export type SqlValue = string | number | null;
 export interface SqlDriver {
   /** Runs any number of statements that take no parameters. */
   exec(script: string): Promise<void>;
-  /** `statement` must return no rows: it is stepped only once. */
-  run(statement: string, params: SqlValue[]): Promise<void>;
+  /** `statement` must return no rows: it is stepped only once. `changes` is the number of rows that it wrote. */
+  run(statement: string, params: SqlValue[]): Promise<{ changes: number }>;
   all<Row>(statement: string, params: SqlValue[]): Promise<Row[]>;
 }

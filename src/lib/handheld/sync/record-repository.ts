@@ -1,5 +1,6 @@
 import type { Changes, RecordType, Versioned } from '@dockbeam/core/model/changes';
 import type { WorkDocument } from '@dockbeam/core/model/document';
+import { toCompositeKey } from '@dockbeam/core/multi-map';
 import type { Events } from '../events';
 import type { Connection, Database, Priority } from '../storage/database';
 import { createScope, getDocumentKey, type Scope } from '../storage/scope';
@@ -25,8 +26,18 @@ const UPSERT_NEWER_RECORDS = `
   INSERT INTO records (scope, type, key, version, summary, value)
   SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?) WHERE value ->> 2 >= ?
   ON CONFLICT DO UPDATE SET version = excluded.version, summary = excluded.summary, value = excluded.value
-  WHERE excluded.version > records.version
-  RETURNING type, key`;
+  WHERE excluded.version > records.version`;
+
+const SELECT_KEYS_OF_SAME_VERSION = `
+  SELECT records.type, records.key FROM json_each(?) AS slice CROSS JOIN records
+  WHERE (scope, records.type, records.key, version) = (?, slice.value ->> 0, slice.value ->> 1, slice.value ->> 2)`;
+
+/** The records of `slice` whose version is the stored one. */
+async function filterStoredRecords(connection: Connection, scope: Scope, { records, json }: RecordSlice) {
+  const rows = await connection.all<RecordKey>(SELECT_KEYS_OF_SAME_VERSION, [json, scope.key]);
+  const storedKeys = new Set(rows.map(({ type, key }) => toCompositeKey(type, key)));
+  return records.filter(({ record }) => storedKeys.has(toCompositeKey(record.type, record.key)));
+}
 
 /** A response names its own connection and location, which differ from the request's after a change on the server. */
 const getScopeOfChanges = (requestScope: Scope, { connectionId, locationCode }: Changes) =>
@@ -128,23 +139,25 @@ export class RecordRepository {
     await this.updateSyncState(scope, { floor });
   }
 
-  private async writeSlice(connection: Connection, scope: Scope, { records, jsonRows }: RecordSlice): Promise<number> {
-    const params = [scope.key, `[${jsonRows.join(',')}]`, this.getSyncState(scope).floor];
-    const writtenRows = await connection.all<RecordKey>(UPSERT_NEWER_RECORDS, params);
-    const writtenKeys = new Set(writtenRows.map(({ type, key }) => `${type}:${key}`));
+  private async writeSlice(connection: Connection, scope: Scope, slice: RecordSlice): Promise<number> {
+    // Not RETURNING: reading rows takes five native calls instead of one, and a scan waits for all of them.
+    const params = [scope.key, slice.json, this.getSyncState(scope).floor];
+    const { changes: writtenCount } = await connection.run(UPSERT_NEWER_RECORDS, params);
+    if (writtenCount === 0) return 0;
+    const records =
+      writtenCount === slice.records.length ? slice.records : await filterStoredRecords(connection, scope, slice);
     connection.afterCommit(() => {
-      for (const { record, listing } of records) {
-        if (writtenKeys.has(`${record.type}:${record.key}`)) this.applyRecord(scope, record, listing);
-      }
+      for (const { record, listing } of records) this.applyRecord(scope, record, listing);
     });
-    return writtenRows.length;
+    return writtenCount;
   }
 
   private applyRecord(scope: Scope, record: TypedRecord, listing: DocumentListing | null): void {
     if (this.locationCache?.scope.key === scope.key) this.locationCache.applyRecord(record, listing);
     if (record.type !== 'documents') return;
     const documentKey = getDocumentKey(scope, record.key);
-    if (!this.loadedDocuments.has(documentKey)) return;
+    const loadedDocument = this.loadedDocuments.get(documentKey);
+    if (!loadedDocument || (record.value && record.version === loadedDocument.version)) return;
     this.loadedDocuments.set(documentKey, record);
     // A closed line turns its entries into unposted work, which the queue lists.
     this.events.emit(documentKey, 'queue');

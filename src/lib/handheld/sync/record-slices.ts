@@ -15,8 +15,8 @@ export type TypedRecord = { [Type in RecordType]: { type: Type } & Changes[Type]
 
 export interface RecordSlice {
   records: { record: TypedRecord; listing: DocumentListing | null }[];
-  /** One JSON array per record: type, key, version, listing, value. */
-  jsonRows: string[];
+  /** An array with one row per record: type, key, version, listing, value. */
+  json: string;
 }
 
 const createListing = ({ id, kind, number, partnerName, dueDate, lines }: WorkDocument): DocumentListing => ({
@@ -31,22 +31,23 @@ const createListing = ({ id, kind, number, partnerName, dueDate, lines }: WorkDo
 
 /** Lazy, so that serialising a slice happens between two writes and not all at once. */
 export function* splitIntoSlices(changes: Changes): Generator<RecordSlice> {
-  let slice: RecordSlice = { records: [], jsonRows: [] };
+  const records: RecordSlice['records'] = [];
+  const jsonRows: string[] = [];
   let jsonLength = 0;
+  const takeSlice = () => ({ records: records.splice(0), json: `[${jsonRows.splice(0).join(',')}]` });
   for (const type of RECORD_TYPES) {
     for (const { key, version, value } of changes[type]) {
       const record = { type, key, version, value } as TypedRecord;
       const document = record.type === 'documents' ? record.value : null;
       const listing = document && createListing(document);
       const jsonRow = JSON.stringify([type, key, version, listing, document ? packDocument(document) : value]);
-      slice.records.push({ record, listing });
-      slice.jsonRows.push(jsonRow);
+      records.push({ record, listing });
+      jsonRows.push(jsonRow);
       jsonLength += jsonRow.length;
       if (jsonLength < SLICE_JSON_LENGTH) continue;
-      yield slice;
-      slice = { records: [], jsonRows: [] };
+      yield takeSlice();
       jsonLength = 0;
     }
   }
-  if (slice.records.length > 0) yield slice;
+  if (records.length > 0) yield takeSlice();
 }

@@ -109,6 +109,19 @@ describe('delta sync', () => {
     expect(await readWork(device, documentId)).toBeNull();
   });
 
+  test('a refresh response that is only partly outdated applies its newer records', async () => {
+    const { device, company, getId } = await startWarehouse();
+    company.changeLine(getId('PO-2'), FIRST_LINE, { qty: 12 });
+    company.closeDocument(getId('PO-1'));
+    const releaseRefresh = device.holdNextResponse('documents');
+    void device.handheld.documents.refreshDocuments();
+    await device.waitUntilIdle();
+    company.changeLine(getId('PO-2'), FIRST_LINE, { qty: 10 });
+    await captureAndPost(device, getId('PO-2'), { qty: '10' });
+    await releaseRefresh();
+    expect(await listNumbers(device)).toEqual([]);
+  });
+
   test('a document whose tombstone the server has deleted is dropped below the floor', async () => {
     const { device, company, getId, addDevice, store } = await startWarehouse();
     company.closeDocument(getId('PO-2'));
