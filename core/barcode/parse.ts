@@ -33,7 +33,7 @@ const SYMBOLOGY_BY_LETTER = new Map<string, Symbology>([
 ]);
 
 /** Separates a scan from what the scanner adds: an AIM prefix such as `]C1` before it, and Enter or Tab after it. */
-export function unwrapScan(raw: string): { aimPrefix: string; text: string } {
+function unwrapScan(raw: string): { aimPrefix: string; text: string } {
   let end = raw.length;
   while (end > 0 && '\r\n\t'.includes(raw.charAt(end - 1))) end--;
   const start = AIM_PREFIX.test(raw) ? 3 : 0;
