@@ -89,7 +89,13 @@ function MoreOptionsButton({ onPress }: { onPress: () => void }) {
       onPress={onPress}
       className="absolute bottom-0 right-0 top-0 w-12 items-end justify-center active:opacity-70"
     >
-      <LinearGradient colors={gradients.edgeFade} start={[0, 0]} end={[0.55, 0]} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={gradients.edgeFade}
+        locations={[0, 0.5]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={StyleSheet.absoluteFill}
+      />
       <Icon name="chevron-right" size={28} />
     </Pressable>
   );

@@ -33,6 +33,7 @@ export function QueueCard({ row, onOpenSheet }: QueueCardProps) {
   const { t } = useTranslation();
   const queueAction = useQueueAction(row, onOpenSheet);
   const hasEntries = row.entryCount > 0;
+  const stateLabel = !hasEntries && row.state === 'posted' ? t('queue.reported') : t(`queue.states.${row.state}`);
 
   return (
     <Card testID="queue-row" className="gap-2 p-3">
@@ -53,7 +54,7 @@ export function QueueCard({ row, onOpenSheet }: QueueCardProps) {
         )}
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
-        <StatusPill {...STATE_STYLES[row.state]} label={t(`queue.states.${row.state}`)} />
+        <StatusPill {...STATE_STYLES[row.state]} label={stateLabel} />
         {row.otherDevice && <StatusPill signal="quiet" icon="cellphone" label={t('queue.otherDevice')} />}
         {row.erpNumbers.length > 0 && (
           <Text variant="label" className="shrink">

@@ -42,8 +42,11 @@ export function PasswordScreen() {
 
   return (
     <Page>
-      <PageHeader title={t('session.password.title')} subtitle={email} />
+      <PageHeader title={t('session.password.title')} />
       <PageBody>
+        <Text variant="label" className="px-1">
+          {email}
+        </Text>
         <TextField
           password
           label={t('session.password.current')}

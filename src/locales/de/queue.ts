@@ -24,6 +24,7 @@ export const queue: Translation['queue'] = {
   erpNumbers: 'ERP-Nr. {{numbers}}',
   showEntries: 'Einträge anzeigen',
   shortageReport: 'Fehlmengenmeldung',
+  reported: 'Gemeldet',
   entriesTitle: 'Einträge zu {{number}}',
   askSupervisor: {
     failed: 'Die Einträge bleiben erhalten. Die Lagerleitung kann die Buchung wiederholen, ändern oder verwerfen.',

@@ -22,6 +22,7 @@ export const queue = {
   erpNumbers: 'ERP no. {{numbers}}',
   showEntries: 'Show entries',
   shortageReport: 'Shortage report',
+  reported: 'Reported',
   entriesTitle: 'Entries of {{number}}',
   askSupervisor: {
     failed: 'The entries are kept. A supervisor can retry, edit or discard this posting.',

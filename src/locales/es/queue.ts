@@ -24,6 +24,7 @@ export const queue: Translation['queue'] = {
   erpNumbers: 'N.º ERP {{numbers}}',
   showEntries: 'Ver lecturas',
   shortageReport: 'Aviso de faltas',
+  reported: 'Avisado',
   entriesTitle: 'Lecturas de {{number}}',
   askSupervisor: {
     failed: 'Las lecturas se conservan. Un supervisor puede reintentar, editar o descartar este registro.',

@@ -24,7 +24,7 @@ export const staff: Translation['staff'] = {
     operator: 'Recibe, hace picking, anota la producción y envía',
     supervisor: 'También gestiona ajustes, personal y registros con error',
   },
-  location: { title: 'Almacén', none: 'El predeterminado', noneDescription: 'Puede cambiar de almacén en el terminal' },
+  location: { title: 'Almacén', none: 'El de la empresa', noneDescription: 'Puede cambiar de almacén en el terminal' },
   password: {
     title: 'Nueva contraseña',
     description: 'En caso de olvido',

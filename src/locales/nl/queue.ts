@@ -24,6 +24,7 @@ export const queue: Translation['queue'] = {
   erpNumbers: 'ERP-nr. {{numbers}}',
   showEntries: 'Registraties tonen',
   shortageReport: 'Mancomelding',
+  reported: 'Gemeld',
   entriesTitle: 'Registraties van {{number}}',
   askSupervisor: {
     failed: 'De registraties blijven bewaard. Een teamleider kan de boeking opnieuw proberen, wijzigen of verwerpen.',

@@ -26,7 +26,7 @@ export const staff: Translation['staff'] = {
   },
   location: {
     title: 'Vestiging',
-    none: 'Bedrijfsstandaard',
+    none: 'Standaard van het bedrijf',
     noneDescription: 'Kan op de handheld van vestiging wisselen',
   },
   password: {
