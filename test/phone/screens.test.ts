@@ -18,10 +18,11 @@ beforeEach(async () => {
   await openTab('Settings');
 });
 
-test('the screens under Settings render with native components', async () => {
+test('the screens under Settings render their title and the role with native components', async () => {
   for (const title of SCREEN_TITLES) {
     await pressButton(title);
     expect(await findHeading(title)).toBeVisible();
+    expect(screen.getByRole('img', { name: 'Supervisor' })).toBeVisible();
     await pressButton('Back');
   }
 });

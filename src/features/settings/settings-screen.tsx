@@ -2,14 +2,12 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '../../components/card';
 import { ConfirmSheet } from '../../components/confirm-sheet';
+import { IdentityCard } from '../../components/identity-card';
 import { OfflineNotice } from '../../components/offline-notice';
 import { OptionGroup, OptionRow } from '../../components/option-row';
 import { Page, PageBody, PageHeader } from '../../components/page';
 import { Text } from '../../components/text';
-import { UserAvatar } from '../../components/user-avatar';
 import { currentLanguage, LANGUAGES } from '../../lib/i18n';
 import { useHandheld } from '../../lib/runtime';
 import { useStatus } from '../../lib/status-slice';
@@ -36,17 +34,7 @@ export function SettingsScreen() {
     <Page tab>
       <PageHeader title={t('shell.tabs.settings')} onBack={null} />
       <PageBody>
-        <Card className="flex-row items-center gap-3 p-4">
-          <UserAvatar name={user.name} />
-          <View className="flex-1 gap-0.5">
-            <Text variant="titleLarge" numberOfLines={2}>
-              {user.name}
-            </Text>
-            <Text variant="bodySmall" tone="quiet" numberOfLines={1}>
-              {user.email}
-            </Text>
-          </View>
-        </Card>
+        <IdentityCard user={user} />
         {user.role === 'supervisor' && (
           <OptionGroup title={t('settings.companySection')}>
             {SUPERVISOR_LINKS.map(({ key, href, icon, hue }) => (
