@@ -96,7 +96,11 @@ function Snackbar({ text }: { text: string }) {
   return (
     <View className="pointer-events-none absolute w-full max-w-column self-center px-4 pb-4" style={{ bottom }}>
       <Animated.View style={fadeStyle}>
-        <View className="min-h-12 justify-center rounded-button bg-navy px-4 py-2" style={SHADOW_STYLE}>
+        <View
+          testID="snackbar"
+          className="min-h-12 justify-center rounded-button bg-navy px-4 py-2"
+          style={SHADOW_STYLE}
+        >
           <Text variant="label" tone="inverse">
             {text}
           </Text>

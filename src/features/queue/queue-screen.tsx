@@ -74,6 +74,7 @@ export function QueueScreen() {
         {(rows) => (
           <CardList
             data={rows.filter((row) => filter === 'all' || FILTER_BY_STATE[row.state] === filter)}
+            criteria={filter}
             keyExtractor={(row) => row.id}
             renderItem={(row) => <QueueCard row={row} onOpenSheet={setSheetRequest} />}
             refreshing={refreshAction.busy}

@@ -56,6 +56,7 @@ export function StaffScreen() {
           <>
             <CardList
               data={filterUsers(users, filter, searchText)}
+              criteria={`${filter} ${searchText}`}
               keyExtractor={(user) => user.id}
               renderItem={(user) => (
                 <UserCard
