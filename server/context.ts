@@ -4,6 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { TokenService } from './auth/token-service';
 import type { ErpGateway } from './erp/erp';
 import type { PresenceCache } from './presence/presence-cache';
+import type { ValueHashCache } from './snapshots/merge-location';
 import type { PageCache } from './snapshots/page-cache';
 import type { Store } from './store';
 import type { TaskTracker } from './task-tracker';
@@ -17,6 +18,7 @@ export interface Context {
   tasks: TaskTracker;
   pageCache: PageCache;
   presenceCache: PresenceCache;
+  valueHashCache: ValueHashCache;
   log: FastifyBaseLogger;
 }
 

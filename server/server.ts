@@ -57,6 +57,7 @@ export function createServer(options: ServerOptions): FastifyInstance {
     tasks: new TaskTracker(),
     pageCache: createPageCache(store),
     presenceCache: createPresenceCache(store),
+    valueHashCache: new Map(),
     log: app.log,
   };
 

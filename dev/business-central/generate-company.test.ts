@@ -21,7 +21,7 @@ test('another seed gives other orders', () => {
 test('each production order gives three documents', async () => {
   const { erp } = await startFixture(generateCompany(OPTIONS));
   const { documents } = await erp.readLocation(GENERATED_LOCATION_CODE);
-  expect([...documents]).toHaveLength(4 + 3 + 2 * 3);
+  expect(documents).toHaveLength(4 + 3 + 2 * 3);
 });
 
 test('a document of 5,000 lines lists no item twice', () => {

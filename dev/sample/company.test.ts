@@ -16,7 +16,7 @@ test('the connection test finds no fault with the sample settings', async () => 
 test.each(DOCUMENT_KINDS)('the default location has at least three %s documents', async (kind) => {
   const { erp } = await startSample();
   const { documents } = await erp.readLocation(SAMPLE_SETTINGS.defaultLocation);
-  expect([...documents].filter((document) => document.kind === kind).length).toBeGreaterThanOrEqual(3);
+  expect(documents.filter((document) => document.parseValue().kind === kind).length).toBeGreaterThanOrEqual(3);
 });
 
 test('every document except the one with a serial-tracked line can be posted in full', async () => {

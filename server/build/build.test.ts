@@ -8,6 +8,7 @@ import { createInterface } from 'node:readline';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../dev/backend/api-client';
 import { createThrowawayDatabase } from '../../dev/backend/throwaway-database';
+import { STAND_IN_CREDENTIALS } from '../../dev/business-central/tenant';
 import { OPERATOR, SUPERVISOR } from '../../dev/sample/accounts';
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'dockbeam-server-'));
@@ -75,6 +76,12 @@ test('the build refuses to start with a weak secret', () => {
 
 test('the build holds no dev route or sample account', () => {
   const code = readFileSync(path.join(outputDirectory, 'main.js'), 'utf8');
-  const devValues = ['/dev/state', 'dev/backend', OPERATOR.email, OPERATOR.password, SUPERVISOR.password];
+  const devValues = [
+    '/dev/state',
+    STAND_IN_CREDENTIALS.clientSecret,
+    OPERATOR.email,
+    OPERATOR.password,
+    SUPERVISOR.password,
+  ];
   expect(devValues.filter((value) => code.includes(value))).toEqual([]);
 });

@@ -10,6 +10,16 @@ export const EXTERNAL_DEPENDENCIES = { '@node-rs/argon2': argon2Version };
 /** Writes one script for each entry point, and the migrations beside them. */
 export function bundleServer(entryPoints: string[], outputDirectory: string): void {
   const external = Object.keys(EXTERNAL_DEPENDENCIES);
-  buildSync({ entryPoints, external, outdir: outputDirectory, bundle: true, platform: 'node', target: 'node20' });
+  buildSync({
+    entryPoints,
+    external,
+    outdir: outputDirectory,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    // V8 keeps the source on the heap. Without comments it is ASCII and a third of the size. Stack frames keep their names.
+    minifyWhitespace: true,
+    lineLimit: 120,
+  });
   cpSync(MIGRATIONS_DIRECTORY, path.join(outputDirectory, 'migrations'), { recursive: true });
 }

@@ -1,21 +1,24 @@
 import type { z } from 'zod';
-import type { LocationContents } from '../erp/erp';
+import type { LazyRecord, LocationContents } from '../erp/erp';
 import { parseJsonField } from './replies';
 import { binJson, documentJson, itemJson, locationJson, stockJson, type RecordRow } from './wire';
 
 export function toLocationContents(records: RecordRow[]): LocationContents | null {
-  function* parseRecords<Value>(type: RecordRow['recordType'], schema: z.ZodType<Value>) {
-    for (const { recordType, recordJson } of records) {
-      if (recordType === type) yield parseJsonField(schema, recordJson);
-    }
-  }
+  const listRecords = <Value>(type: RecordRow['recordType'], schema: z.ZodType<Value>): LazyRecord<Value>[] =>
+    records
+      .filter(({ recordType }) => recordType === type)
+      .map(({ recordKey, recordJson }) => ({
+        key: recordKey,
+        sourceText: recordJson,
+        parseValue: () => parseJsonField(schema, recordJson),
+      }));
 
-  const [location] = parseRecords('location', locationJson);
+  const [location] = listRecords('location', locationJson);
   if (!location) return null;
   return {
-    layout: { ...location, bins: [...parseRecords('bin', binJson)] },
-    documents: parseRecords('document', documentJson),
-    items: parseRecords('item', itemJson),
-    stock: parseRecords('stock', stockJson),
+    layout: { ...location.parseValue(), bins: listRecords('bin', binJson).map((bin) => bin.parseValue()) },
+    documents: listRecords('document', documentJson),
+    items: listRecords('item', itemJson),
+    stock: listRecords('stock', stockJson),
   };
 }

@@ -8,7 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { openPostgresStore } from '../../dev/backend/dev-store';
 import { createThrowawayDatabase } from '../../dev/backend/throwaway-database';
 import { hashPayload } from '../postings/receive';
-import { toChanges } from '../snapshots/records';
+import { serializeUpdate, toChanges } from '../snapshots/records';
 import { migrateDatabase, MIGRATIONS_DIRECTORY, runWithConnection } from './migrate';
 import journal from './migrations/meta/_journal.json';
 
@@ -58,6 +58,7 @@ test('the data stored at each schema version is migrated without loss', async ()
     { qty: '2.5', userName: 'Ada' },
   ]);
   expect(changesSchema.parse(toChanges(scope, records)).pallets).toHaveLength(1);
+  expect(records.map((record) => serializeUpdate(record).hash)).toEqual(records.map(({ hash }) => hash));
   expect(await store.ssccs.incrementCounter(company.settings.gs1Prefix, 1)).toBe(21);
   expect(await store.companies.listFormerSettings(scope.connectionId, new Date(0))).toMatchObject([
     { revision: 1, settings: company.settings },

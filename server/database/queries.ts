@@ -21,10 +21,14 @@ export const equalsAny = (column: Column, values: string[] | Placeholder) =>
 
 export const getFirstRow = async <Row>(query: PromiseLike<Row[]>) => (await query)[0] ?? null;
 
-type Columns = Record<string, Column>;
+type ColumnType = Pick<Column, 'getSQLType' | 'mapToDriverValue'>;
+type Columns = Record<string, ColumnType>;
+
+/** Takes the place of a `json` column whose values are already JSON text. */
+export const SERIALIZED_JSON: ColumnType = { getSQLType: () => 'json', mapToDriverValue: (json) => json };
 
 /** Drizzle's own encoding of a placeholder fails on null. */
-const encodeValue = (column: Column, value: unknown) => (value === null ? null : column.mapToDriverValue(value));
+const encodeValue = (column: ColumnType, value: unknown) => (value === null ? null : column.mapToDriverValue(value));
 
 /** The `values` or `set` of a prepared statement, for the fields of `row`. Run the statement with `encodeRow`. */
 export const toPlaceholders = <Row extends object>(row: Row) =>
@@ -47,7 +51,7 @@ export const takeExcludedValues = (columns: Columns) =>
 
 export async function insertRows<Name extends string>(
   statement: { execute(values: Record<string, unknown>): Promise<unknown> },
-  columns: Record<Name, Column>,
+  columns: Record<Name, ColumnType>,
   rows: Record<NoInfer<Name>, unknown>[],
 ): Promise<void> {
   for (let index = 0; index < rows.length; index += ROWS_PER_BATCH) {

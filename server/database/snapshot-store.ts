@@ -1,11 +1,13 @@
 import { and, count, eq, getTableColumns, gt, isNull, lt, sql } from 'drizzle-orm';
 import type { RecordDigest, SnapshotStore, StoredRecord } from '../snapshots/snapshot-store';
-import { getFirstRow, insertRows, takeExcludedValues, unnestColumns, type Database } from './queries';
+import { getFirstRow, insertRows, SERIALIZED_JSON, takeExcludedValues, unnestColumns, type Database } from './queries';
 import { snapshotRecords, snapshots } from './schema';
 
 const snapshotColumns = getTableColumns(snapshots);
 const recordColumns = getTableColumns(snapshotRecords);
-const { type, key, version, hash, size, value } = recordColumns;
+const { value, ...scalarColumns } = recordColumns;
+const { type, key, version, hash, size } = scalarColumns;
+const insertedColumns = { ...scalarColumns, valueJson: SERIALIZED_JSON };
 
 const RECORD_KEY = [key, type, snapshotRecords.connectionId, snapshotRecords.locationCode];
 
@@ -52,7 +54,6 @@ function prepareRecordsQuery(database: Database) {
       key: record.key,
       version: record.version,
       hash: record.hash,
-      size: record.size,
       value: record.value,
     })
     .from(sql`${unnestColumns({ type, key })} as ids (type, key)`)
@@ -74,7 +75,7 @@ export function createSnapshotStore(database: Database): SnapshotStore {
   const selectRecords = prepareRecordsQuery(database);
   const upsertRecords = database
     .insert(snapshotRecords)
-    .select(sql`select * from ${unnestColumns(recordColumns)}`)
+    .select(sql`select * from ${unnestColumns(insertedColumns)}`)
     .onConflictDoUpdate({
       target: RECORD_KEY,
       set: takeExcludedValues({ version, hash, size, value }),
@@ -119,7 +120,7 @@ export function createSnapshotStore(database: Database): SnapshotStore {
     putRecords: ({ connectionId, locationCode }, records) =>
       insertRows(
         upsertRecords,
-        recordColumns,
+        insertedColumns,
         records.map((record) => ({ connectionId, locationCode, ...record })),
       ),
 

@@ -4,15 +4,21 @@ import type { WorkDocument } from '@dockbeam/core/model/document';
 import type { Item, ItemStock, Location, LocationLayout } from '@dockbeam/core/model/inventory';
 import type { PostingPayload } from '@dockbeam/core/model/posting';
 
-/**
- * Everything at one location: its open work, and every item that is on a document or in stock there. The generators
- * parse one record at a time, so that a large location is never in memory as objects. They can throw `ErpFault`.
- */
+/** A record that is parsed only on demand, because few of a location's records change between two reads. */
+export interface LazyRecord<Value> {
+  key: string;
+  /** As the ERP sent it. The same text always gives the same value. */
+  sourceText: string;
+  /** Can throw `ErpFault`. */
+  parseValue(): Value;
+}
+
+/** Everything at one location: its open work, and every item that is on a document or in stock there. */
 export interface LocationContents {
   layout: LocationLayout;
-  documents: Generator<WorkDocument>;
-  items: Generator<Item>;
-  stock: Generator<ItemStock>;
+  documents: LazyRecord<WorkDocument>[];
+  items: LazyRecord<Item>[];
+  stock: LazyRecord<ItemStock>[];
 }
 
 export interface ErpPosting {

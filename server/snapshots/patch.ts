@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import { ErpFault } from '../erp/erp-fault';
 import type { Transaction } from '../store';
-import { appendRecords, formatRecordId, getSnapshotLockKey, hashUpdate, readSnapshot } from './records';
+import { appendRecords, formatRecordId, getSnapshotLockKey, readSnapshot, serializeUpdate } from './records';
 import type { RecordDigest, RecordUpdate, SnapshotScope } from './snapshot-store';
 
 const MAX_READ_COUNT = 8;
@@ -22,7 +22,7 @@ function compareUpdates(updates: RecordUpdate[], records: RecordDigest[], startV
   const recordsById = new Map(records.map((record) => [formatRecordId(record), record]));
   const conflictIds = new Set<string>();
   const changedUpdates = [];
-  for (const update of updates.map(hashUpdate)) {
+  for (const update of updates.map(serializeUpdate)) {
     const record = recordsById.get(formatRecordId(update));
     if (record?.hash === update.hash) continue;
     if (record && record.version > startVersion) conflictIds.add(formatRecordId(update));
@@ -53,7 +53,7 @@ export async function patchSnapshot<Result>(
       ]);
       const { changedUpdates, conflictIds } = compareUpdates(updates, records, startVersion);
       const furtherUpdates = onComplete && conflictIds.size === 0 ? await onComplete(transaction, result) : [];
-      await appendRecords(transaction, clock, snapshot, [...changedUpdates, ...furtherUpdates.map(hashUpdate)]);
+      await appendRecords(transaction, clock, snapshot, [...changedUpdates, ...furtherUpdates.map(serializeUpdate)]);
       return conflictIds;
     });
 

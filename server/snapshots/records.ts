@@ -3,9 +3,14 @@ import type { Changes, Versioned } from '@dockbeam/core/model/changes';
 import type { Item, ItemStock } from '@dockbeam/core/model/inventory';
 import { hashText } from '../hash';
 import type { Stores, Transaction } from '../store';
-import type { RecordId, RecordUpdate, Snapshot, SnapshotScope, VersionedRecord } from './snapshot-store';
-
-export type HashedUpdate = RecordUpdate & { hash: string | null; size: number };
+import type {
+  RecordId,
+  RecordUpdate,
+  SerializedUpdate,
+  Snapshot,
+  SnapshotScope,
+  VersionedRecord,
+} from './snapshot-store';
 
 export const formatScope = ({ connectionId, locationCode }: SnapshotScope) => `${connectionId}:${locationCode}`;
 
@@ -16,9 +21,10 @@ export const formatRecordId = ({ type, key }: RecordId) => `${type}:${key}`;
 export const toItemUpdate = (value: Item): RecordUpdate => ({ type: 'items', key: value.itemNo, value });
 export const toStockUpdate = (value: ItemStock): RecordUpdate => ({ type: 'stock', key: value.itemNo, value });
 
-export function hashUpdate(update: RecordUpdate): HashedUpdate {
-  const json = JSON.stringify([update.key, update.value]);
-  return { ...update, hash: update.value && hashText(json), size: json.length };
+export function serializeUpdate({ type, key, value }: RecordUpdate): SerializedUpdate {
+  const valueJson = value && JSON.stringify(value);
+  const recordJson = `[${JSON.stringify(key)},${valueJson}]`;
+  return { type, key, valueJson, hash: value && hashText(recordJson), size: recordJson.length };
 }
 
 export async function readSnapshot(stores: Stores, { connectionId, locationCode }: SnapshotScope): Promise<Snapshot> {
@@ -49,7 +55,7 @@ export async function appendRecords(
   { snapshots }: Transaction,
   clock: Clock,
   snapshot: Snapshot,
-  updates: HashedUpdate[],
+  updates: SerializedUpdate[],
 ) {
   if (updates.length === 0) return;
   const firstVersion = getNextVersion(clock, snapshot.version);

@@ -42,8 +42,14 @@ export interface RecordDigest extends RecordId {
   hash: string | null;
 }
 
-/** `size` is the length of the record's JSON. */
-export type StoredRecord = VersionedRecord & RecordDigest & { size: number };
+export type StoredRecord = VersionedRecord & RecordDigest;
+
+export interface SerializedUpdate extends Omit<RecordDigest, 'version'> {
+  /** Null for a tombstone. */
+  valueJson: string | null;
+  /** The length of the record's JSON. */
+  size: number;
+}
 
 export interface PageLimits {
   maxRecords: number;
@@ -69,7 +75,7 @@ export interface SnapshotStore {
   readPage(scope: SnapshotScope, afterVersion: number, limits: PageLimits): Promise<PageSection[]>;
   countRecords(scope: SnapshotScope, afterVersion: number): Promise<number>;
   /** Replaces the records with the same `type` and `key`. */
-  putRecords(scope: SnapshotScope, records: StoredRecord[]): Promise<void>;
+  putRecords(scope: SnapshotScope, records: (SerializedUpdate & RecordDigest)[]): Promise<void>;
   deleteTombstones(scope: SnapshotScope): Promise<void>;
   /** Gives the records consecutive versions from `firstVersion` in their current order, and returns their count. */
   renumberRecords(scope: SnapshotScope, firstVersion: number): Promise<number>;

@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { expectError, startTestServer } from '../test/fixture';
 import { MAX_PALLET_RECORDS, MIN_TOMBSTONES_TO_COMPACT } from './merge-location';
-import { appendRecords, getSnapshotLockKey, hashUpdate } from './records';
+import { appendRecords, getSnapshotLockKey, serializeUpdate } from './records';
 import { LEASE_TIMEOUT_MS, REFRESH_WAIT_MS, SNAPSHOT_MAX_AGE_MS } from './refresh';
 
 const countLocationReads = ({ erp }) => erp.getRequestCounts().locationRecords;
@@ -9,7 +9,7 @@ const getSaltQty = ({ stock }) => stock.find(({ key }) => key === 'SALT').value.
 
 async function addRecords({ store, clock }, count, createUpdate) {
   const [snapshot] = await store.snapshots.listAll();
-  const updates = Array.from({ length: count }, (_, index) => hashUpdate(createUpdate(`key-${index}`)));
+  const updates = Array.from({ length: count }, (_, index) => serializeUpdate(createUpdate(`key-${index}`)));
   await store.runTransaction(getSnapshotLockKey(snapshot), (transaction) =>
     appendRecords(transaction, clock, snapshot, updates),
   );
@@ -55,6 +55,17 @@ describe('a refresh', () => {
     expect((await supervisor.listDocuments()).ageMs).toBe(SNAPSHOT_MAX_AGE_MS);
     slowRead.resume();
     await refresh;
+  });
+
+  test('restores a record that the ERP changed back after a look-up had stored the change', async () => {
+    const { operator, erp } = await startTestServer();
+    const id = erp.company.getDocumentId('receive', 'PO-2');
+    const { cursor } = await operator.listDocuments();
+    erp.company.changeLine(id, '10000', { qty: 8 });
+    await operator.callRoute('document', { params: { id } });
+    erp.company.changeLine(id, '10000', { qty: 10 });
+    const { documents } = await operator.listDocuments({ since: cursor, fresh: 'true' });
+    expect(documents).toMatchObject([{ key: id, value: { lines: [{ expectedQty: '10' }] } }]);
   });
 
   test('takes over the lease of an instance that crashed', async () => {

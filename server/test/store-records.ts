@@ -37,7 +37,7 @@ export const buildRecord = (key, version, value = { itemNo: key }) => ({
   type: 'items',
   key,
   version,
-  value,
+  valueJson: value && JSON.stringify(value),
   hash: value && 'hash',
   size: 100,
 });

@@ -10,6 +10,8 @@ import type {
 } from '../../../server/snapshots/snapshot-store';
 import type { OpenTable } from './table';
 
+type RecordRow = StoredRecord & { size: number };
+
 function splitIntoSections(page: StoredRecord[]): PageSection[] {
   return [...new Set(page.map(({ type }) => type))].map((type) => {
     const records = page
@@ -21,12 +23,12 @@ function splitIntoSections(page: StoredRecord[]): PageSection[] {
 
 export function createSnapshotStore(openTable: OpenTable): SnapshotStore {
   const snapshots = openTable<Snapshot>('snapshots');
-  const openRecords = (scope: SnapshotScope) => openTable<StoredRecord>(`records:${formatScope(scope)}`);
+  const openRecords = (scope: SnapshotScope) => openTable<RecordRow>(`records:${formatScope(scope)}`);
   const listRecords = (scope: SnapshotScope, afterVersion = 0) =>
     openRecords(scope)
       .listRows(({ version }) => version > afterVersion)
       .sort((a, b) => a.version - b.version);
-  function putRecords(scope: SnapshotScope, records: StoredRecord[]) {
+  function putRecords(scope: SnapshotScope, records: RecordRow[]) {
     for (const record of records) openRecords(scope).putRow(formatRecordId(record), record);
   }
 
@@ -50,7 +52,11 @@ export function createSnapshotStore(openTable: OpenTable): SnapshotStore {
       return splitIntoSections(page);
     },
     countRecords: async (scope, afterVersion) => listRecords(scope, afterVersion).length,
-    putRecords: async (scope, records) => putRecords(scope, records),
+    putRecords: async (scope, records) =>
+      putRecords(
+        scope,
+        records.map(({ valueJson, ...record }) => ({ ...record, value: JSON.parse(valueJson ?? 'null') })),
+      ),
     deleteTombstones: async (scope) => openRecords(scope).deleteRows(({ hash }) => hash === null),
     async renumberRecords(scope, firstVersion) {
       const records = listRecords(scope).map((record, index) => ({ ...record, version: firstVersion + index }));

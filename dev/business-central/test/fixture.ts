@@ -51,7 +51,8 @@ export function createPosting(document: WorkDocument, entries: Partial<Capture>[
 
 export async function readWholeLocation(erp: Erp, locationCode: string) {
   const { layout, documents, items, stock } = await erp.readLocation(locationCode);
-  return { layout, documents: [...documents], items: [...items], stock: [...stock] };
+  const parseValues = (records) => records.map((record) => record.parseValue());
+  return { layout, documents: parseValues(documents), items: parseValues(items), stock: parseValues(stock) };
 }
 
 /** Starts a stand-in for the current test, with the real connector in front of it. */
