@@ -130,6 +130,16 @@ test('Review takes a trailing SSCC for the last entry', async ({ app }) => {
   await expect(app.getByTestId('review-entry').filter({ hasText: 'B-9' })).toContainText(getSscc(5));
 });
 
+test('a second tap where Finish was does not post an unfinished document', async ({ app, page }) => {
+  await app.scanBarcodes(buildReceiptLabel(4));
+  const { x, y, width, height } = await app.getButton('Finish').boundingBox();
+  await app.pressButton('Finish');
+  await app.getButton('Post').waitFor();
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await expect(app.getHeading('Scan item')).toBeVisible();
+});
+
 test('a swipe in Review deletes an entry', async ({ app, page }) => {
   await app.scanBarcodes(buildReceiptLabel(4));
   await app.pressButton('Finish');

@@ -85,9 +85,10 @@ test('a queue left offline for a day is sent on reconnecting, without any timer'
 test('a render error shows the recovery screen and keeps the queue', async ({ app, page, consoleProblems }) => {
   await queueReceiptOffline(app);
   await app.openTab('Tasks');
-  // The document list calls String.prototype.normalize during render.
+  // A search for accented text calls String.prototype.normalize during render.
   await page.evaluate(() => delete String.prototype.normalize);
   await app.pressButton(/^Ship, /);
+  await page.getByRole('searchbox').fill('é');
   await expect(app.getText('This screen ran into a problem')).toBeVisible();
   await auditScreen(page, 'recovery');
 

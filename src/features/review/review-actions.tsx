@@ -17,10 +17,12 @@ interface ReviewActionsProps {
   canPost: boolean;
   /** The document has shorts and no entries. */
   isShortageReport: boolean;
+  /** Returns to Line Steps. Set only while lines are open. */
+  onContinue?: () => void;
 }
 
 /** The Post button, and the camera button in the same corner as on Line Steps. */
-export function ReviewActions({ document, canPost, isShortageReport }: ReviewActionsProps) {
+export function ReviewActions({ document, canPost, isShortageReport, onContinue }: ReviewActionsProps) {
   const { t } = useTranslation();
   const { documents } = useHandheld();
   const showSnackbar = useSnackbar();
@@ -40,18 +42,28 @@ export function ReviewActions({ document, canPost, isShortageReport }: ReviewAct
   // An approval can end in a different refusal, which the approval sheet's own close must not dismiss.
   const closeSheet = () => setRefusal((current) => (current === refusal ? null : current));
 
+  const renderPostButton = (className?: string) => (
+    <Button
+      icon="cloud-upload"
+      label={t(isShortageReport ? 'review.shortage.action' : 'review.post')}
+      disabled={!canPost}
+      busy={postAction.busy}
+      onPress={postAction.run}
+      className={className}
+    />
+  );
+
   return (
     <>
       {postAction.error && <Notice signal="bad" text={postAction.error} />}
+      {/* With lines still open, Post is not where Finish was, so that a double tap cannot post part of a document. */}
+      {onContinue && renderPostButton()}
       <View className="-mr-2 flex-row items-center gap-1">
-        <Button
-          icon="cloud-upload"
-          label={t(isShortageReport ? 'review.shortage.action' : 'review.post')}
-          disabled={!canPost}
-          busy={postAction.busy}
-          onPress={postAction.run}
-          className="flex-1"
-        />
+        {onContinue ? (
+          <Button look="secondary" label={t('review.continue')} onPress={onContinue} className="flex-1" />
+        ) : (
+          renderPostButton('flex-1')
+        )}
         <CameraButton />
       </View>
       {refusal && (

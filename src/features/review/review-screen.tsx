@@ -90,6 +90,7 @@ export function ReviewScreen() {
           document={document}
           canPost={access === 'editable' && (entryCount > 0 || isShortageReport)}
           isShortageReport={isShortageReport}
+          onContinue={access === 'editable' && openLineCount > 0 ? returnToSteps : undefined}
         />
       </PageFooter>
       <WorkScanHandler onInput={submitInput} />

@@ -94,6 +94,7 @@ export const review: Translation['review'] = {
   empty: 'Noch nichts gescannt. Zurückgehen und die erste Zeile scannen.',
   captured: 'Gescannt',
   typed: 'Von Hand',
+  continue: 'Weiter scannen',
   post: 'Buchen',
   queued: '{{number}} ist zum Buchen vorgemerkt',
   shortage: {

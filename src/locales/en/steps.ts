@@ -92,6 +92,7 @@ export const review = {
   empty: 'Nothing has been scanned yet. Go back and scan the first line.',
   captured: 'Scanned',
   typed: 'By hand',
+  continue: 'Continue scanning',
   post: 'Post',
   queued: '{{number}} was added to the queue',
   shortage: {

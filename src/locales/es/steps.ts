@@ -94,6 +94,7 @@ export const review: Translation['review'] = {
   empty: 'Aún no se ha escaneado nada. Vuelve atrás y escanea la primera línea.',
   captured: 'Escaneado',
   typed: 'A mano',
+  continue: 'Seguir escaneando',
   post: 'Registrar',
   queued: '{{number}} se ha añadido a la cola',
   shortage: {

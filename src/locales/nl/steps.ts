@@ -94,6 +94,7 @@ export const review: Translation['review'] = {
   empty: 'Er is nog niets gescand. Ga terug en scan de eerste regel.',
   captured: 'Gescand',
   typed: 'Handmatig',
+  continue: 'Verder scannen',
   post: 'Boeken',
   queued: '{{number}} staat in de wachtrij',
   shortage: {
