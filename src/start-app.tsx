@@ -1,6 +1,4 @@
 import '../global.css';
-// Evaluated behind the splash screen. With inline requires it would otherwise delay the first sheet or Review.
-import 'react-native-reanimated';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
