@@ -15,6 +15,7 @@ import { createLoggerOptions, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { DEFAULT_REQUESTS_PER_MINUTE, registerRateLimit } from './http/rate-limit';
 import { registerRoutes } from './http/register-routes';
+import { RESPONSE_BUFFER_BYTES } from './http/response-buffers';
 import { registerGracefulShutdown } from './http/shutdown';
 import { startMaintenance } from './maintenance';
 import { createPresenceCache } from './presence/presence-cache';
@@ -78,7 +79,7 @@ export function createServer(options: ServerOptions): FastifyInstance {
       encodings: ['gzip'],
       zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
       // A snapshot page takes under a millisecond to compress, which is less than a stream and the thread pool cost.
-      syncThreshold: 256 * 1024,
+      syncThreshold: RESPONSE_BUFFER_BYTES,
       globalDecompression: false,
     });
     registerRoutes(api, context, handlers);

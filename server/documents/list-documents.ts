@@ -24,8 +24,8 @@ function rebaseAboveCursor({ store, clock }: Context, scope: SnapshotScope, curs
   });
 }
 
-function filterDocuments({ bytes }: RawJson, kind: DocumentKind) {
-  const documents: Changes['documents'] = JSON.parse(bytes.toString());
+function filterDocuments({ text }: RawJson, kind: DocumentKind) {
+  const documents: Changes['documents'] = JSON.parse(text);
   return documents.filter(({ value }) => !value || value.kind === kind);
 }
 

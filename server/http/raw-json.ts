@@ -1,21 +1,18 @@
-/** A top-level field of a response that is already JSON. Kept as UTF-8, because large strings make the heap grow. */
+/** A top-level field of a response that is already JSON text. */
 export class RawJson {
-  readonly bytes: Buffer;
-
-  constructor(text: string) {
-    this.bytes = Buffer.from(text);
-  }
+  constructor(readonly text: string) {}
 }
 
 export type WithRawJson<Body> =
   Body | { [Key in keyof Body]: Body[Key] extends unknown[] ? Body[Key] | RawJson : Body[Key] };
 
-export function serializeResponse(body: object): Buffer {
-  const fieldChunks = Object.entries(body)
+/** The JSON of `body` in parts, which are not joined so that a large `RawJson` is not copied. */
+export function serializeResponse(body: object): string[] {
+  const fieldParts = Object.entries(body)
     .filter(([, value]) => value !== undefined)
     .flatMap(([name, value], index) => [
-      Buffer.from(`${index > 0 ? ',' : ''}"${name}":`),
-      value instanceof RawJson ? value.bytes : Buffer.from(JSON.stringify(value)),
+      `${index > 0 ? ',' : ''}"${name}":`,
+      value instanceof RawJson ? value.text : JSON.stringify(value),
     ]);
-  return Buffer.concat([Buffer.from('{'), ...fieldChunks, Buffer.from('}')]);
+  return ['{', ...fieldParts, '}'];
 }

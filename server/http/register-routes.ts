@@ -8,6 +8,7 @@ import type { Caller, Context } from '../context';
 import { checkArrayLimits } from './array-limits';
 import type { Handlers } from './handler';
 import { serializeResponse } from './raw-json';
+import { ResponseBufferPool } from './response-buffers';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -35,6 +36,7 @@ const buildSchema = (name: RouteName, route: Route): FastifySchema => ({
 
 export function registerRoutes(app: FastifyInstance, context: Context, handlers: Handlers): void {
   app.decorateRequest('caller', null);
+  const responseBuffers = new ResponseBufferPool();
 
   for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
     const handleRequest = handlers[name] as UntypedHandler;
@@ -56,7 +58,7 @@ export function registerRoutes(app: FastifyInstance, context: Context, handlers:
         const requestContext = { ...context, ...request.caller, log: request.log };
         const body = await context.tasks.trackTask(handleRequest(requestContext, request));
         reply.type('application/json; charset=utf-8');
-        return serializeResponse(body);
+        return responseBuffers.encodeBody(serializeResponse(body), reply.raw);
       },
     });
   }
