@@ -16,11 +16,12 @@ export function DevFrame({ children }: { children: ReactNode }) {
   const { width, height } = useWindowDimensions();
   const isWide = width >= MIN_WINDOW_WIDTH;
   const phoneClasses = `${PHONE_CLASSES} ${height >= MIN_WINDOW_HEIGHT_FOR_BEZEL ? BEZEL_CLASSES : 'w-[390px]'}`;
-  // Every layout has the same element tree, so resizing the window does not remount the app.
+  // Every layout has the same element tree, so resizing the window does not remount the app. On a narrow
+  // window the frame adds no boxes, so the app is laid out as in a release.
   return (
-    <View className={isWide ? 'flex-1 flex-row justify-center gap-6 bg-navy px-4' : 'flex-1'}>
-      <View className={isWide ? 'justify-center' : 'flex-1'}>
-        <View className={isWide ? phoneClasses : 'flex-1'}>{children}</View>
+    <View className={isWide ? 'flex-1 flex-row justify-center gap-6 bg-navy px-4' : 'contents'}>
+      <View className={isWide ? 'justify-center' : 'contents'}>
+        <View className={isWide ? phoneClasses : 'contents'}>{children}</View>
       </View>
       {isWide && (
         <View className="max-w-[900px] flex-1 justify-center py-4">
