@@ -1,3 +1,5 @@
+import type { Step } from '@dockbeam/core/engine/input';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +8,7 @@ import { IconSquare } from '../../components/icon';
 import { Notice } from '../../components/notice';
 import { Text } from '../../components/text';
 import { joinFacts } from '../../lib/format';
+import { i18n } from '../../lib/i18n';
 import type { WorkInput, WorkView } from '../../lib/work/types';
 import { selectInstruction } from './describe-feedback';
 import { StepFeedback } from './step-feedback';
@@ -13,6 +16,7 @@ import { STEP_ICONS } from './step-icons';
 import { selectHasError, StepPanel } from './step-panel';
 import { useWorkView } from './steps-slice';
 import { ToolbarButton } from './toolbar-button';
+import { ViewText } from './view-text';
 
 interface ScanPanelProps {
   isCompact: boolean;
@@ -58,17 +62,16 @@ export function ScanPanel({ isCompact, onInput, onManualEntry }: ScanPanelProps)
 const selectCanChangeLot = ({ perUnit, steps }: WorkView) =>
   perUnit && steps.some(({ step, state }) => step === 'lot' && state === 'done');
 
-function NextActionHint() {
-  const { t } = useTranslation();
-  const steps = useWorkView((view) => view.steps);
-  const isComplete = useWorkView((view) => view.isComplete);
-  const stepNames = joinFacts(...steps.map(({ step, state }) => state === 'pending' && t(`steps.names.${step}`)));
-  if (!isComplete && !stepNames) return null;
-  return (
-    <Text variant="caption" tone="quiet" className="pl-2">
-      {isComplete ? t('steps.finishHint') : t('steps.nextSteps', { stepNames })}
-    </Text>
-  );
+/** Memoised, because a document alternates between a few lists of steps and each costs several translations. */
+const describeNextSteps = weakMapMemoize((lng: string, ...steps: Step[]) => {
+  const stepNames = joinFacts(...steps.map((step) => i18n.t(`steps.names.${step}`, { lng })));
+  return stepNames && i18n.t('steps.nextSteps', { stepNames, lng });
+});
+
+function selectHint({ isComplete, steps }: WorkView) {
+  if (isComplete) return i18n.t('steps.finishHint');
+  const pendingSteps = steps.filter(({ state }) => state === 'pending').map(({ step }) => step);
+  return describeNextSteps(i18n.language, ...pendingSteps);
 }
 
 const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<ScanPanelProps, 'isCompact'>) {
@@ -84,7 +87,7 @@ const StepActions = memo(function StepActions({ onInput, onManualEntry }: Omit<S
     if (canChangeLot) {
       return <Button look="tinted" label={t('steps.changeLot')} onPress={() => onInput({ type: 'changeLot' })} />;
     }
-    return <NextActionHint />;
+    return <ViewText selectText={selectHint} variant="caption" tone="quiet" className="pl-2" />;
   }
 
   return (
