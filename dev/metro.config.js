@@ -5,10 +5,6 @@ const { withNativeWind } = require('nativewind/metro');
 const root = path.join(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [root];
-// The same transform as the phone builds.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
 // In a browser, SQLite and the barcode decoder are WebAssembly files.
 config.resolver.assetExts.push('wasm');
 

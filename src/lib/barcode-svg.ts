@@ -26,7 +26,7 @@ const encodeFnc1 = (text: string) => ({
 });
 
 export async function renderBarcodeSvg({ symbology, text }: BarcodeSymbol): Promise<BarcodeSvg> {
-  // Imported on first use: bwip-js has all its symbologies in one 1 MB module, which start-up does not need.
+  // Imported on first use, because the encoder is 2 MB of code that start-up does not need.
   const { code128, datamatrix, qrcode, drawingSVG } = await import('bwip-js/generic');
   const { encode, ...options } = {
     'code-128': { encode: code128, bcid: 'code128', ...LINEAR_OPTIONS, text },
