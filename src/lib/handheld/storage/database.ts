@@ -17,6 +17,7 @@ type Task<Result> = (connection: Connection) => Promise<Result>;
 export class Database {
   private readonly queue = new PQueue({ concurrency: 1 });
   private closed = false;
+  private pendingScanCount = 0;
 
   private constructor(private readonly sql: SqlDriver) {}
 
@@ -34,7 +35,15 @@ export class Database {
 
   /** For a task with at most one write statement, which is atomic by itself. */
   runExclusive<Result>(priority: Priority, task: Task<Result>): Promise<Result> {
-    return this.queue.add(() => this.executeTask(task), { priority: PRIORITIES[priority] });
+    const result = this.queue.add(() => this.executeTask(task), { priority: PRIORITIES[priority] });
+    if (priority !== 'scan') return result;
+    this.pendingScanCount++;
+    return result.finally(() => this.pendingScanCount--);
+  }
+
+  /** Whether a task with the priority `scan` is waiting or running. */
+  hasPendingScan(): boolean {
+    return this.pendingScanCount > 0;
   }
 
   runTransaction<Result>(priority: Priority, task: Task<Result>): Promise<Result> {

@@ -6,6 +6,11 @@ import type { ActiveSession } from '../session/session-store';
 import type { Scope } from '../storage/scope';
 import type { LocationCache } from './location-cache';
 
+/** A share of the download. Each report renders a frame, which competes with scans. */
+const MIN_PROGRESS_STEP = 0.05;
+/** Long enough for a slow device to store a scan and show its result. */
+const SCAN_PAUSE_MS = 60;
+
 const isPowerOfTwo = (value: number) => (value & (value - 1)) === 0;
 
 /** Null for the errors that the status already shows, as offline or as signed out. */
@@ -22,6 +27,16 @@ export function createDocumentSync(context: HandheldContext) {
   function updateActivity(cache: LocationCache, change: Partial<LocationCache['syncActivity']>) {
     cache.syncActivity = { ...cache.syncActivity, ...change };
     events.emit('status');
+  }
+
+  function reportProgress(cache: LocationCache, done: number, total: number) {
+    const reported = cache.syncActivity.progress;
+    if (!reported || done - reported.done >= total * MIN_PROGRESS_STEP)
+      updateActivity(cache, { progress: { done, total } });
+  }
+
+  async function yieldToScan() {
+    if (database.hasPendingScan()) await new Promise<void>((resolve) => background.setTimeout(SCAN_PAUSE_MS, resolve));
   }
 
   /** Each page is requested while the caller stores the previous one. */
@@ -58,7 +73,7 @@ export function createDocumentSync(context: HandheldContext) {
         await sessions.updateAccount(session, page.account);
         if (page.connectionId !== scope.connectionId || page.locationCode !== scope.locationCode) return;
 
-        if ((await records.storeChanges('background', scope, page)) > 0) hasUnannouncedChanges = true;
+        if ((await records.storeChanges('background', scope, page, yieldToScan)) > 0) hasUnannouncedChanges = true;
         if (!page.more) {
           if (page.floor > records.getSyncState(scope).floor) {
             hasUnannouncedChanges = true;
@@ -72,7 +87,7 @@ export function createDocumentSync(context: HandheldContext) {
 
         await records.updateSyncState(scope, { cursor: page.cursor });
         doneCount += RECORD_TYPES.reduce((count, type) => count + page[type].length, 0);
-        updateActivity(cache, { progress: { done: doneCount, total: doneCount + page.remaining } });
+        reportProgress(cache, doneCount, doneCount + page.remaining);
         // A list that reloaded after every page would make a first load quadratic.
         if (isPowerOfTwo(pageCount)) announceChanges();
         if (!isCurrent()) return;

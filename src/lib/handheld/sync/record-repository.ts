@@ -101,7 +101,12 @@ export class RecordRepository {
   }
 
   /** One task per slice, so that scans run between them. Returns the number of records that were newer. */
-  async storeChanges(priority: Priority, requestScope: Scope, changes: Changes): Promise<number> {
+  async storeChanges(
+    priority: Priority,
+    requestScope: Scope,
+    changes: Changes,
+    afterSlice?: () => Promise<void>,
+  ): Promise<number> {
     const scope = getScopeOfChanges(requestScope, changes);
     // The refetch at Post usually returns the loaded version, which is costly to serialise.
     const documents = changes.documents.filter(
@@ -112,6 +117,7 @@ export class RecordRepository {
       storedCount += await this.database.runExclusive(priority, (connection) =>
         this.writeSlice(connection, scope, slice),
       );
+      await afterSlice?.();
     }
     return storedCount;
   }

@@ -1,11 +1,12 @@
 import { isSscc } from '@dockbeam/core/barcode/keys';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { generateCompany } from '../../../../dev/business-central/generate-company';
 import { OPERATOR, SUPERVISOR } from '../../../../dev/sample/accounts';
 import { getSnapshotLockKey, rebaseSnapshot } from '../../../../server/snapshots/records';
 import { dropRequest, TODAY } from '../test/test-device';
 import {
   captureAndPost,
+  createCapture,
   FIRST_LINE,
   listNumbers,
   readWork,
@@ -186,6 +187,24 @@ describe('a first load of several pages', () => {
     expect(resumedUrl).toContain(failedUrl.match(/since=\d+/)[0]);
     expect(await listNumbers(device)).toHaveLength(DOCUMENT_COUNT);
   });
+});
+
+test('a refresh pauses for a scan that arrives during a slice', async () => {
+  const { device, company, getId } = await startWarehouse();
+  const store = await device.handheld.getWorkStore();
+  const { document } = await store.readWork(getId('PO-1'));
+  company.changeLine(getId('PO-2'), FIRST_LINE, { qty: 8 });
+  const runStatement = device.sql.run;
+  vi.spyOn(device.sql, 'run').mockImplementation((statement, params) => {
+    if (statement.includes('INTO records')) void store.saveWork(document, { putCaptures: [createCapture(device)] });
+    return runStatement(statement, params);
+  });
+
+  void device.handheld.documents.refreshDocuments();
+  await device.waitUntilIdle();
+  expect(device.status.sync.running).toBe(true);
+  await device.advanceTime(100);
+  expect(device.status.sync.running).toBe(false);
 });
 
 describe('catalog look-ups', () => {
