@@ -1,6 +1,7 @@
 import type { IsoDate } from '@dockbeam/core/dates';
 import type { CompanySettings } from '@dockbeam/core/model/account';
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import { openThrowawayStore, type DevStore } from '../../dev/backend/dev-store';
 import { startStack } from '../../dev/backend/stack';
 import type { CompanyData } from '../../dev/business-central/company-data';
 import { WEB_EXPORT } from '../../dev/cli/expo-environment';
@@ -13,7 +14,7 @@ interface Fixtures {
   erpData: CompanyData;
   settings: Partial<CompanySettings>;
   connected: boolean;
-  /** This test's own server, database and ERP stand-in. */
+  /** This test's own server and ERP stand-in, on the worker's emptied database. */
   stack: Awaited<ReturnType<typeof startStack>>;
   /** Console errors and warnings. Any left at the end fail the test, so a test that expects some must remove them. */
   consoleProblems: string[];
@@ -32,18 +33,28 @@ function collectConsoleProblems(page: Page, problems: string[]) {
   });
 }
 
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, { workerStore: DevStore }>({
   today: [TODAY, { option: true }],
   erpData: [TEST_COMPANY, { option: true }],
   settings: [{}, { option: true }],
   connected: [true, { option: true }],
 
-  stack: async ({ today, erpData, settings, connected }, use) => {
+  workerStore: [
+    async ({}, use) => {
+      const store = await openThrowawayStore('postgres');
+      await use(store);
+      await store.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  stack: async ({ today, erpData, settings, connected, workerStore }, use) => {
     const stack = await startStack({
       today,
       erpData,
       settings: { ...TEST_SETTINGS, ...settings },
       connected,
+      store: { ...workerStore, close: async () => {} },
       webRoot: WEB_EXPORT,
     });
     await use(stack);
