@@ -96,7 +96,7 @@ test("choosing another location shows that location's documents", async ({ app }
 test('an assigned user returns to their location after reviewing entries at another', async ({ app, page, stack }) => {
   await app.scanBarcodes('PO-1', 'DOCK', buildReceiptLabel(4));
   await app.pressButton('Back');
-  await (await connectSupervisor(stack.url)).assignLocation(OPERATOR.email, 'DEPOT');
+  await (await connectSupervisor(stack.url)).updateUser(OPERATOR.email, { locationCode: 'DEPOT' });
   await page.reload();
   await expect(app.getButton('Location DEPOT')).toBeVisible();
   await app.openTab('Queue');

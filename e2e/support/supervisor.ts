@@ -66,12 +66,6 @@ export async function connectSupervisor(serverUrl: string) {
 
     addUser: (body: RouteRequest<'addUser'>['body']) => api.callRoute('addUser', { body }),
 
-    async assignLocation(userEmail: string, locationCode: string) {
-      const { users } = await api.callRoute('users', {});
-      const { id } = users.find((user) => user.email === userEmail)!;
-      await api.callRoute('updateUser', { params: { id }, body: { locationCode } });
-    },
-
     /** Posts `entries` on the first line of the first document of `kind`. A shipment is approved as partial. */
     async postEntries(
       kind: DocumentKind,

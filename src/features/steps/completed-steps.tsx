@@ -7,7 +7,7 @@ import { SIGNALS } from '../../components/signal';
 import { Text } from '../../components/text';
 import { abbreviatePalletId, formatDate, formatQuantity } from '../../lib/format';
 import type { WorkView } from '../../lib/work/types';
-import { selectKeypadStep } from './keypad-step';
+import { selectHasKeypad } from './keypad-step';
 import { RetainedView } from './retained-view';
 import { selectHasRefusalActions } from './step-feedback';
 import { findStepValue, selectIsOtherBin } from './step-values';
@@ -17,7 +17,7 @@ import { useWorkSession } from './work-session-context';
 const MAX_COMPACT_STEP_COUNT = 3;
 
 /** Above the keypad, a compact screen has room for a single row: these steps, or a refusal's buttons. */
-const isSingleRow = (view: WorkView, isCompact: boolean) => isCompact && selectKeypadStep(view) !== null;
+const isSingleRow = (view: WorkView, isCompact: boolean) => isCompact && selectHasKeypad(view);
 
 function listVisibleSteps(view: WorkView, isCompact: boolean): Step[] {
   if (isSingleRow(view, isCompact) && selectHasRefusalActions(view)) return [];

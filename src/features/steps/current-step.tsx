@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import type { WorkInput, WorkView } from '../../lib/work/types';
 import { KeypadPanel } from './keypad-panel';
-import { selectKeypadStep } from './keypad-step';
+import { selectHasKeypad } from './keypad-step';
 import { LastEntry } from './last-entry';
 import { RetainedView } from './retained-view';
 import { ScanPanel } from './scan-panel';
 
-const selectExpectsScan = (view: WorkView) => selectKeypadStep(view) === null;
+const selectExpectsScan = (view: WorkView) => !selectHasKeypad(view);
 
 interface CurrentStepProps {
   isCompact: boolean;

@@ -6,14 +6,13 @@ import { Text } from '../../components/text';
 import { decimalMark } from '../../lib/format';
 import type { WorkInput, WorkView } from '../../lib/work/types';
 import { KeypadDisplay } from './keypad-display';
-import { appendKey, selectKeypadStep } from './keypad-step';
+import { appendKey, selectHasKeypad, selectKeypadStep } from './keypad-step';
 import { RetainedView } from './retained-view';
 import { StepFeedback } from './step-feedback';
 import { StepPanel } from './step-panel';
 import { useWorkView } from './steps-slice';
 import { useKeypadText } from './use-keypad-text';
 
-const selectHasKeypad = (view: WorkView) => selectKeypadStep(view) !== null;
 const selectError = ({ feedback }: WorkView) => (feedback?.severity === 'error' ? feedback : null);
 
 interface KeypadPanelProps {

@@ -15,6 +15,8 @@ export function selectKeypadStep({ currentStep, canTypeQuantity }: WorkView): Ke
   return currentStep === 'quantity' && canTypeQuantity ? 'quantity' : null;
 }
 
+export const selectHasKeypad = (view: WorkView) => selectKeypadStep(view) !== null;
+
 /** Returns `text` with `key` appended, or unchanged if the result could not become a valid value. */
 export function appendKey(step: KeypadStep, text: string, key: string) {
   return PARTIAL_PATTERNS[step].test(text + key) ? text + key : text;
